@@ -1,0 +1,72 @@
+import Big from 'big.js';
+
+import type { PaymentDirection } from '../records/enums';
+import type { Agreement, Money } from '../records/record-types';
+import { negateMoney, roundMoney, sumQuantities } from '../values/decimals';
+
+const VARIANCE_TOLERANCE_PERCENT = 5;
+
+export type AgreementArea = Pick<
+  Agreement,
+  'id' | 'seasonId' | 'parcelIds' | 'contractedM2' | 'cancelledAt'
+>;
+
+export interface AreaVariance {
+  /** More than one when agreements of a season share a parcel. */
+  agreementIds: string[];
+  contractedM2: number;
+  markedM2: number;
+  /** Rounded to 0.1. */
+  percent: number;
+  isBeyondTolerance: boolean;
+}
+
+export function calculateAgreementAmount(contractedM2: number, pricePerM2: Money): Money {
+  return roundMoney(new Big(pricePerM2).times(contractedM2));
+}
+
+/** Returns the change that an agreement of `amount` makes to the farmer's balance. */
+export function getAgreementCharge(amount: Money, paymentDirection: PaymentDirection): Money {
+  return paymentDirection === 'farmer_pays' ? amount : negateMoney(amount);
+}
+
+/** Returns the connected components of the relation "same season and a common parcel". */
+function clusterAgreements(agreements: AgreementArea[]): Set<AgreementArea[]> {
+  const clusterByKey = new Map<string, AgreementArea[]>();
+  const getKeys = ({ seasonId, parcelIds }: AgreementArea): string[] =>
+    parcelIds.map((parcelId) => `${seasonId}:${parcelId}`);
+
+  for (const agreement of agreements) {
+    const connectedClusters = new Set(getKeys(agreement).map((key) => clusterByKey.get(key) ?? []));
+    const cluster = [...[...connectedClusters].flat(), agreement];
+    for (const key of cluster.flatMap(getKeys)) clusterByKey.set(key, cluster);
+  }
+  return new Set(clusterByKey.values());
+}
+
+/**
+ * Returns the variance of each uncancelled agreement, by agreement id. Agreements of one season that
+ * share a parcel are compared together, with each parcel counted once.
+ */
+export function calculateAreaVariances(
+  agreements: AgreementArea[],
+  areaByParcelId: ReadonlyMap<string, number>,
+): Map<string, AreaVariance> {
+  const varianceByAgreementId = new Map<string, AreaVariance>();
+  for (const cluster of clusterAgreements(agreements.filter(({ cancelledAt }) => !cancelledAt))) {
+    const parcelIds = [...new Set(cluster.flatMap((agreement) => agreement.parcelIds))];
+    const markedM2 = sumQuantities(parcelIds.map((parcelId) => areaByParcelId.get(parcelId) ?? 0));
+    const contractedM2 = sumQuantities(cluster.map((agreement) => agreement.contractedM2));
+    const exactPercent = new Big(markedM2).minus(contractedM2).times(100).div(contractedM2);
+    const percent = Number(exactPercent.round(1).toFixed(1));
+    const variance: AreaVariance = {
+      agreementIds: cluster.map(({ id }) => id),
+      contractedM2,
+      markedM2,
+      percent,
+      isBeyondTolerance: Math.abs(percent) > VARIANCE_TOLERANCE_PERCENT,
+    };
+    for (const { id } of cluster) varianceByAgreementId.set(id, variance);
+  }
+  return varianceByAgreementId;
+}

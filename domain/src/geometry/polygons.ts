@@ -1,0 +1,31 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+
+import type { LatLng, Polygon, Vertex } from '../records/record-types';
+
+/** A bounding box in WGS84 degrees. */
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+/** `vertices` must not be empty. */
+export function getBounds(vertices: Vertex[]): Bounds {
+  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+  for (const [lng, lat] of vertices) {
+    bounds.west = Math.min(bounds.west, lng);
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.east = Math.max(bounds.east, lng);
+    bounds.north = Math.max(bounds.north, lat);
+  }
+  return bounds;
+}
+
+export function getBoundsCenter({ west, south, east, north }: Bounds): LatLng {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
+export function containsPoint(polygon: Polygon, { lat, lng }: LatLng): boolean {
+  return booleanPointInPolygon([lng, lat], polygon);
+}
