@@ -1,0 +1,37 @@
+import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+import { describeError } from '../common/describe-error';
+import type { Settings } from '../config/settings';
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+/** The connection pool or an open transaction. */
+export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
+
+@Injectable()
+export class DatabaseService implements OnApplicationShutdown {
+  readonly pool: pg.Pool;
+  readonly orm: QueryExecutor;
+  private readonly logger = new Logger(DatabaseService.name);
+
+  constructor(config: ConfigService<Settings, true>) {
+    this.pool = new pg.Pool({
+      connectionString: config.get('DATABASE_URL'),
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
+    // A dropped connection emits 'error' on the client, and on the pool too when the client is idle.
+    // Without listeners, either event would end the process.
+    const logError = (error: Error): void => this.logger.warn(describeError(error));
+    this.pool.on('error', logError);
+    this.pool.on('connect', (client) => client.on('error', logError));
+    this.orm = drizzle({ client: this.pool, casing: 'snake_case' });
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+}

@@ -1,0 +1,3 @@
+export type { ServerOptions } from './app.module';
+export { parseSettings, type Settings } from './config/settings';
+export { createServer } from './create-server';

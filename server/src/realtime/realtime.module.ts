@@ -1,0 +1,7 @@
+import { Global, Module } from '@nestjs/common';
+
+import { RealtimeGateway } from './realtime.gateway';
+
+@Global()
+@Module({ providers: [RealtimeGateway], exports: [RealtimeGateway] })
+export class RealtimeModule {}

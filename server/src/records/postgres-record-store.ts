@@ -1,0 +1,61 @@
+import type { Collection, RecordFilter, RecordOf, RecordStore } from '@windrow/domain';
+import { and, arrayContains, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import type { QueryExecutor } from '../database/database.service';
+import { tombstones } from '../database/schema';
+import { getRecordTable, selectRecords } from './record-tables';
+
+function buildCondition(column: PgColumn, value: unknown): SQL {
+  if (value === null) return isNull(column);
+  return column.dataType === 'array' ? arrayContains(column, [value]) : eq(column, value);
+}
+
+export class PostgresRecordStore implements RecordStore {
+  constructor(
+    private readonly executor: QueryExecutor,
+    private readonly groupId: string,
+  ) {}
+
+  async getRecord<C extends Collection>(collection: C, id: string): Promise<RecordOf<C> | null> {
+    const condition = eq(getRecordTable(collection).id, id);
+    const [record] = await selectRecords(this.executor, this.groupId, collection, { condition });
+    return record ?? null;
+  }
+
+  findRecords<C extends Collection>(
+    collection: C,
+    filter: RecordFilter<C>,
+    limit?: number,
+  ): Promise<RecordOf<C>[]> {
+    const columns = getTableColumns(getRecordTable(collection));
+    const conditions = Object.entries(filter).map(([field, value]) =>
+      buildCondition(columns[field], value),
+    );
+    return selectRecords(this.executor, this.groupId, collection, {
+      condition: and(...conditions),
+      limit,
+    });
+  }
+
+  async saveRecord<C extends Collection>(collection: C, record: RecordOf<C>): Promise<void> {
+    const table = getRecordTable(collection);
+    const row = { ...record, groupId: this.groupId };
+    await this.executor
+      .insert(table)
+      .values(row)
+      .onConflictDoUpdate({ target: [table.groupId, table.id], set: row });
+  }
+
+  async deleteRecord(collection: Collection, id: string, version: number): Promise<void> {
+    const table = getRecordTable(collection);
+    await this.executor.delete(table).where(and(eq(table.groupId, this.groupId), eq(table.id, id)));
+    await this.executor
+      .insert(tombstones)
+      .values({ groupId: this.groupId, collection, id, version })
+      .onConflictDoUpdate({
+        target: [tombstones.groupId, tombstones.collection, tombstones.id],
+        set: { version },
+      });
+  }
+}
