@@ -1,0 +1,2 @@
+export * from './record-tables';
+export * from './sync-tables';

@@ -1,0 +1,134 @@
+import { DomainError, type SyncReply, type SyncRequest } from '@windrow/domain';
+import { Mutex } from 'async-mutex';
+
+import type { SyncFailure, SyncStatusStore } from '@/stores/sync-status-store';
+
+import type { ApiClient } from '../api/api-client';
+import { ConnectionError, hasErrorCode } from '../api/api-errors';
+import { sendSyncRequest } from '../api/sync-api';
+import type { Clock } from '../app-services';
+import type { LocalDatabase } from '../database/local-database';
+import { countUploadableMutations, recordResults, selectUploadBatch } from './outbox';
+import { commitStagedPages, stagePage } from './staged-pull';
+import { getSyncState } from './sync-state';
+import { TransferSize } from './transfer-size';
+
+interface SyncEngineOptions {
+  api: ApiClient;
+  database: LocalDatabase;
+  memberId: string;
+  clock: Clock;
+  statusStore: SyncStatusStore;
+  onMembershipEnded(): void;
+}
+
+function classifyFailure(error: unknown): SyncFailure {
+  if (error instanceof ConnectionError) return 'connection';
+  return error instanceof DomainError ? 'server' : 'storage';
+}
+
+/** Uploads the outbox and pulls the change feed. It has no timers, so background tasks can use it. */
+export class SyncEngine {
+  /** Whether the last request carried a panic that has no result yet. */
+  isPanicPending = false;
+  private readonly transferSize = new TransferSize();
+  private readonly mutex = new Mutex();
+  private queuedRun: Promise<void> | null = null;
+  private isStopped = false;
+
+  constructor(private readonly options: SyncEngineOptions) {}
+
+  /** Resolves after a complete sync that started after this call. Waiting callers share one run. */
+  runSync(): Promise<void> {
+    this.queuedRun ??= this.mutex.runExclusive(() => {
+      this.queuedRun = null;
+      return this.syncUntilCurrent();
+    });
+    return this.queuedRun;
+  }
+
+  /** Prevents further requests and database access. A reply in flight is dropped. */
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  private async syncUntilCurrent(): Promise<void> {
+    const { statusStore, onMembershipEnded } = this.options;
+    statusStore.setState({ isSyncing: true });
+    try {
+      let isCurrent = false;
+      while (!isCurrent && !this.isStopped) isCurrent = await this.exchangePage();
+      statusStore.setState({ isSyncing: false, failure: null });
+    } catch (error) {
+      statusStore.setState({ isSyncing: false, failure: classifyFailure(error) });
+      if (hasErrorCode(error, 'not_a_member') && !this.isStopped) onMembershipEnded();
+      throw error;
+    }
+  }
+
+  /** Sends one batch and stores one page. Returns true when nothing is left to send or receive. */
+  private async exchangePage(): Promise<boolean> {
+    const { database, memberId, clock, statusStore } = this.options;
+    const { state, batch, backlogCount } = await database.runRead(async (orm) => ({
+      state: await getSyncState(orm),
+      batch: await selectUploadBatch(orm, this.transferSize.batchSize),
+      backlogCount: await countUploadableMutations(orm),
+    }));
+
+    this.isPanicPending = batch.isPanic;
+    const reply = await this.sendRequest({
+      cursor: state.stagedCursor ?? state.cursor,
+      sentAt: clock.getCurrentTime().toISOString(),
+      clientId: state.clientId,
+      memberId,
+      deferOnReset: !batch.isPanic,
+      // The confirmation of a panic must not wait for a large page.
+      pageSize: batch.isPanic ? 1 : this.transferSize.pageSize,
+      mutations: batch.mutations,
+    });
+    if (!reply || this.isStopped) return false;
+
+    // Committing replays every pending mutation, so it waits until the backlog is uploaded.
+    const shouldCommit = !reply.hasMore && reply.results.length === backlogCount;
+    const remainingCount = await database.runWrite(async (transaction) => {
+      await recordResults(transaction, reply.results);
+      await stagePage(transaction, reply);
+      if (shouldCommit) await commitStagedPages(transaction, memberId, clock.getCurrentTime());
+      return countUploadableMutations(transaction.orm);
+    });
+    this.isPanicPending = false;
+    statusStore.setState({
+      failure: null,
+      receivedVersion: reply.cursor.version,
+      latestVersion: reply.latestVersion,
+    });
+    return shouldCommit && remainingCount === 0;
+  }
+
+  /** Returns null when the request was too large and the next one will be smaller. */
+  private async sendRequest(request: SyncRequest): Promise<SyncReply | null> {
+    const { api, clock, database } = this.options;
+    try {
+      const reply = await sendSyncRequest(api, request);
+      this.transferSize.recordSuccess(
+        clock.getCurrentTime().getTime() - Date.parse(request.sentAt),
+      );
+      return reply;
+    } catch (error) {
+      // Android reports a timeout as a network error, so every unanswered request counts.
+      if (error instanceof ConnectionError) this.transferSize.recordFailure();
+      if (!hasErrorCode(error, 'payload_too_large') || request.mutations.length === 0) throw error;
+
+      if (request.mutations.length > 1) {
+        this.transferSize.recordFailure();
+      } else {
+        // A mutation that is too large on its own would block the outbox forever.
+        const [{ id }] = request.mutations;
+        await database.runWrite((transaction) =>
+          recordResults(transaction, [{ id, status: 'rejected', error: error.toErrorBody() }]),
+        );
+      }
+      return null;
+    }
+  }
+}
