@@ -1,0 +1,25 @@
+import { createServer, parseSettings } from '@windrow/server';
+import { create as createHttpClient } from 'axios';
+
+import { getDatabaseUrl, runQuery } from './database';
+import { seedDemoGroup } from './demo/seed-demo-group';
+
+const settings = parseSettings({
+  JWT_SECRET: 'windrow-development-secret-not-for-production',
+  // A phone reaches the API over the local network.
+  HOST: '0.0.0.0',
+  LOG_LEVEL: 'warn',
+  ...process.env,
+  DATABASE_URL: getDatabaseUrl(),
+});
+
+const app = await createServer({ settings });
+// The browser preview has its own origin.
+app.enableCors();
+app.enableShutdownHooks();
+await app.listen(settings.PORT, settings.HOST);
+
+const apiUrl = `http://127.0.0.1:${settings.PORT}`;
+const { rowCount: userCount } = await runQuery(settings.DATABASE_URL, 'SELECT FROM users LIMIT 1');
+if (userCount === 0) await seedDemoGroup(createHttpClient({ baseURL: apiUrl, proxy: false }));
+console.log(`Windrow API listening on ${apiUrl}`);

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { AppServices } from '@/services/app-services';
+
+import { registerCleanup } from './cleanup';
+import { createNodeSqlite } from './node-sqlite';
+import { TestNetwork } from './test-network';
+
+/** The hardware of one phone. Its files, tokens and settings survive an app restart. */
+export class TestDevice {
+  readonly directory = mkdtempSync(join(tmpdir(), 'windrow-device-'));
+  readonly network: TestNetwork;
+  readonly services: AppServices;
+  readonly storedItems = new Map<string, string>();
+  readonly sharedTexts: string[] = [];
+  readonly openedUrls: string[] = [];
+  tokens = null;
+  clockOffsetMs = 0;
+
+  constructor(apiUrl?: string) {
+    registerCleanup(() => rmSync(this.directory, { recursive: true }));
+    this.network = new TestNetwork(apiUrl);
+    this.services = {
+      httpClient: this.network.httpClient,
+      createSocket: this.network.createSocket,
+      networkMonitor: this.network,
+      sqlite: createNodeSqlite(this.directory),
+      tokenStorage: {
+        loadTokens: async () => this.tokens,
+        saveTokens: async (tokens) => void (this.tokens = tokens),
+        clearTokens: async () => void (this.tokens = null),
+      },
+      deviceStorage: {
+        getItem: async (key) => this.storedItems.get(key) ?? null,
+        setItem: async (key, value) => void this.storedItems.set(key, value),
+        removeItem: async (key) => void this.storedItems.delete(key),
+      },
+      deviceLocale: { languageCode: 'en', currencyCode: 'TRY', timeZone: 'Europe/Istanbul' },
+      MapComponent: null,
+      clock: { getCurrentTime: () => new Date(Date.now() + this.clockOffsetMs) },
+      generateId: randomUUID,
+      triggerHaptic: () => undefined,
+      shareText: async (text) => void this.sharedTexts.push(text),
+      openUrl: async (url) => void this.openedUrls.push(url),
+    };
+  }
+}

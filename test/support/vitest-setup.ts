@@ -1,0 +1,5 @@
+import { afterEach } from 'vitest';
+
+import { runCleanups } from './cleanup';
+
+afterEach(runCleanups);
