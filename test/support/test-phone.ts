@@ -1,5 +1,6 @@
 import type { Collection, Credentials } from '@windrow/domain';
 import { eq } from 'drizzle-orm';
+import { readdirSync } from 'node:fs';
 
 import { AccountManager } from '@/services/account/account-manager';
 import { findRecords, getRecord } from '@/services/database/record-rows';
@@ -19,6 +20,18 @@ export class TestPhone {
 
   get session() {
     return this.account.store.getState().session;
+  }
+
+  get status() {
+    return this.account.store.getState().status;
+  }
+
+  signIn(user: { credentials: Credentials }) {
+    return this.account.authenticateUser('signin', user.credentials);
+  }
+
+  listDatabaseFiles() {
+    return readdirSync(this.device.directory).filter((fileName) => fileName.endsWith('.db'));
   }
 
   async restartApp() {
@@ -56,7 +69,12 @@ export async function createTestPhone(
   device = new TestDevice(),
 ) {
   const phone = new TestPhone(device);
-  await phone.account.authenticateUser('signin', user.credentials);
+  await phone.signIn(user);
   await phone.runSync();
   return phone;
+}
+
+/** Uploads in the given order, then lets every phone receive what the others sent. */
+export async function syncPhones(...phones: TestPhone[]) {
+  for (const phone of [...phones, ...phones]) await phone.runSync();
 }
