@@ -21,6 +21,7 @@ const SORTED_NUMBER_LENGTH = 8;
 export function getSortKey(name: string): string {
   const tokenizedName = name
     .normalize('NFC')
+    .replace(/I/g, 'ı')
     .toLowerCase()
     .replace(/[çğıöşü]/g, (letter) => TURKISH_SORT_TOKENS[letter]);
   return normalizeSearchText(tokenizedName).replace(/\d+/g, (digits) =>
