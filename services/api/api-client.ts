@@ -21,6 +21,8 @@ export type ApiRequest = Pick<AxiosRequestConfig, 'method' | 'url' | 'data' | 'p
 export class ApiClient {
   /** Serialises token changes, so that a slow refresh cannot overwrite a later sign-out. */
   private readonly tokenMutex = new Mutex();
+  /** Increases with each sign-in and sign-out, but not with a refresh. */
+  private sessionGeneration = 0;
 
   constructor(
     private readonly httpClient: AxiosInstance,
@@ -45,12 +47,16 @@ export class ApiClient {
 
   /** Sends `request` with the access token, and once more after refreshing a refused token. */
   async sendRequest<Body>(request: ApiRequest): Promise<Body> {
+    const { sessionGeneration } = this;
     const { accessToken } = await this.requireTokens();
     try {
       return await this.sendPublicRequest<Body>(request, accessToken);
     } catch (error) {
       if (!hasErrorCode(error, 'invalid_token')) throw error;
-      return this.sendPublicRequest(request, await this.refreshAccessToken(accessToken));
+      return this.sendPublicRequest(
+        request,
+        await this.refreshAccessToken(accessToken, sessionGeneration),
+      );
     }
   }
 
@@ -59,9 +65,10 @@ export class ApiClient {
   }
 
   replaceTokens(tokens: TokenPair | null): Promise<void> {
-    return this.tokenMutex.runExclusive(() =>
-      tokens ? this.tokenStorage.saveTokens(tokens) : this.tokenStorage.clearTokens(),
-    );
+    return this.tokenMutex.runExclusive(() => {
+      this.sessionGeneration += 1;
+      return tokens ? this.tokenStorage.saveTokens(tokens) : this.tokenStorage.clearTokens();
+    });
   }
 
   private async requireTokens(): Promise<TokenPair> {
@@ -71,19 +78,26 @@ export class ApiClient {
     throw new DomainError('invalid_token', 'no tokens are stored');
   }
 
-  private refreshAccessToken(refusedAccessToken: string): Promise<string> {
+  private refreshAccessToken(
+    refusedAccessToken: string,
+    sessionGeneration: number,
+  ): Promise<string> {
     return this.tokenMutex.runExclusive(async () => {
+      // The stored tokens may now belong to another user.
+      if (sessionGeneration !== this.sessionGeneration)
+        throw new DomainError('invalid_token', 'session ended while the request was in flight');
       const { accessToken, refreshToken } = await this.requireTokens();
       // Another request refreshed the token while this one waited for the mutex.
       if (accessToken !== refusedAccessToken) return accessToken;
       try {
-        const tokens = tokenPairSchema.parse(
+        const { data: tokens } = tokenPairSchema.safeParse(
           await this.sendPublicRequest({
             method: 'POST',
             url: '/auth/refresh',
             data: { refreshToken },
           }),
         );
+        if (!tokens) throw new ConnectionError('POST /auth/refresh returned an invalid reply');
         await this.tokenStorage.saveTokens(tokens);
         return tokens.accessToken;
       } catch (error) {
