@@ -33,11 +33,10 @@ export class AccountManager {
 
   constructor(private readonly services: AppServices) {
     this.storage = new AccountStorage(services.deviceStorage);
-    this.api = new ApiClient(
-      services.httpClient,
-      services.tokenStorage,
-      () => void this.signOut('expired'),
-    );
+    this.api = new ApiClient(services.httpClient, services.tokenStorage, () => {
+      // Without a user, the queued sign-out would undo a sign-in that is in progress.
+      if (this.store.getState().user) void this.signOut('expired');
+    });
   }
 
   /** Restores the state of the last run without using the network. Later calls have no effect. */
@@ -50,15 +49,19 @@ export class AccountManager {
         const user = await this.storage.loadUser();
         if (!user) await this.api.replaceTokens(null);
         if (!user || !(await this.api.loadTokens())) return this.setState({ status: 'signed_out' });
-        await this.enterAccount(user, await this.storage.loadMemberId(user.id));
+        await this.enterAccount(user, await this.storage.loadActiveMemberId());
       } catch {
         this.setState({ status: 'unavailable' });
       }
     });
   }
 
+  /** Has no effect while a user is signed in. */
   authenticateUser(mode: AuthenticationMode, credentials: Credentials): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      if (this.store.getState().user) return;
+      // A user whose tokens were lost is still stored, and must not be paired with the new tokens.
+      await this.storage.saveUser(null);
       await this.api.replaceTokens(await requestTokens(this.api, mode, credentials));
       await this.loadAccount();
     });
@@ -77,11 +80,12 @@ export class AccountManager {
     return this.mutex.runExclusive(async () => {
       const { user, session } = this.store.getState();
       if (!user) return;
-      const tokens = await this.api.loadTokens();
+      const tokens = await this.api.loadTokens().catch(() => null);
       await this.storage.saveUser(null);
       session?.stopSync();
       this.setState({ status: 'signed_out', reason });
-      await this.api.replaceTokens(null);
+      // If the keychain is unavailable, the next start or sign-in discards the tokens.
+      await this.api.replaceTokens(null).catch(() => undefined);
       // Sign-out must work offline. An unrevoked token is stored nowhere and expires.
       if (tokens) void revokeTokens(this.api, tokens).catch(() => undefined);
 
@@ -94,8 +98,8 @@ export class AccountManager {
   /** Deletes the database of an ended membership, after the user has seen its unsent entries. */
   dismissEndedMembership(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const { user, session } = this.store.getState();
-      if (!session) return;
+      const { status, user, session } = this.store.getState();
+      if (status !== 'removed') return;
       this.setState({ status: 'no_group', user });
       await this.deleteMembershipData(user, session);
       // The user may have joined another group on another phone. Offline, `addMembership` finds out.
@@ -105,6 +109,7 @@ export class AccountManager {
 
   private addMembership(requestMembership: () => Promise<Membership>): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      if (this.store.getState().session) return;
       // already_exists means that an earlier request succeeded and its reply was lost.
       await requestMembership().catch((error: unknown) => {
         if (!hasErrorCode(error, 'already_exists')) throw error;
@@ -115,8 +120,11 @@ export class AccountManager {
 
   private async loadAccount(): Promise<void> {
     const { user, member } = await fetchAccount(this.api);
+    const activeMemberId = member?.id ?? null;
+    // The user is saved last, so that a crash cannot pair them with another user's membership.
+    await this.storage.saveActiveMemberId(activeMemberId);
     await this.storage.saveUser(user);
-    await this.enterAccount(user, member?.id ?? null);
+    await this.enterAccount(user, activeMemberId);
   }
 
   private async enterAccount(user: User, activeMemberId: string | null): Promise<void> {
@@ -132,6 +140,8 @@ export class AccountManager {
       onMembershipEnded: () => {
         session.stopSync();
         this.setState({ status: 'removed', user, session });
+        // If this write fails, the first sync after a restart reports the removal again.
+        void this.storage.saveActiveMemberId(null).catch(() => undefined);
       },
     });
     this.setState({ status: memberId === activeMemberId ? 'active' : 'removed', user, session });

@@ -3,6 +3,7 @@ import type { User } from '@windrow/domain';
 import type { DeviceStorage } from '../app-services';
 
 const USER_KEY = 'account.user';
+const ACTIVE_MEMBER_ID_KEY = 'account.active-member-id';
 
 function getMemberIdKey(userId: string): string {
   return `account.member-id.${userId}`;
@@ -26,6 +27,15 @@ export class AccountStorage {
 
   saveMemberId(userId: string, memberId: string | null): Promise<void> {
     return this.saveItem(getMemberIdKey(userId), memberId);
+  }
+
+  /** Returns the signed-in user's active membership, as last reported by the server. */
+  loadActiveMemberId(): Promise<string | null> {
+    return this.storage.getItem(ACTIVE_MEMBER_ID_KEY);
+  }
+
+  saveActiveMemberId(memberId: string | null): Promise<void> {
+    return this.saveItem(ACTIVE_MEMBER_ID_KEY, memberId);
   }
 
   private saveItem(key: string, value: string | null): Promise<void> {
