@@ -79,6 +79,13 @@ export class LocalDatabase {
     return result;
   }
 
+  /** Empties the write-ahead log, whose old frames keep rows that `secure_delete` has erased. */
+  truncateWriteAheadLog(): Promise<void> {
+    return this.mutex.runExclusive(() =>
+      this.connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'),
+    );
+  }
+
   subscribe(listener: ChangeListener): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);

@@ -31,6 +31,7 @@ export class RealtimeConnection {
     const handleRefusal = (): void => {
       if (this.socket.active) return;
       requestSync();
+      clearTimeout(this.reconnectTimer);
       this.reconnectTimer = setTimeout(() => this.socket.connect(), REFUSED_RECONNECT_DELAY_MS);
     };
     this.socket

@@ -21,13 +21,11 @@ export async function stagePage(transaction: LocalTransaction, page: SyncPage): 
     const records = page.changes[collection] ?? [];
     const deletedIds = page.deletions[collection] ?? [];
     if (records.length + deletedIds.length === 0) continue;
-    await orm
-      .insert(stagedPages)
-      .values({
-        collection,
-        rowsJson: serializeRows(collection, records),
-        deletedIdsJson: JSON.stringify(deletedIds),
-      });
+    await orm.insert(stagedPages).values({
+      collection,
+      rowsJson: serializeRows(collection, records),
+      deletedIdsJson: JSON.stringify(deletedIds),
+    });
   }
   await updateSyncState(transaction, { stagedCursor: page.cursor });
 }

@@ -88,26 +88,33 @@ export class SyncEngine {
     });
     if (!reply || this.isStopped) return false;
 
-    // Committing replays every pending mutation, so it waits until the backlog is uploaded.
-    const shouldCommit = !reply.hasMore && reply.results.length === backlogCount;
-    const remainingCount = await database.runWrite(async (transaction) => {
+    const { isCommitted, remainingCount } = await database.runWrite(async (transaction) => {
       await recordResults(transaction, reply.results);
       await stagePage(transaction, reply);
-      if (shouldCommit) await commitStagedPages(transaction, memberId, clock.getCurrentTime());
-      return countUploadableMutations(transaction.orm);
+      const remainingCount = await countUploadableMutations(transaction.orm);
+      // Committing replays every pending mutation, so it waits until the backlog is uploaded. A
+      // reset adds applied mutations to the backlog, whose records a restored server may lack.
+      const isUploaded = reply.isReset
+        ? remainingCount === 0
+        : reply.results.length === backlogCount;
+      const isCommitted = isUploaded && !reply.hasMore;
+      if (isCommitted) await commitStagedPages(transaction, memberId, clock.getCurrentTime());
+      return { isCommitted, remainingCount };
     });
+    if (isCommitted && (reply.isReset || state.isResetStaged))
+      await database.truncateWriteAheadLog();
     this.isPanicPending = false;
     statusStore.setState({
       failure: null,
       receivedVersion: reply.cursor.version,
       latestVersion: reply.latestVersion,
     });
-    return shouldCommit && remainingCount === 0;
+    return isCommitted && remainingCount === 0;
   }
 
   /** Returns null when the request was too large and the next one will be smaller. */
   private async sendRequest(request: SyncRequest): Promise<SyncReply | null> {
-    const { api, clock, database } = this.options;
+    const { api, clock, database, statusStore } = this.options;
     try {
       const reply = await sendSyncRequest(api, request);
       this.transferSize.recordSuccess(
@@ -115,12 +122,13 @@ export class SyncEngine {
       );
       return reply;
     } catch (error) {
-      // Android reports a timeout as a network error, so every unanswered request counts.
-      if (error instanceof ConnectionError) this.transferSize.recordFailure();
+      // Android reports a timeout as a network error, so any unanswered request on a network counts.
+      if (error instanceof ConnectionError && statusStore.getState().isNetworkConnected)
+        this.transferSize.recordFailure();
       if (!hasErrorCode(error, 'payload_too_large') || request.mutations.length === 0) throw error;
 
       if (request.mutations.length > 1) {
-        this.transferSize.recordFailure();
+        this.transferSize.recordOversizedBatch(request.mutations.length);
       } else {
         // A mutation that is too large on its own would block the outbox forever.
         const [{ id }] = request.mutations;

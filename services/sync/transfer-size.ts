@@ -21,6 +21,11 @@ export class TransferSize {
     if (this.pageSize > 1) this.divisor *= 2;
   }
 
+  /** Halves until a batch is smaller than the `mutationCount` that was refused as too large. */
+  recordOversizedBatch(mutationCount: number): void {
+    while (this.batchSize >= mutationCount && this.batchSize > 1) this.recordFailure();
+  }
+
   recordSuccess(durationMs: number): void {
     if (durationMs < FAST_REQUEST_MS) this.divisor = Math.max(1, this.divisor / 2);
   }

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { createStartedJob, logProduction } from '../support/builders';
+import { createOperatorPhone } from '../support/phone-fixtures';
 import { createTestGroup } from '../support/test-group';
-import { createTestPhone } from '../support/test-phone';
+import { createTestPhone, syncPhones } from '../support/test-phone';
 
 describe('production logged on offline phones', () => {
   it.each([
@@ -25,7 +26,7 @@ describe('production logged on offline phones', () => {
       await logProduction(phones[0], job.id, 40);
       await logProduction(phones[1], job.id, 25);
       await phones[2].submitMutation('finishJob', { id: job.id });
-      for (const index of [...syncOrder, ...syncOrder]) await phones[index].runSync();
+      await syncPhones(...syncOrder.map((index) => phones[index]));
 
       for (const phone of phones) {
         expect(await phone.getRecord('jobs', job.id)).toMatchObject({
@@ -35,4 +36,22 @@ describe('production logged on offline phones', () => {
       }
     },
   );
+
+  it.each([
+    ['finishJob', {}],
+    ['cancelJob', {}],
+    ['updateJob', { operatorIds: [] }],
+  ])('replaces a mistyped 400 with 40 despite a concurrent %s', async (name, fields) => {
+    const { owner, phone, job } = await createOperatorPhone();
+    const mistypedLog = await logProduction(phone, job.id, 400);
+    await phone.runSync();
+
+    await phone.submitMutation('voidProductionLog', { id: mistypedLog.id });
+    await logProduction(phone, job.id, 40);
+    await owner.submitMutation(name, { id: job.id, ...fields });
+    await phone.runSync();
+
+    for (const reader of [owner, phone])
+      expect(await reader.getRecord('jobs', job.id)).toMatchObject({ producedQty: 40 });
+  });
 });
