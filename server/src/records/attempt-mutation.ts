@@ -7,6 +7,22 @@ import type { GroupTransaction } from './group-transaction';
 
 const logger = new Logger('attemptMutation');
 
+async function attemptWrites(
+  transaction: GroupTransaction,
+  description: string,
+  performWrites: () => Promise<void>,
+): Promise<DomainError | null> {
+  try {
+    await transaction.runInSavepoint(performWrites);
+    return null;
+  } catch (error) {
+    if (isDatabaseFailure(error)) throw error;
+    if (error instanceof DomainError) return error;
+    logger.error(`${description} failed: ${describeError(error)}`);
+    return new DomainError('internal_error', `${description} failed unexpectedly`);
+  }
+}
+
 /**
  * Applies one mutation in a savepoint and returns its rejection, or null when it was applied.
  * A handler bug is a rejection, so that it cannot block a phone's outbox. A database failure throws.
@@ -17,16 +33,13 @@ export async function attemptMutation(
   name: string,
   input: unknown,
 ): Promise<DomainError | null> {
-  try {
-    await transaction.runInSavepoint(() => applyMutation(context, name, input));
-    return null;
-  } catch (error) {
-    if (isDatabaseFailure(error)) throw error;
-    if (error instanceof DomainError) {
-      await applyRejection(context, name, input);
-      return error;
-    }
-    logger.error(`mutation ${name} failed: ${describeError(error)}`);
-    return new DomainError('internal_error', `mutation ${name} failed unexpectedly`);
+  const rejection = await attemptWrites(transaction, `mutation ${name}`, () =>
+    applyMutation(context, name, input),
+  );
+  if (rejection && rejection.code !== 'internal_error') {
+    await attemptWrites(transaction, `rejection handler of ${name}`, () =>
+      applyRejection(context, name, input),
+    );
   }
+  return rejection;
 }
