@@ -24,11 +24,7 @@ function disableCaching(_request: Request, response: Response, next: NextFunctio
 }
 
 function serveOpenApiDocument(app: NestExpressApplication): void {
-  const config = new DocumentBuilder()
-    .setTitle('Windrow API')
-    .addBearerAuth()
-    .addSecurityRequirements('bearer')
-    .build();
+  const config = new DocumentBuilder().setTitle('Windrow API').addBearerAuth().build();
   SwaggerModule.setup('openapi', app, () => SwaggerModule.createDocument(app, config), {
     ui: false,
     raw: ['json'],

@@ -1,4 +1,5 @@
-import { SetMetadata, type CustomDecorator } from '@nestjs/common';
+import { applyDecorators, SetMetadata, type CustomDecorator } from '@nestjs/common';
+import { ApiBearerAuth } from '@nestjs/swagger';
 import type { AccessRule } from '@windrow/domain';
 
 export const ROUTE_ACCESS_KEY = 'routeAccess';
@@ -8,8 +9,9 @@ export const AUTH_RATE_LIMIT_KEY = 'authRateLimit';
 export type RouteAccess = 'public' | 'user' | AccessRule;
 
 /** Every route declares its access. The guards refuse a route that does not. */
-export function Access(access: RouteAccess): CustomDecorator {
-  return SetMetadata(ROUTE_ACCESS_KEY, access);
+export function Access(access: RouteAccess): MethodDecorator {
+  const accessDecorator = SetMetadata(ROUTE_ACCESS_KEY, access);
+  return access === 'public' ? accessDecorator : applyDecorators(accessDecorator, ApiBearerAuth());
 }
 
 /** Counts the route against the per-address limit of sign-up, sign-in and reset requests. */
