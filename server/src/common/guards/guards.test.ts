@@ -1,0 +1,82 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildErrorResponse, sendPublicRequest } from '@/test/support/api-requests';
+import {
+  markMemberRemoved,
+  resignTokens,
+  startAdditionalServer,
+} from '@/test/support/server-state';
+import { createTestGroup, createTestUser } from '@/test/support/test-group';
+
+const INVALID_TOKEN = buildErrorResponse(401, 'invalid_token');
+const NOT_A_MEMBER = buildErrorResponse(403, 'not_a_member');
+
+describe('AuthenticationGuard', () => {
+  it('requires a token on every documented route except health and auth', async () => {
+    const { paths } = (await sendPublicRequest('GET', '/openapi.json')).data;
+    const privatePaths = Object.keys(paths).filter((path) => !/^\/(auth|health)/.test(path));
+
+    for (const path of privatePaths) {
+      for (const method of Object.keys(paths[path]))
+        expect(await sendPublicRequest(method, path), `${method} ${path}`).toMatchObject(
+          INVALID_TOKEN,
+        );
+    }
+  });
+
+  it.each([
+    ['has expired', { expiresIn: -1 }],
+    ['is signed with another secret', { secret: 'another-secret' }],
+  ])('rejects an access token that %s', async (_title, signOptions) => {
+    const user = await createTestUser();
+    user.tokens = resignTokens(user.tokens, signOptions);
+
+    expect(await user.sendRequest('GET', '/me')).toMatchObject(INVALID_TOKEN);
+  });
+});
+
+describe('AccessGuard', () => {
+  it('rejects a user without a group', async () => {
+    const user = await createTestUser();
+
+    expect(await user.sendRequest('POST', '/sync', {})).toMatchObject(NOT_A_MEMBER);
+  });
+
+  it('rejects a removed member, who stays signed in', async () => {
+    const operator = await (await createTestGroup()).addMember('operator');
+
+    await markMemberRemoved(operator);
+
+    expect(await operator.sendRequest('GET', `${operator.groupPath}/jobs`)).toMatchObject(
+      NOT_A_MEMBER,
+    );
+    expect(await operator.requestBody('GET', '/me')).toMatchObject({ member: null, group: null });
+  });
+
+  it('rejects a manager and the owner of another group on an owner route', async () => {
+    const manager = await (await createTestGroup()).addMember('manager');
+    const { owner: otherOwner } = await createTestGroup();
+    const request = [
+      'PATCH',
+      `${manager.groupPath}/members/${manager.member.id}`,
+      { role: 'operator' },
+    ];
+
+    expect(await manager.sendRequest(...request)).toMatchObject(
+      buildErrorResponse(403, 'permission_denied'),
+    );
+    expect(await otherOwner.sendRequest(...request)).toMatchObject(NOT_A_MEMBER);
+  });
+});
+
+describe('the rate limit per address', () => {
+  it('counts sign-up and sign-in together and leaves refresh available', async () => {
+    const baseURL = await startAdditionalServer({ AUTH_RATE_LIMIT_PER_MINUTE: '2' });
+    const statuses = [];
+
+    for (const route of ['signup', 'signin', 'signin', 'refresh'])
+      statuses.push((await sendPublicRequest('POST', `/auth/${route}`, {}, { baseURL })).status);
+
+    expect(statuses).toEqual([422, 422, 429, 422]);
+  });
+});
