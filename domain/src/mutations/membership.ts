@@ -1,18 +1,20 @@
 // Membership writes need a connection, so they are server operations instead of queued mutations.
-import { DEFAULT_PERMISSIONS } from '../access/permissions';
+import { DEFAULT_PERMISSIONS, requireAccess } from '../access/permissions';
 import { redactRecord } from '../access/redaction';
 import { DomainError } from '../errors';
 import type { FieldsOf } from '../records/collections';
 import type { Role } from '../records/enums';
-import type { Group, Instant } from '../records/record-types';
+import type { Group, Instant, Member } from '../records/record-types';
 import {
   INVITE_CODE_LENGTH,
   type CreateGroupInput,
+  type MemberAccessInput,
   type Membership,
 } from '../validation/account-schemas';
+import { idSchema } from '../validation/field-schemas';
 import type { MutationContext } from './core/mutation-definition';
 import { notifyMembers } from './core/notify-members';
-import { insertRecord } from './core/record-operations';
+import { insertRecord, writeFields } from './core/record-operations';
 
 export const DEFAULT_CURRENCY = 'TRY';
 export const DEFAULT_TIME_ZONE = 'Europe/Istanbul';
@@ -93,4 +95,34 @@ export async function addOperator(
     ({ role }) => role === 'owner',
   );
   return { group: redactRecord('groups', context.group, member) as Group, member };
+}
+
+/** `memberId` may be any text from a URL. */
+export async function requireActiveMember(
+  { store }: MutationContext,
+  memberId: string,
+): Promise<Member> {
+  const { data: id } = idSchema.safeParse(memberId);
+  const member = id ? await store.getRecord('members', id) : null;
+  if (member?.status !== 'active')
+    throw new DomainError('not_found', 'memberId is not an active member of the group');
+  return member;
+}
+
+/** Sets a member's role and permissions. A new role without `permissions` gets its defaults. */
+export async function updateMemberAccess(
+  context: MutationContext,
+  memberId: string,
+  { role, permissions }: MemberAccessInput,
+): Promise<Member> {
+  requireAccess(context.member, 'owner');
+  const member = await requireActiveMember(context, memberId);
+  if (member.role === 'owner')
+    throw new DomainError('ownership_transfer_required', `member ${member.id} is the owner`);
+
+  const roleDefaults = role && role !== member.role ? DEFAULT_PERMISSIONS[role] : undefined;
+  return writeFields(context, 'members', member, {
+    role,
+    permissions: permissions ?? roleDefaults,
+  });
 }
