@@ -28,7 +28,8 @@ export function buildRectangle({ widthM = 100, heightM = 100, eastM = 0, northM 
   return buildPolygon(...corners.map(([x, y]) => unprojectPoint({ x: eastM + x, y: northM + y })));
 }
 
-async function submitWithId(author: MutationAuthor, name: MutationName, fields) {
+/** Submits a create mutation with a random id and returns its input. */
+export async function submitWithId(author: MutationAuthor, name: MutationName, fields) {
   const input = { id: randomUUID(), ...fields };
   await author.submitMutation(name, input);
   return input;
@@ -125,13 +126,12 @@ export async function createStack(author: MutationAuthor, { qty = 0, ...override
     name: 'North stack',
     ...overrides,
   });
-  if (qty > 0)
-    await submitWithId(author, 'adjustStock', {
-      stackId: stack.id,
-      qtyDelta: qty,
-      reason: 'opening',
-    });
+  if (qty > 0) await adjustStock(author, stack.id, { qtyDelta: qty, reason: 'opening' });
   return stack;
+}
+
+export function adjustStock(author: MutationAuthor, stackId: string, fields) {
+  return submitWithId(author, 'adjustStock', { stackId, ...fields });
 }
 
 /** Loads 100 at 20.00 for a customer by default. `source` is a result of `createJob` or `createStack`. */
@@ -154,6 +154,21 @@ export async function createShipment(author: MutationAuthor, { source, ...overri
 export async function startAndDeliverShipment(author: MutationAuthor, id: string) {
   await author.submitMutation('startShipment', { id });
   await author.submitMutation('deliverShipment', { id });
+}
+
+export async function createDeliveredShipment(author: MutationAuthor, overrides = {}) {
+  const shipment = await createShipment(author, overrides);
+  await startAndDeliverShipment(author, shipment.id);
+  return shipment;
+}
+
+export function createExpense(author: MutationAuthor, overrides = {}) {
+  return submitWithId(author, 'createExpense', {
+    date: '2026-07-05',
+    category: 'fuel',
+    amount: '750',
+    ...overrides,
+  });
 }
 
 export function recordPayment(author: MutationAuthor, partyId: string, overrides = {}) {
