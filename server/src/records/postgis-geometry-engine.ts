@@ -31,8 +31,10 @@ export class PostgisGeometryEngine implements GeometryEngine {
   async validatePolygon(input: Polygon): Promise<Polygon> {
     const polygon = normalizePolygon(input);
     // The flags argument of ST_IsValid suppresses a notice that contains coordinates.
+    // ST_IsValid accepts rings that touch at a point, which the phone's engine refuses.
     const { rows } = await this.executor.execute<{ area: number | null }>(sql`
-      SELECT CASE WHEN ST_IsValid(shape, 0) THEN ST_Area(shape::geography) END AS area
+      SELECT CASE WHEN ST_IsValid(shape, 0) AND ST_IsSimple(ST_Boundary(shape))
+        THEN ST_Area(shape::geography) END AS area
       FROM ST_GeomFromGeoJSON(${JSON.stringify(polygon)}) AS shape`);
     const [{ area }] = rows;
     if (area === null) throw createGeometryError('self_intersection');
