@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { AccessRule } from '../access/permissions';
 import { requireWritableFields } from '../access/redaction';
 import { createFieldError, DomainError } from '../errors';
-import { moveDeliveryPostings } from '../postings/shipment-postings';
+import { moveDeliveryPostings } from '../postings/delivery-date-postings';
 import type { ShipmentState } from '../records/enums';
 import type { Shipment } from '../records/record-types';
 import {
