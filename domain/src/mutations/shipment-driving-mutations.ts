@@ -51,7 +51,6 @@ async function requireDrivableShipment(context: MutationContext, id: string): Pr
       `member ${context.member.id} is not the driver of shipment ${id}`,
     );
   }
-  requireNotVoid(shipment);
   return shipment;
 }
 
@@ -78,6 +77,7 @@ export const shipmentDrivingMutations = {
     async handleInput(context, { id }) {
       const shipment = await requireDrivableShipment(context, id);
       if (!shouldTransition(context, shipment, TRANSITIONS.start)) return;
+      requireNotVoid(shipment);
       await saveShipmentChanges(context, shipment, {
         state: 'in_transit',
         startedAt: context.occurredAt,
@@ -91,6 +91,7 @@ export const shipmentDrivingMutations = {
     async handleInput(context, { id }) {
       const shipment = await requireDrivableShipment(context, id);
       if (!shouldTransition(context, shipment, TRANSITIONS.deliver)) return;
+      requireNotVoid(shipment);
       await saveShipmentChanges(context, shipment, {
         state: 'delivered',
         deliveredAt: context.occurredAt,
@@ -107,6 +108,7 @@ export const shipmentDrivingMutations = {
     inputSchema: weighingFieldsSchema.extend({ id: idSchema }),
     async handleInput(context, { id, grossKg, tareKg, ticketNo = null }) {
       const shipment = await requireDrivableShipment(context, id);
+      requireNotVoid(shipment);
       const netTonnes = calculateNetTonnes(grossKg, tareKg)
         .round(DECIMAL_PLACES.quantity)
         .toNumber();
