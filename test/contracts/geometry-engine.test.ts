@@ -6,6 +6,7 @@ import { PostgisGeometryEngine } from '@/server/src/records/postgis-geometry-eng
 
 import { buildPolygon, buildRectangle } from '../support/builders';
 import {
+  buildGridVertex,
   gridPolygonArbitrary,
   fieldArbitrary,
   neighbourPairArbitrary,
@@ -29,6 +30,13 @@ function buildSquareWithHoles(...holes) {
     type: 'Polygon',
     coordinates: [buildRectangle(), ...holes].map(({ coordinates }) => coordinates[0]),
   };
+}
+
+/** `vertices` lists grid positions as "column,row column,row …". */
+function buildGridPolygon(vertices) {
+  return buildPolygon(
+    ...vertices.split(' ').map((vertex) => buildGridVertex(vertex.split(',').map(Number))),
+  );
 }
 
 function buildSquare(sideM, offsetM) {
@@ -74,6 +82,7 @@ describe.each([
     ['0.81 m²', 'area_too_small', buildSquare(0.9, 0)],
     ['A, C, B, D', 'self_intersection', buildPolygon(A, C, B, D)],
     ['a spike', 'self_intersection', buildPolygon(A, [29.002, 41], B, C, D)],
+    ['a retraced edge', 'self_intersection', buildGridPolygon('5,4 2,0 5,0 5,2 5,1')],
     ['a hole outside the shell', 'self_intersection', buildSquareWithHoles(buildSquare(20, 200))],
     [
       'nested holes',
@@ -110,6 +119,23 @@ describe.each([
       [buildRectangle({ widthM: 40 }), buildRectangle({ widthM: 60, eastM: 40 })],
     ],
     ['a gap of 1.5 m', 20_150, [buildRectangle(), buildRectangle({ eastM: 101.5 })]],
+    [
+      'an overlap and a separate corner contact',
+      4957,
+      ['3,5 4,2 3,1 3,4 0,1', '3,1 1,5 0,1'].map(buildGridPolygon),
+    ],
+    [
+      'land enclosed at a corner',
+      4051,
+      ['0,1 2,4 4,3 2,2', '0,1 0,5 4,1 1,3'].map(buildGridPolygon),
+    ],
+    [
+      'sides of 2 km',
+      8_000_000,
+      [0, -2000].map((eastM) =>
+        buildRectangle({ widthM: 2000, heightM: 2000, eastM, northM: -1000 }),
+      ),
+    ],
     ['an overlap', 15_000, [buildRectangle(), buildRectangle({ eastM: 50 })]],
     [
       'a connection through a third',

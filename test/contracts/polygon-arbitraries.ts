@@ -36,10 +36,12 @@ export const fieldArbitrary = fc
     return buildPlacedPolygon(placement, points);
   });
 
-// The grid step is a power of two, so that collinear vertices are exactly collinear.
-const gridVertexArbitrary = fc
-  .tuple(fc.nat(5), fc.nat(5))
-  .map(([column, row]) => [29 + column / 4096, 41 + row / 4096]);
+/** The grid step is a power of two, so that collinear vertices are exactly collinear. */
+export function buildGridVertex([column, row]: number[]) {
+  return [29 + column / 4096, 41 + row / 4096];
+}
+
+const gridVertexArbitrary = fc.tuple(fc.nat(5), fc.nat(5)).map(buildGridVertex);
 
 /** One or two rings on a coarse grid, where repeated, collinear and touching vertices are common. */
 export const gridPolygonArbitrary = fc

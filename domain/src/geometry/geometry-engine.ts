@@ -4,6 +4,11 @@ import type { Polygon } from '../records/record-types';
 export const MIN_PARCEL_AREA_M2 = 1;
 /** Offsetting by this distance and back closes gaps of up to 1.5 m between neighbours. */
 export const MERGE_OFFSET_M = 0.775;
+/**
+ * The offset back stops 0.1 mm short. Neighbours that share an edge and also enclose other land at a
+ * corner would otherwise give rings that touch at that corner, which is not a valid polygon.
+ */
+export const MERGE_INSET_M = MERGE_OFFSET_M - 0.0001;
 /** A union that splits when shrunk by this distance is connected only at a corner. */
 export const CORNER_CONTACT_OFFSET_M = 0.1;
 /** The longest mitre of an offset corner, as a multiple of the offset distance. */

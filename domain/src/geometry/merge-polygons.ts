@@ -6,13 +6,14 @@ import type { Polygon } from '../records/record-types';
 import {
   CORNER_CONTACT_OFFSET_M,
   createNotTouchingError,
+  MERGE_INSET_M,
   MERGE_OFFSET_M,
   MITRE_LIMIT,
 } from './geometry-engine';
 import { createLocalProjection } from './projection';
 
 /** Decimal places of a metre. */
-const OFFSET_PRECISION = 4;
+const OFFSET_PRECISION = 6;
 
 function offsetPaths(paths: PathsD, distanceM: number): PathsD {
   return inflatePathsD(
@@ -37,7 +38,7 @@ export function mergeTouchingPolygons(polygons: Polygon[]): Polygon {
   const rings = geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
   const { projectVertex, unprojectPoint } = createLocalProjection(rings[0][0]);
   const unionPaths = rings.map((ring) => ring.slice(0, -1).map(projectVertex));
-  const mergedPaths = offsetPaths(offsetPaths(unionPaths, MERGE_OFFSET_M), -MERGE_OFFSET_M);
+  const mergedPaths = offsetPaths(offsetPaths(unionPaths, MERGE_OFFSET_M), -MERGE_INSET_M);
   const shrunkPaths = offsetPaths(mergedPaths, -CORNER_CONTACT_OFFSET_M);
   if (countOuterRings(mergedPaths) !== 1 || countOuterRings(shrunkPaths) !== 1)
     throw createNotTouchingError();

@@ -30,6 +30,21 @@ function hasMisplacedHole({ coordinates: [shell, ...holes] }: Polygon): boolean 
   );
 }
 
+/** Finds an edge that runs back along the previous one. `kinks` ignores parallel edges. */
+function hasReversingEdge(ring: Vertex[]): boolean {
+  const edges = ring
+    .slice(1)
+    .map(([lng, lat], index) => [lng - ring[index][0], lat - ring[index][1]]);
+  return edges.some(([x, y], index) => {
+    const [nextX, nextY] = edges[(index + 1) % edges.length];
+    return x * nextY === y * nextX && x * nextX + y * nextY < 0;
+  });
+}
+
+function hasSelfIntersection(polygon: Polygon): boolean {
+  return kinks(polygon).features.length > 0 || polygon.coordinates.some(hasReversingEdge);
+}
+
 /** The synchronous form of `GeometryEngine.measureArea`, for live previews. */
 export function measurePolygonArea(polygon: Polygon): number {
   return Math.round(measureEllipsoidalArea(polygon));
@@ -38,7 +53,7 @@ export function measurePolygonArea(polygon: Polygon): number {
 /** The synchronous form of `GeometryEngine.validatePolygon`, for live previews. */
 export function validatePolygonShape(input: Polygon): Polygon {
   const polygon = normalizePolygon(input);
-  if (kinks(polygon).features.length > 0 || hasMisplacedHole(polygon))
+  if (hasSelfIntersection(polygon) || hasMisplacedHole(polygon))
     throw createGeometryError('self_intersection');
   if (measureEllipsoidalArea(polygon) < MIN_PARCEL_AREA_M2)
     throw createGeometryError('area_too_small');

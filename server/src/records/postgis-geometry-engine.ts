@@ -2,6 +2,7 @@ import {
   CORNER_CONTACT_OFFSET_M,
   createGeometryError,
   createNotTouchingError,
+  MERGE_INSET_M,
   MERGE_OFFSET_M,
   MIN_PARCEL_AREA_M2,
   MITRE_LIMIT,
@@ -47,7 +48,7 @@ export class PostgisGeometryEngine implements GeometryEngine {
     const union = sql`ST_UnaryUnion(ST_GeomFromGeoJSON(${collection}))::geography`;
     const { rows } = await this.executor.execute<{ polygon: Polygon }>(sql`
       SELECT ST_AsGeoJSON(ST_GeometryN(merged::geometry, 1), ${GEOJSON_DECIMAL_DIGITS})::json AS polygon
-      FROM ${buildOffset(buildOffset(union, MERGE_OFFSET_M), -MERGE_OFFSET_M)} AS merged
+      FROM ${buildOffset(buildOffset(union, MERGE_OFFSET_M), -MERGE_INSET_M)} AS merged
       WHERE ST_NumGeometries(merged::geometry) = 1
         AND ST_NumGeometries(${buildOffset(sql`merged`, -CORNER_CONTACT_OFFSET_M)}::geometry) = 1`);
     if (rows.length === 0) throw createNotTouchingError();
