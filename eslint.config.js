@@ -95,6 +95,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       // tsc covers these rules, and each of them parses every imported package.
       'import/default': 'off',
       'import/named': 'off',

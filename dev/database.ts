@@ -51,8 +51,9 @@ export async function createDatabase(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const existing = await runQuery(adminUrl, 'SELECT FROM pg_database WHERE datname = $1', [name]);
   try {
-    if (existing.rowCount === 0)
+    if (existing.rowCount === 0) {
       await runQuery(adminUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+    }
     await runQuery(databaseUrl, 'CREATE EXTENSION IF NOT EXISTS postgis');
   } catch (error) {
     throw new SetupError(

@@ -76,11 +76,13 @@ Windrow is running. Ctrl-C stops it.
 `);
 }
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => void exitWithChildren(0));
+}
 try {
-  for (const [name, port] of Object.entries({ PORT, METRO_PORT, PREVIEW_PORT }))
+  for (const [name, port] of Object.entries({ PORT, METRO_PORT, PREVIEW_PORT })) {
     await requireFreePort(name, port);
+  }
   await createDatabase(getDatabaseUrl());
   await startProcesses();
   printSummary();

@@ -84,8 +84,9 @@ export class ApiClient {
   ): Promise<string> {
     return this.tokenMutex.runExclusive(async () => {
       // The stored tokens may now belong to another user.
-      if (sessionGeneration !== this.sessionGeneration)
+      if (sessionGeneration !== this.sessionGeneration) {
         throw new DomainError('invalid_token', 'session ended while the request was in flight');
+      }
       const { accessToken, refreshToken } = await this.requireTokens();
       // Another request refreshed the token while this one waited for the mutex.
       if (accessToken !== refusedAccessToken) return accessToken;

@@ -24,8 +24,9 @@ export function hasErrorCode(error: unknown, code: ErrorCode): error is DomainEr
 export function readResponseBody<Body>({ status, data }: AxiosResponse): Body {
   const isSuccess = status >= 200 && status < 300;
   if (status === 204 || (isSuccess && typeof data === 'object' && data !== null)) return data;
-  if (isErrorBody(data))
+  if (isErrorBody(data)) {
     throw new DomainError(data.code, data.message, data.fieldErrors, data.details);
+  }
 
   // The reply came from a reverse proxy or a captive portal.
   const message = `status ${status} without an API reply`;

@@ -17,7 +17,8 @@ const replyEnvelopeSchema = z.object({
 
 export async function sendSyncRequest(api: ApiClient, request: SyncRequest): Promise<SyncReply> {
   const reply = await api.sendRequest<SyncReply>({ method: 'POST', url: '/sync', data: request });
-  if (!replyEnvelopeSchema.safeParse(reply).success)
+  if (!replyEnvelopeSchema.safeParse(reply).success) {
     throw new ConnectionError('POST /sync returned an invalid reply');
+  }
   return reply;
 }

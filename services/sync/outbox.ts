@@ -67,8 +67,9 @@ export async function recordResults(
       ),
     );
   for (const result of results) {
-    if (result.status === 'rejected')
+    if (result.status === 'rejected') {
       await orm.update(outbox).set({ error: result.error }).where(eq(outbox.id, result.id));
+    }
   }
   changedTables.add('outbox');
 }

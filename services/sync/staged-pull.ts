@@ -75,6 +75,7 @@ export async function commitStagedPages(
   await orm.delete(stagedPages);
 
   // A mutation that fails a rule here stays queued, because only the server rejects.
-  for (const mutation of await listPendingMutations(orm))
+  for (const mutation of await listPendingMutations(orm)) {
     await attemptLocalMutation(transaction, memberId, mutation);
+  }
 }

@@ -101,8 +101,9 @@ export class SyncEngine {
       if (isCommitted) await commitStagedPages(transaction, memberId, clock.getCurrentTime());
       return { isCommitted, remainingCount };
     });
-    if (isCommitted && (reply.isReset || state.isResetStaged))
+    if (isCommitted && (reply.isReset || state.isResetStaged)) {
       await database.truncateWriteAheadLog();
+    }
     this.isPanicPending = false;
     statusStore.setState({
       failure: null,
@@ -123,8 +124,9 @@ export class SyncEngine {
       return reply;
     } catch (error) {
       // Android reports a timeout as a network error, so any unanswered request on a network counts.
-      if (error instanceof ConnectionError && statusStore.getState().isNetworkConnected)
+      if (error instanceof ConnectionError && statusStore.getState().isNetworkConnected) {
         this.transferSize.recordFailure();
+      }
       if (!hasErrorCode(error, 'payload_too_large') || request.mutations.length === 0) throw error;
 
       if (request.mutations.length > 1) {

@@ -68,8 +68,9 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
       Array.from({ length: 4 }, () => sendSync(owner, { mutations: [payment] })),
     );
 
-    for (const { results } of replies)
+    for (const { results } of replies) {
       expect(results).toEqual([{ id: payment.id, status: 'applied' }]);
+    }
     expect(await owner.listRecords('ledgerEntries')).toMatchObject([{ amount: '-500.00' }]);
   });
 

@@ -10,8 +10,9 @@ import type { FakeCaller } from './fake-route';
 import { SYNC_ROUTE } from './fake-sync-route';
 
 function requireMembership({ member }: FakeCaller, groupId = member?.groupId) {
-  if (!member || groupId.toLowerCase() !== member.groupId)
+  if (!member || groupId.toLowerCase() !== member.groupId) {
     throw new DomainError('not_a_member', `caller is not an active member of group ${groupId}`);
+  }
 }
 
 class FakeApi {

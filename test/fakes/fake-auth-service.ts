@@ -16,18 +16,20 @@ export class FakeAuthService {
   >();
 
   signUp({ email, password }: Credentials) {
-    if (this.accountByEmail.has(email))
+    if (this.accountByEmail.has(email)) {
       throw new DomainError('already_exists', `email ${email} is registered`, {
         email: 'already_exists',
       });
+    }
     this.accountByEmail.set(email, { user: { id: randomUUID(), email }, password });
     return this.signIn({ email, password });
   }
 
   signIn({ email, password }: Credentials) {
     const account = this.accountByEmail.get(email);
-    if (account?.password !== password)
+    if (account?.password !== password) {
       throw new DomainError('invalid_credentials', 'email or password is incorrect');
+    }
     return this.issueTokens({ user: account.user, isRevoked: false, lastUsedToken: null });
   }
 
@@ -53,8 +55,9 @@ export class FakeAuthService {
 
   authenticateUser(authorizationHeader = '') {
     const session = this.sessionByAccessToken.get(authorizationHeader.replace('Bearer ', ''));
-    if (!session || session.isRevoked)
+    if (!session || session.isRevoked) {
       throw new DomainError('invalid_token', 'accessToken is unknown or revoked');
+    }
     return session.user;
   }
 

@@ -56,8 +56,9 @@ async function writeRecord(request: FakeRequest, operation: CrudOperation, input
 }
 
 async function runMutation({ database, member, params, body }: FakeRequest) {
-  if (!isMutationName(params.name))
+  if (!isMutationName(params.name)) {
     throw new DomainError('not_found', `mutation ${params.name} does not exist`);
+  }
   await database.runMutation(member.id, params.name, body);
   return { version: database.version };
 }

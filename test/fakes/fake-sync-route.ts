@@ -21,8 +21,9 @@ function groupReadableEntries(entries: StoreEntry[], member: Member) {
   for (const { collection, id, record } of entries) {
     const readableRecord = record && redactRecord(collection, record, member);
     if (readableRecord) (changes[collection] ??= []).push(readableRecord);
-    if (!record && hasAccess(member, getCollectionReadRule(collection)))
+    if (!record && hasAccess(member, getCollectionReadRule(collection))) {
       (deletions[collection] ??= []).push(id);
+    }
   }
   return { changes, deletions };
 }

@@ -23,8 +23,9 @@ export async function createOperatorPhone() {
 }
 
 export async function createFarmers(author: MutationAuthor, farmerCount: number) {
-  for (let index = 0; index < farmerCount; index += 1)
+  for (let index = 0; index < farmerCount; index += 1) {
     await createFarmer(author, { name: `Farmer ${index}` });
+  }
 }
 
 /** Like `createOperatorPhone`, with a log of 40 bales in the outbox. */

@@ -27,11 +27,12 @@ describe('a farmer edited on two offline phones', () => {
     await phones[1].submitMutation('updateFarmer', { id, notes: 'East gate' });
     await syncPhones(...phones);
 
-    for (const phone of phones)
+    for (const phone of phones) {
       expect(await phone.getRecord('farmers', id)).toMatchObject({
         phone: '05321112233',
         notes: 'East gate',
       });
+    }
   });
 
   describe.each([
@@ -48,8 +49,9 @@ describe('a farmer edited on two offline phones', () => {
       await renameFarmerInPast(phones[1], id, 'Later', 300_000);
       await syncPhones(...(order === 'last' ? phones : phones.toReversed()));
 
-      for (const phone of phones)
+      for (const phone of phones) {
         expect(await phone.getRecord('farmers', id)).toMatchObject({ name: 'Later' });
+      }
     });
   });
 });

@@ -40,11 +40,13 @@ describe('ledger entries from offline phones', () => {
       index < 3 ? sendRequest().then(throwTimeout) : sendRequest(),
     );
 
-    for (let index = 0; index < 3; index += 1)
+    for (let index = 0; index < 3; index += 1) {
       await expect(phone.runSync()).rejects.toThrow('timeout');
+    }
     await phone.runSync();
 
-    for (const reader of [owner, phone])
+    for (const reader of [owner, phone]) {
       expect(await reader.listRecords('ledgerEntries')).toMatchObject([{ amount: '-500.00' }]);
+    }
   });
 });

@@ -51,7 +51,8 @@ describe('production logged on offline phones', () => {
     await owner.submitMutation(name, { id: job.id, ...fields });
     await phone.runSync();
 
-    for (const reader of [owner, phone])
+    for (const reader of [owner, phone]) {
       expect(await reader.getRecord('jobs', job.id)).toMatchObject({ producedQty: 40 });
+    }
   });
 });

@@ -44,8 +44,9 @@ async function createFarmerLostByRestore(ageDays = 0) {
   await phone.runSync();
   phone.device.clockOffsetMs = ageDays * 86_400_000;
   await phone.runSync();
-  for (const table of ['farmers', 'mutation_results'])
+  for (const table of ['farmers', 'mutation_results']) {
     await queryServerDatabase(`DELETE FROM ${table} WHERE group_id = $1`, [group.id]);
+  }
   await queryServerDatabase('UPDATE group_versions SET version = $2 WHERE group_id = $1', [
     group.id,
     group.version,
@@ -81,8 +82,9 @@ describe('a reset after a permission change', () => {
     await withdrawViewFinance();
     await phone.runSync();
 
-    for (const reader of [owner, phone])
+    for (const reader of [owner, phone]) {
       expect(await reader.getRecord('jobs', job.id)).toMatchObject({ producedQty: 65 });
+    }
   });
 
   it('discards the pages staged before it', async () => {

@@ -186,8 +186,9 @@ describe('sign-out', () => {
     };
 
     await switchUser(owner);
-    for (const reader of [owner, phone])
+    for (const reader of [owner, phone]) {
       expect(await reader.listRecords('productionLogs')).toEqual([]);
+    }
 
     await switchUser(operator);
     expect(await owner.listRecords('productionLogs')).toMatchObject([

@@ -68,8 +68,9 @@ describe('a mutation made during a sync', () => {
 
     await phone.runSync();
 
-    for (const reader of [owner, phone])
+    for (const reader of [owner, phone]) {
       expect(await reader.listRecords('farmers')).toMatchObject([{ id, name: 'Renamed' }]);
+    }
     expect(await phone.listOutboxEntries('pending')).toEqual([]);
   });
 

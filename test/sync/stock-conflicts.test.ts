@@ -49,8 +49,9 @@ describe('stock changed on two offline phones', () => {
 
     await syncPhones(phone, otherPhone);
 
-    for (const reader of [phone, otherPhone])
+    for (const reader of [phone, otherPhone]) {
       expect(await reader.getRecord('stacks', stack.id)).toMatchObject({ qty: 20 });
+    }
   });
 
   it('leaves 90 when both recount a stack of 100 as 90', async () => {
@@ -59,8 +60,9 @@ describe('stock changed on two offline phones', () => {
     for (const phone of phones) await recountStack(phone, stack, 100, 90);
     await syncPhones(...phones);
 
-    for (const reader of [owner, ...phones])
+    for (const reader of [owner, ...phones]) {
       expect(await reader.getRecord('stacks', stack.id)).toMatchObject({ qty: 90 });
+    }
   });
 });
 

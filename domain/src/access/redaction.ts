@@ -40,8 +40,9 @@ export function redactRecord<C extends Collection>(
   member: MemberAccess,
 ): RecordOf<C> | null {
   if (!hasAccess(member, getCollectionReadRule(collection))) return null;
-  if (collection === 'notifications' && (record as Notification).memberId !== member.id)
+  if (collection === 'notifications' && (record as Notification).memberId !== member.id) {
     return null;
+  }
 
   const failedRules = getFieldReadRules(collection).filter(([, rule]) => !hasAccess(member, rule));
   if (failedRules.length === 0) return record;

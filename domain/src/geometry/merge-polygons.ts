@@ -40,8 +40,9 @@ export function mergeTouchingPolygons(polygons: Polygon[]): Polygon {
   const unionPaths = rings.map((ring) => ring.slice(0, -1).map(projectVertex));
   const mergedPaths = offsetPaths(offsetPaths(unionPaths, MERGE_OFFSET_M), -MERGE_INSET_M);
   const shrunkPaths = offsetPaths(mergedPaths, -CORNER_CONTACT_OFFSET_M);
-  if (countOuterRings(mergedPaths) !== 1 || countOuterRings(shrunkPaths) !== 1)
+  if (countOuterRings(mergedPaths) !== 1 || countOuterRings(shrunkPaths) !== 1) {
     throw createNotTouchingError();
+  }
 
   const holes = mergedPaths.filter((path) => !isPositiveD(path));
   return {

@@ -53,10 +53,12 @@ export function measurePolygonArea(polygon: Polygon): number {
 /** The synchronous form of `GeometryEngine.validatePolygon`, for live previews. */
 export function validatePolygonShape(input: Polygon): Polygon {
   const polygon = normalizePolygon(input);
-  if (hasSelfIntersection(polygon) || hasMisplacedHole(polygon))
+  if (hasSelfIntersection(polygon) || hasMisplacedHole(polygon)) {
     throw createGeometryError('self_intersection');
-  if (measureEllipsoidalArea(polygon) < MIN_PARCEL_AREA_M2)
+  }
+  if (measureEllipsoidalArea(polygon) < MIN_PARCEL_AREA_M2) {
     throw createGeometryError('area_too_small');
+  }
   return polygon;
 }
 

@@ -97,8 +97,9 @@ describe('cancelAgreement', () => {
   it('undoes the charge once when two clients cancel concurrently', async () => {
     const { id } = await createAgreement(owner);
 
-    for (const client of [owner, owner.createOfflineClient()])
+    for (const client of [owner, owner.createOfflineClient()]) {
       await client.submitMutation('cancelAgreement', { id });
+    }
 
     expect(await group.listRecords('ledgerEntries')).toMatchObject([
       { amount: '4500.00' },

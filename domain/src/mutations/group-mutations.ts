@@ -50,8 +50,9 @@ export const groupMutations = {
     access: 'member',
     inputSchema: profileFieldsSchema.extend({ sharingLocation: z.boolean() }).partial(),
     async handleInput(context, changes) {
-      if (changes.machineId)
+      if (changes.machineId) {
         await requireRecord(context, 'machines', changes.machineId, 'machineId');
+      }
       await updateRecord(context, 'members', context.member.id, changes);
     },
   }),

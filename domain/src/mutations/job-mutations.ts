@@ -126,10 +126,12 @@ export const jobMutations = {
       const changes: Partial<Job> = omitSupersededChanges(context, job, input);
       const { parcelId, seasonId, machineIds = [], operatorIds } = changes;
       await requireRecords(context, 'machines', machineIds, 'machineIds');
-      if (parcelId)
+      if (parcelId) {
         changes.parcelId = (await requireCurrentParcel(context, parcelId, 'parcelId')).id;
-      if (seasonId && seasonId !== job.seasonId)
+      }
+      if (seasonId && seasonId !== job.seasonId) {
         changes.productId = await resolveSeasonChange(context, job, seasonId);
+      }
       if (operatorIds) {
         await assignOperators(
           context,

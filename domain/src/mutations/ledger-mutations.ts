@@ -98,8 +98,9 @@ export const ledgerMutations = {
     inputSchema: idInputSchema.extend({ reason: noteSchema }),
     async handleInput(context, { id, reason }) {
       const entry = await requireRecord(context, 'ledgerEntries', id);
-      if (!isReversibleEntry(entry))
+      if (!isReversibleEntry(entry)) {
         throw new DomainError('invalid_state', `ledger entry ${id} is a charge or a reversal`);
+      }
       if (await hasRecord(context, 'ledgerEntries', { reversedEntryId: id })) {
         throw new DomainError('invalid_state', `ledger entry ${id} is already reversed`);
       }

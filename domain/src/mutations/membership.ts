@@ -104,8 +104,9 @@ export async function requireActiveMember(
 ): Promise<Member> {
   const { data: id } = idSchema.safeParse(memberId);
   const member = id ? await store.getRecord('members', id) : null;
-  if (member?.status !== 'active')
+  if (member?.status !== 'active') {
     throw new DomainError('not_found', 'memberId is not an active member of the group');
+  }
   return member;
 }
 
@@ -117,8 +118,9 @@ export async function updateMemberAccess(
 ): Promise<Member> {
   requireAccess(context.member, 'owner');
   const member = await requireActiveMember(context, memberId);
-  if (member.role === 'owner')
+  if (member.role === 'owner') {
     throw new DomainError('ownership_transfer_required', `member ${member.id} is the owner`);
+  }
 
   const roleDefaults = role && role !== member.role ? DEFAULT_PERMISSIONS[role] : undefined;
   return writeFields(context, 'members', member, {

@@ -39,8 +39,9 @@ export const mergeMutations = {
       const { farmerId } = sources[0];
       for (const source of sources) {
         if (source.farmerId !== farmerId) throw createFieldError('parcelIds', 'farmer_mismatch');
-        if (source.status === 'archived')
+        if (source.status === 'archived') {
           throw new DomainError('invalid_state', `parcel ${source.id} is archived`);
+        }
       }
 
       const polygon = await context.geometryEngine.mergePolygons(

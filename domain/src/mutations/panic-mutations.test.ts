@@ -60,8 +60,9 @@ describe('panic mutations', () => {
   it('records each acknowledging member once', async () => {
     const { id } = await raisePanic();
 
-    for (const member of [owner, members.operator, owner])
+    for (const member of [owner, members.operator, owner]) {
       await member.submitMutation('acknowledgePanic', { id });
+    }
 
     expect(await group.getRecord('panicEvents', id)).toMatchObject({
       acknowledgedMemberIds: [owner.id, members.operator.id],
@@ -71,8 +72,9 @@ describe('panic mutations', () => {
   it.each(['sender', 'manager', 'owner'])('keeps the first resolution, by the %s', async (name) => {
     const { id } = await raisePanic();
 
-    for (const member of [members[name], owner])
+    for (const member of [members[name], owner]) {
       await member.submitMutation('resolvePanic', { id });
+    }
 
     expect(await group.getRecord('panicEvents', id)).toMatchObject({
       resolvedBy: members[name].id,

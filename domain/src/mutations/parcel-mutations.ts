@@ -76,8 +76,9 @@ export const parcelMutations = {
     async handleInput(context, { id, ...input }) {
       const parcel = await requireCurrentParcel(context, id, 'id');
       // Restoring or reshaping a merge source would count its land twice.
-      if (parcel.id !== id)
+      if (parcel.id !== id) {
         throw new DomainError('invalid_state', `parcel ${id} is merged into parcel ${parcel.id}`);
+      }
 
       const changes = omitSupersededChanges(context, parcel, input);
       if (changes.farmerId && changes.farmerId !== parcel.farmerId) {

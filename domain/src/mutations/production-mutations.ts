@@ -80,8 +80,9 @@ export const productionMutations = {
       const log = await requireRecord(context, 'productionLogs', id);
       if (log.memberId !== context.member.id) requireAccess(context.member, ['manage_jobs']);
       if (hasConcurrentEdit(context, log, 'voidedAt')) return;
-      if (log.voidedAt)
+      if (log.voidedAt) {
         throw new DomainError('invalid_state', `production log ${id} is already voided`);
+      }
 
       const job = await requireRecord(context, 'jobs', log.jobId);
       const isLate =

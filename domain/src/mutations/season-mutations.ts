@@ -109,8 +109,9 @@ export const seasonMutations = {
     inputSchema: idInputSchema,
     async handleInput(context, { id }) {
       const season = await requireRecord(context, 'seasons', id);
-      if (season.status === 'archived')
+      if (season.status === 'archived') {
         throw new DomainError('invalid_state', `season ${id} is archived`);
+      }
       if (season.active) return;
       const [activeSeason] = await context.store.findRecords('seasons', {
         productId: season.productId,

@@ -173,8 +173,9 @@ describe('cancelShipment', () => {
     const source = await createStack(owner, { qty: 50 });
     const { id } = await createShipment(owner, { source, qty: 30 });
 
-    for (const client of [owner, owner.createOfflineClient()])
+    for (const client of [owner, owner.createOfflineClient()]) {
       await client.submitMutation('cancelShipment', { id });
+    }
 
     expect(await group.listRecords('stockMovements')).toMatchObject([
       { qtyDelta: 50 },

@@ -54,8 +54,9 @@ async function completeFieldPairs(
 
   // An omitted priceUnit means the product's unit, which must not silently replace a per-tonne price.
   const { unit } = await requireRecord(context, 'products', shipment.productId);
-  if (changes.unitPrice && !priceUnit && shipment.priceUnit !== unit)
+  if (changes.unitPrice && !priceUnit && shipment.priceUnit !== unit) {
     throw createFieldError('priceUnit', 'required');
+  }
   return { ...changes, priceUnit: priceUnit ?? unit };
 }
 
@@ -65,8 +66,9 @@ async function changeDeliveryTime(
   deliveredAt: string,
   note: string | null,
 ): Promise<void> {
-  if (!shipment.deliveredAt)
+  if (!shipment.deliveredAt) {
     throw new DomainError('invalid_state', `shipment ${shipment.id} is not delivered`);
+  }
   const { timeZone } = context.group;
   if (getCalendarDate(deliveredAt, timeZone) > getCalendarDate(context.occurredAt, timeZone)) {
     throw createFieldError('deliveredAt', 'in_future');
@@ -124,11 +126,12 @@ export const shipmentCorrectionMutations = {
       const shipment = await requireRecord(context, 'shipments', id);
       if (hasConcurrentEdit(context, shipment, 'reversedAt')) return;
       requireNotVoid(shipment);
-      if (shipment.state === 'loaded')
+      if (shipment.state === 'loaded') {
         throw new DomainError(
           'invalid_state',
           `shipment ${id} is in state loaded; use cancelShipment`,
         );
+      }
       await saveShipmentChanges(context, shipment, { reversedAt: context.occurredAt }, reason);
     },
   }),

@@ -83,8 +83,9 @@ describe('deliverShipment', () => {
   it('posts one charge for two concurrent deliveries', async () => {
     const { id } = await createShipment(owner, { driverId: driver.id });
 
-    for (const client of [owner, driver.createOfflineClient()])
+    for (const client of [owner, driver.createOfflineClient()]) {
       await startAndDeliverShipment(client, id);
+    }
 
     expect(await group.listRecords('ledgerEntries')).toMatchObject([{ amount: '2000.00' }]);
   });

@@ -114,8 +114,9 @@ export const shipmentDrivingMutations = {
         .toNumber();
       if (netTonnes <= 0) throw createFieldError('tareKg', 'tare_not_below_gross');
       if (shipment.state === 'delivered') {
-        if (!hasConcurrentEdit(context, shipment, 'state'))
+        if (!hasConcurrentEdit(context, shipment, 'state')) {
           throw new DomainError('invalid_state', `shipment ${id} is already delivered`);
+        }
         await notifyConflict(context, id);
       }
 

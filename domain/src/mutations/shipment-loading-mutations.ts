@@ -109,8 +109,9 @@ export const shipmentLoadingMutations = {
         templateShipmentId,
         'templateShipmentId',
       );
-      if (template.driverId !== context.member.id)
+      if (template.driverId !== context.member.id) {
         requireAccess(context.member, ['manage_shipments']);
+      }
       await insertShipment(context, { ...template, id, qty });
     },
   }),

@@ -15,8 +15,9 @@ import { requireRecord, writeFields } from './core/record-operations';
 type ShipmentFields = FieldsOf<'shipments'>;
 
 export function requireNotVoid(shipment: Shipment): void {
-  if (isShipmentVoid(shipment))
+  if (isShipmentVoid(shipment)) {
     throw new DomainError('invalid_state', `shipment ${shipment.id} is cancelled or reversed`);
+  }
 }
 
 export async function requireValidDestination(
@@ -37,8 +38,9 @@ export async function requireValidPricing(
   shipment: ShipmentFields,
 ): Promise<void> {
   const { unit } = await requireRecord(context, 'products', shipment.productId, 'productId');
-  if (unit === 'tonne' && shipment.priceUnit === 'bale')
+  if (unit === 'tonne' && shipment.priceUnit === 'bale') {
     throw createFieldError('priceUnit', 'invalid_value');
+  }
   if (shipment.destType !== 'customer') return;
 
   // A redacted unitPrice is undefined and passes, because only the server can check it.

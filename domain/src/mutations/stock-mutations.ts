@@ -87,11 +87,13 @@ export const stockMutations = {
       note: optionalNoteSchema,
     }),
     async handleInput(context, { id, stackId, qtyDelta, reason, expectedQty = null, note = null }) {
-      if (reason === 'opening' && qtyDelta < 0)
+      if (reason === 'opening' && qtyDelta < 0) {
         throw createFieldError('qtyDelta', 'must_be_positive');
+      }
       if (reason === 'loss' && qtyDelta > 0) throw createFieldError('qtyDelta', 'must_be_negative');
-      if (reason === 'recount' && expectedQty === null)
+      if (reason === 'recount' && expectedQty === null) {
         throw createFieldError('expectedQty', 'required');
+      }
 
       const stack = await requireRecord(context, 'stacks', stackId, 'stackId');
       if (expectedQty !== null && expectedQty !== stack.qty) {

@@ -8,10 +8,12 @@ import { reconcileStock, type StockChange } from './stock-postings';
 function getExpectedStockChanges(shipment: Shipment): StockChange[] {
   if (isShipmentVoid(shipment)) return [];
   const changes: StockChange[] = [];
-  if (shipment.sourceType === 'stack')
+  if (shipment.sourceType === 'stack') {
     changes.push({ stackId: shipment.sourceId, qtyDelta: -shipment.qty });
-  if (shipment.destType === 'stack' && shipment.state === 'delivered')
+  }
+  if (shipment.destType === 'stack' && shipment.state === 'delivered') {
     changes.push({ stackId: shipment.destId, qtyDelta: shipment.qty });
+  }
   return changes;
 }
 

@@ -22,10 +22,11 @@ export class AuthService {
       .values({ email, passwordHash: await hashPassword(password) })
       .onConflictDoNothing()
       .returning({ id: users.id });
-    if (!user)
+    if (!user) {
       throw new DomainError('already_exists', 'email is already registered', {
         email: 'already_exists',
       });
+    }
     return this.sessions.createSession(user.id);
   }
 

@@ -43,8 +43,9 @@ export class SessionService {
         .innerJoin(sessions, eq(sessions.id, refreshTokens.sessionId))
         .where(and(eq(refreshTokens.tokenHash, tokenHash), gt(refreshTokens.expiresAt, sql`now()`)))
         .for('update', { of: sessions });
-      if (!row || ![tokenHash, row.parentTokenHash].includes(row.session.lastUsedTokenHash))
+      if (!row || ![tokenHash, row.parentTokenHash].includes(row.session.lastUsedTokenHash)) {
         return null;
+      }
 
       const sessionId = row.session.id;
       await transaction

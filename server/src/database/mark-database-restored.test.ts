@@ -27,7 +27,8 @@ describe('markDatabaseRestored', () => {
     await markDatabaseRestored(databaseUrl);
     await phone.runSync();
 
-    for (const reader of [owner, phone])
+    for (const reader of [owner, phone]) {
       expect((await reader.getRecord('farmers', id)).version).toBeGreaterThan(minimumVersion);
+    }
   });
 });

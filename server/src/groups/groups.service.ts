@@ -33,8 +33,9 @@ async function requireNoActiveMembership(
     members,
     and(eq(members.userId, userId), eq(members.status, 'active')),
   );
-  if (membershipCount > 0)
+  if (membershipCount > 0) {
     throw new DomainError('already_exists', `user ${userId} already has an active membership`);
+  }
 }
 
 @Injectable()

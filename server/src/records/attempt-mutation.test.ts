@@ -21,8 +21,9 @@ function failNextInsert(group, table, conditionName) {
 
 async function queueBatchWithFailingCustomer(conditionName) {
   const { group, owner, phone } = await createOwnerPhone();
-  for (const createRecord of [createFarmer, createCustomer, createFarmer])
+  for (const createRecord of [createFarmer, createCustomer, createFarmer]) {
     await createRecord(phone);
+  }
   await failNextInsert(group, 'customers', conditionName);
   return { owner, phone };
 }

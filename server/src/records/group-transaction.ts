@@ -25,8 +25,9 @@ export class GroupTransaction {
   async createContext(memberId: string, origin?: MutationOrigin): Promise<MutationContext> {
     const group = await this.store.getRecord('groups', this.groupId);
     const member = await this.store.getRecord('members', memberId);
-    if (!group || !member)
+    if (!group || !member) {
       throw new DomainError('not_a_member', `member ${memberId} is not in group ${this.groupId}`);
+    }
 
     const baseVersion = this.version;
     this.version += 1;

@@ -24,8 +24,9 @@ export class GroupWriteService {
   ): Promise<Result> {
     return this.runWrite(groupId, async (transaction) => {
       const member = await transaction.store.getRecord('members', id);
-      if (member?.status !== 'active')
+      if (member?.status !== 'active') {
         throw new DomainError('not_a_member', `member ${id} is removed`);
+      }
       return performWrite(transaction);
     });
   }

@@ -116,8 +116,9 @@ async function readDeletions(
   const deletions: RecordDeletions = {};
   for (const { collection, id } of rows) {
     const isRecreated = changes[collection]?.some((record) => record.id === id);
-    if (!isRecreated && hasAccess(member, getCollectionReadRule(collection)))
+    if (!isRecreated && hasAccess(member, getCollectionReadRule(collection))) {
       (deletions[collection] ??= []).push(id);
+    }
   }
   return deletions;
 }

@@ -45,8 +45,9 @@ export function shouldTransition<R extends Job | Shipment>(
   { sourceStates, reachedStates }: StateTransition<R['state']>,
 ): boolean {
   if (sourceStates.includes(record.state)) return true;
-  if (reachedStates.includes(record.state) && hasConcurrentEdit(context, record, 'state'))
+  if (reachedStates.includes(record.state) && hasConcurrentEdit(context, record, 'state')) {
     return false;
+  }
   throw new DomainError(
     'invalid_state',
     `record ${record.id} cannot move from state ${record.state} to ${reachedStates[0]}`,

@@ -17,10 +17,11 @@ describe('AuthenticationGuard', () => {
     const privatePaths = Object.keys(paths).filter((path) => !/^\/(auth|health)/.test(path));
 
     for (const path of privatePaths) {
-      for (const method of Object.keys(paths[path]))
+      for (const method of Object.keys(paths[path])) {
         expect(await sendPublicRequest(method, path), `${method} ${path}`).toMatchObject(
           INVALID_TOKEN,
         );
+      }
     }
   });
 
@@ -74,8 +75,9 @@ describe('the rate limit per address', () => {
     const baseURL = await startAdditionalServer({ AUTH_RATE_LIMIT_PER_MINUTE: '2' });
     const statuses = [];
 
-    for (const route of ['signup', 'signin', 'signin', 'refresh'])
+    for (const route of ['signup', 'signin', 'signin', 'refresh']) {
       statuses.push((await sendPublicRequest('POST', `/auth/${route}`, {}, { baseURL })).status);
+    }
 
     expect(statuses).toEqual([422, 422, 429, 422]);
   });
