@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/design-tokens';
+import { createStyleHook } from '@/contexts/theme-context';
+
+import { Column, Row } from './layout';
+import { Typography } from './typography';
+
+/** A bar that pins a screen's main action above the home indicator. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = Math.max(SPACING.lg, useSafeAreaInsets().bottom + SPACING.sm);
+  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+}
+
+export function ScrollScreen({
+  children,
+  footer,
+}: {
+  children: ReactNode;
+  footer?: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Column isFlexible>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !footer && { paddingBottom: SPACING.lg + bottom }]}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </Column>
+  );
+}
+
+/** The first element of a detail screen. */
+export function DetailHeading({
+  title,
+  subtitle,
+  badge,
+}: {
+  title: string;
+  subtitle?: string | null;
+  badge?: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap="xs">
+      <Row isSpread>
+        <Typography role="heading" variant="pageTitle">
+          {title}
+        </Typography>
+        {badge}
+      </Row>
+      {subtitle ? (
+        <Typography variant="small" tone="muted">
+          {subtitle}
+        </Typography>
+      ) : null}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  content: { padding: SPACING.lg, gap: SPACING.lg },
+  footer: {
+    padding: SPACING.lg,
+    gap: SPACING.sm,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

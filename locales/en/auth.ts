@@ -1,0 +1,43 @@
+export const auth = {
+  email: 'E-mail',
+  password: 'Password',
+  signOut: 'Sign out',
+  sessionExpired: 'Please sign in again. Changes that were not sent are still on this phone.',
+  signin: {
+    title: 'Welcome back',
+    subtitle: 'Your fields, loads and accounts, with or without signal.',
+    submit: 'Sign in',
+    footer: 'New here? Create an account',
+  },
+  signup: {
+    title: 'Create your account',
+    subtitle: 'Then start your own work group or join your crew.',
+    submit: 'Create account',
+    footer: 'Have an account? Sign in',
+  },
+  group: {
+    title: 'Your work group',
+    subtitle: 'Start one for your business, or join with the code from your owner.',
+    tabs: {
+      create: 'Start a group',
+      join: 'Join with a code',
+    },
+    name: 'Business name',
+    currencyHint:
+      'Three letters, such as TRY or EUR. It is fixed after your first charge or payment.',
+    create: 'Create group',
+    inviteCode: 'Invite code',
+    inviteCodeHint: '6 letters and digits',
+    join: 'Join group',
+  },
+  unsentWarning: {
+    title_one: '{{count}} change is only on this phone',
+    title_other: '{{count}} changes are only on this phone',
+    message: 'Your crew will not see this work until you sign in on this phone again.',
+    confirm: 'Sign out anyway',
+  },
+  storageUnavailable: {
+    title: 'Windrow cannot open its data',
+    message: 'Nothing was deleted. Unlock the phone, check that it has free space and try again.',
+  },
+};

@@ -1,0 +1,16 @@
+export { agreements } from './agreements';
+export { auth } from './auth';
+export { common } from './common';
+export { errors } from './errors';
+export { fields } from './fields';
+export { jobs } from './jobs';
+export { ledger } from './ledger';
+export { machines } from './machines';
+export { map } from './map';
+export { mutations } from './mutations';
+export { parcels } from './parcels';
+export { profile } from './profile';
+export { records } from './records';
+export { seasons } from './seasons';
+export { shipments } from './shipments';
+export { sync } from './sync';

@@ -1,0 +1,30 @@
+export const ledger = {
+  accounts: 'Accounts',
+  customers: 'Customers',
+  customersHint: 'Deliveries, payments and balances',
+  farmers: 'Farmers',
+  farmersHint: 'Land, agreements and balances',
+  title: 'Ledger',
+  empty: 'No entries yet',
+  emptyHint: {
+    customer: 'Deliver a shipment or add a payment.',
+    farmer: 'Add an agreement or a payment.',
+  },
+  addPayment: 'Add payment',
+  paymentKind: 'Direction',
+  method: 'Method',
+  afterPayment: 'After {{amount}}',
+  balanceAfter: 'Balance {{amount}}',
+  kinds: {
+    shipment_charge: 'Delivery',
+    agreement_charge: 'Agreement',
+    payment: 'Payment received',
+    payment_to_farmer: 'Payment made',
+    adjustment: 'Adjustment',
+  },
+  methods: {
+    cash: 'Cash',
+    transfer: 'Transfer',
+    cheque: 'Cheque',
+  },
+};

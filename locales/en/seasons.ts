@@ -1,0 +1,19 @@
+export const seasons = {
+  title: 'Seasons & Products',
+  active: 'Active',
+  activate: 'Make this the active season',
+  isActive: 'This is the product’s active season.',
+  nameHint: 'The year, or a cut such as “Second cut”',
+  unit: 'Unit',
+  countedIn: {
+    bale: 'Counted in bales',
+    tonne: 'Weighed in tonnes',
+  },
+  presetsTitle: 'What do you make?',
+  presetsHint: 'One tap adds the product and this year’s season.',
+  presets: {
+    roundBale: 'Round bale',
+    squareBale: 'Square bale',
+    silage: 'Silage',
+  },
+};
