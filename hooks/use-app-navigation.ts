@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { useContext } from 'react';
+
+import { RouteNamesContext } from '@/contexts/routes-context';
+
+export type RouteName = keyof ReactNavigation.RootParamList;
+export type RouteParams = { [Name in RouteName]: ReactNavigation.RootParamList[Name] };
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+
+/** `id` edits a record. `newId` creates one with that id, so that the calling picker can select it. */
+export interface RecordFormParams {
+  id?: string;
+  newId?: string;
+}
+
+export type GetLink = <Name extends RouteName>(
+  name: Name,
+  ...params: undefined extends RouteParams[Name] ? [RouteParams[Name]?] : [RouteParams[Name]]
+) => (() => void) | undefined;
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation();
+}
+
+/** `getLink` returns a press handler, or undefined when the member may not open the route. */
+export function useLinks(): GetLink {
+  const navigation = useAppNavigation();
+  const routeNames = useContext(RouteNamesContext);
+  return (name, ...[params]) =>
+    routeNames.has(name)
+      ? () => navigation.dispatch({ type: 'NAVIGATE', payload: { name, params } })
+      : undefined;
+}

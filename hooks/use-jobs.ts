@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ProductionLog } from '@windrow/domain';
+
+import {
+  jobDetailQuery,
+  jobListQuery,
+  productionLogListQuery,
+  sourceJobsQuery,
+  type JobDetail,
+  type JobFilter,
+  type JobItem,
+} from '@/services/database/queries/job-queries';
+
+import { useLocalList, useLocalQuery, type LocalList } from './use-local-query';
+
+export function useJobList(filter: JobFilter): LocalList<JobItem> {
+  return useLocalList(jobListQuery, filter);
+}
+
+export function useSourceJobs(): UseQueryResult<JobItem[]> {
+  return useLocalQuery(sourceJobsQuery, null);
+}
+
+export function useJobDetail(id: string): UseQueryResult<JobDetail | null> {
+  return useLocalQuery(jobDetailQuery, id);
+}
+
+export function useProductionLogs(jobId: string): LocalList<ProductionLog> {
+  return useLocalList(productionLogListQuery, { jobId });
+}

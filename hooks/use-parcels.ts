@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  farmerLandQuery,
+  mapParcelsQuery,
+  parcelDetailQuery,
+  parcelListQuery,
+  type FarmerLand,
+  type ParcelDetail,
+  type ParcelItem,
+} from '@/services/database/queries/parcel-queries';
+import type { DirectoryFilter } from '@/services/database/queries/record-queries';
+
+import { useLocalList, useLocalQuery, type LocalList } from './use-local-query';
+
+export function useParcelList(filter: DirectoryFilter): LocalList<ParcelItem> {
+  return useLocalList(parcelListQuery, filter);
+}
+
+export function useMapParcels(): UseQueryResult<ParcelItem[]> {
+  return useLocalQuery(mapParcelsQuery, null);
+}
+
+export function useParcelDetail(id: string): UseQueryResult<ParcelDetail | null> {
+  return useLocalQuery(parcelDetailQuery, id);
+}
+
+export function useFarmerLand(farmerId: string): UseQueryResult<FarmerLand> {
+  return useLocalQuery(farmerLandQuery, farmerId);
+}

@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { DomainError, getFieldErrorCode } from '@windrow/domain';
+import { useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { useErrorText } from './use-error-text';
+
+interface SchemaFormOptions<Input extends FieldValues, Output extends FieldValues> {
+  /** A schema from the domain, so that the form and the server share each rule. */
+  schema: z.ZodType<Output, Input>;
+  defaultValues: DefaultValues<NoInfer<Input>>;
+  /** `changedValues` holds only the fields that the user edited, which is what an update sends. */
+  onSubmit(values: Output, changedValues: Partial<Output>): Promise<unknown>;
+}
+
+export interface FormSubmission {
+  submitForm(): Promise<void>;
+  isSubmitting: boolean;
+  isSaved: boolean;
+  isDirty: boolean;
+  /** The reason why the last submit failed. */
+  errorText: string | null;
+}
+
+export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
+  Input,
+  unknown,
+  Output
+> & { submission: FormSubmission };
+
+export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
+  const { t } = useTranslation();
+  const { getErrorText } = useErrorText();
+  const form = useForm<Input, unknown, Output>({
+    defaultValues,
+    resolver: zodResolver(schema, { error: getFieldErrorCode }),
+  });
+  const { dirtyFields, isSubmitting } = form.formState;
+  const [errorText, setErrorText] = useState<string | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const isRunning = useRef(false);
+
+  async function saveValues(values: Output): Promise<void> {
+    const changedEntries = Object.entries(values).filter(
+      ([field]) => form.getFieldState(field as Path<Input>).isDirty,
+    );
+    try {
+      await onSubmit(values, Object.fromEntries(changedEntries) as Partial<Output>);
+      setIsSaved(true);
+    } catch (error) {
+      const fieldErrors =
+        error instanceof DomainError ? Object.entries(error.fieldErrors ?? {}) : [];
+      const visibleErrors = fieldErrors.filter(([field]) => field in values);
+      for (const [field, code] of visibleErrors) {
+        form.setError(field as Path<Input>, { message: code });
+      }
+      setErrorText(visibleErrors.length > 0 ? t('errors.checkFields') : getErrorText(error));
+    }
+  }
+
+  async function submitForm(): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setErrorText(null);
+    await form.handleSubmit(saveValues, () => setErrorText(t('errors.checkFields')))();
+    isRunning.current = false;
+  }
+
+  const isDirty = Object.keys(dirtyFields).length > 0;
+  return { ...form, submission: { submitForm, isSubmitting, isSaved, isDirty, errorText } };
+}

@@ -1,0 +1,111 @@
+import type { Job, JobState, Machine, Product, ProductionLog } from '@windrow/domain';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+
+import type { LocalOrm } from '../local-database';
+import type { LocalListQuery, LocalQuery } from '../local-query';
+import { buildFilterCondition, getRecords, NO_LIMIT } from '../record-rows';
+import { farmers, jobs, parcels, productionLogs, products, seasons } from '../schema';
+import { buildSearchCondition } from '../text-keys';
+
+export interface JobItem extends Job {
+  parcelName: string;
+  areaM2: number;
+  farmerName: string;
+  seasonName: string;
+  product: Product;
+}
+
+export interface JobDetail extends JobItem {
+  machines: Machine[];
+}
+
+export interface JobFilter {
+  searchText: string;
+  state?: JobState;
+  operatorId?: string;
+}
+
+const JOB_ITEM_TABLES = ['jobs', 'parcels', 'farmers', 'seasons', 'products'] as const;
+const LISTED_STATE_ORDER: JobState[] = ['in_progress', 'planned', 'done', 'cancelled'];
+
+/** Returns the matching jobs, newest first. */
+export async function selectJobItems(
+  orm: LocalOrm,
+  condition: SQL | undefined,
+  limit = NO_LIMIT,
+): Promise<JobItem[]> {
+  const rows = await orm
+    .select({
+      job: jobs.data,
+      parcelName: parcels.name,
+      areaM2: parcels.areaM2,
+      farmerName: farmers.name,
+      seasonName: seasons.name,
+      product: products.data,
+    })
+    .from(jobs)
+    .innerJoin(parcels, eq(parcels.id, jobs.parcelId))
+    .innerJoin(farmers, eq(farmers.id, parcels.farmerId))
+    .innerJoin(seasons, eq(seasons.id, jobs.seasonId))
+    .innerJoin(products, eq(products.id, jobs.productId))
+    .where(condition)
+    .orderBy(desc(jobs.createdAt))
+    .limit(limit);
+  return rows.map(({ job, ...related }) => ({ ...job, ...related }));
+}
+
+export const jobListQuery: LocalListQuery<JobFilter, JobItem> = {
+  name: 'jobList',
+  tables: JOB_ITEM_TABLES,
+  async readResult(orm, { searchText, state, operatorId, limit }) {
+    const condition = and(
+      buildFilterCondition('jobs', { operatorIds: operatorId }),
+      buildSearchCondition(searchText, parcels.searchKey, farmers.searchKey, products.searchKey),
+    );
+    const items: JobItem[] = [];
+    for (const listedState of state ? [state] : LISTED_STATE_ORDER) {
+      items.push(
+        ...(await selectJobItems(
+          orm,
+          and(eq(jobs.state, listedState), condition),
+          limit - items.length,
+        )),
+      );
+    }
+    return items;
+  },
+};
+
+/** The jobs that have started, and so can be the source of a shipment. */
+export const sourceJobsQuery: LocalQuery<null, JobItem[]> = {
+  name: 'sourceJobs',
+  tables: JOB_ITEM_TABLES,
+  readResult: (orm) =>
+    selectJobItems(
+      orm,
+      sql`${inArray(jobs.state, ['in_progress', 'done'])} OR ${jobs.data} ->> 'producedQty' > 0`,
+    ),
+};
+
+export const jobDetailQuery: LocalQuery<string, JobDetail | null> = {
+  name: 'jobDetail',
+  tables: [...JOB_ITEM_TABLES, 'machines'],
+  async readResult(orm, id) {
+    const [job] = await selectJobItems(orm, eq(jobs.id, id));
+    return job ? { ...job, machines: await getRecords(orm, 'machines', job.machineIds) } : null;
+  },
+};
+
+export const productionLogListQuery: LocalListQuery<{ jobId: string }, ProductionLog> = {
+  name: 'productionLogList',
+  tables: ['productionLogs'],
+  async readResult(orm, { jobId, limit }) {
+    const rows = await orm
+      .select({ log: productionLogs.data })
+      .from(productionLogs)
+      .where(eq(productionLogs.jobId, jobId))
+      .orderBy(desc(productionLogs.loggedAt))
+      .limit(limit);
+    return rows.map(({ log }) => log);
+  },
+};
