@@ -1,0 +1,21 @@
+import type { RecordFormParams } from '@/hooks/use-app-navigation';
+
+import type { RouteDefinition } from '../navigation/route-definition';
+import { JobDetailScreen } from './job-detail-screen';
+import { JobFormScreen } from './job-form-screen';
+
+export interface JobRouteParams {
+  JobDetail: { id: string };
+  JobForm: (RecordFormParams & { parcelId?: string }) | undefined;
+}
+
+export const jobRoutes: RouteDefinition[] = [
+  { name: 'JobDetail', component: JobDetailScreen, titleKey: 'jobs.detailTitle' },
+  {
+    name: 'JobForm',
+    component: JobFormScreen,
+    titleKey: 'jobs.create',
+    editTitleKey: 'jobs.edit',
+    access: ['manage_jobs'],
+  },
+];

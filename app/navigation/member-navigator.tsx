@@ -1,0 +1,17 @@
+import { hasAccess } from '@windrow/domain';
+import { useMemo, type ReactElement } from 'react';
+
+import { OfflineBanner } from '@/components/sync/offline-banner';
+import { useMembership } from '@/contexts/session-context';
+
+import { MEMBER_ROUTES } from './member-routes';
+import { RouteStack } from './route-stack';
+
+export function MemberNavigator(): ReactElement {
+  const { member } = useMembership();
+  const routes = useMemo(
+    () => MEMBER_ROUTES.filter(({ access = 'member' }) => hasAccess(member, access)),
+    [member],
+  );
+  return <RouteStack routes={routes} Frame={OfflineBanner} />;
+}

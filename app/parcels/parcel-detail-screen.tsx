@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AgreementCard } from '@/components/agreements/agreement-card';
+import {
+  Button,
+  DetailHeading,
+  QueryView,
+  RowGroup,
+  ScrollScreen,
+  Section,
+  ValueRow,
+} from '@/components/design-system';
+import { JobRow } from '@/components/jobs/job-row';
+import { buildParcelPolygon } from '@/components/map/parcel-shapes';
+import { HeaderAction } from '@/components/navigation/header-action';
+import { ShapePreview } from '@/components/parcels/shape-preview';
+import { ArchivedBadge } from '@/components/records/archived-badge';
+import { RemoveRecordButton } from '@/components/records/remove-record-button';
+import { useFormatter } from '@/contexts/session-context';
+import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
+import { useParcelDetail } from '@/hooks/use-parcels';
+import type { ParcelDetail } from '@/services/database/queries/parcel-queries';
+
+function ParcelDetailView({ parcel }: { parcel: ParcelDetail }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const getLink = useLinks();
+  const { id, farmerId } = parcel;
+  const isActive = parcel.status === 'active';
+  const createJob = isActive && getLink('JobForm', { parcelId: id });
+  const createAgreement = isActive
+    ? getLink('AgreementForm', { farmerId, parcelId: id })
+    : undefined;
+  return (
+    <ScrollScreen
+      footer={
+        createJob && <Button size="large" icon="add" label={t('jobs.create')} onPress={createJob} />
+      }
+    >
+      <HeaderAction
+        label={t('common.edit')}
+        onPress={isActive ? getLink('EditParcel', { id }) : undefined}
+      />
+      <DetailHeading title={parcel.name} badge={<ArchivedBadge record={parcel} />} />
+      <ShapePreview polygons={[buildParcelPolygon(parcel)]} />
+      <RowGroup>
+        <ValueRow label={t('parcels.area')} value={formatter.formatArea(parcel.areaM2)} />
+        <ValueRow
+          label={t('fields.farmerId')}
+          value={parcel.farmerName}
+          onPress={getLink('FarmerDetail', { id: farmerId })}
+        />
+      </RowGroup>
+      <Section
+        title={t('agreements.title')}
+        emptyText={t('agreements.empty')}
+        action={{ label: t('agreements.add'), onPress: createAgreement }}
+      >
+        {parcel.agreements.map((agreement) => (
+          <AgreementCard key={agreement.id} agreement={agreement} />
+        ))}
+      </Section>
+      <Section title={t('jobs.title')} emptyText={t('jobs.empty')}>
+        {parcel.jobs.map((job) => (
+          <JobRow key={job.id} job={job} />
+        ))}
+      </Section>
+      <RemoveRecordButton collection="parcels" record={parcel} />
+    </ScrollScreen>
+  );
+}
+
+export function ParcelDetailScreen({ route }: ScreenProps<'ParcelDetail'>): ReactElement {
+  return (
+    <QueryView result={useParcelDetail(route.params.id)}>
+      {(parcel) => <ParcelDetailView parcel={parcel} />}
+    </QueryView>
+  );
+}

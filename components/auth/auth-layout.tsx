@@ -1,0 +1,103 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
+
+import {
+  Button,
+  Column,
+  Row,
+  ScreenFooter,
+  Typography,
+  type ButtonAction,
+} from '@/components/design-system';
+import { SPACING } from '@/constants/design-tokens';
+import { DARK_PALETTE } from '@/constants/palettes';
+import { createStyleHook, useTheme } from '@/contexts/theme-context';
+import { useSetting } from '@/hooks/use-settings';
+
+import { FieldArtwork } from './field-artwork';
+
+const ARTWORK_HEIGHT = 240;
+const DOME_HEIGHT = 44;
+
+interface AuthLayoutProps {
+  title: string;
+  subtitle: string;
+  footerAction: ButtonAction;
+  children: ReactNode;
+}
+
+/** The frame of every screen before the user is in a group. */
+export function AuthLayout({
+  title,
+  subtitle,
+  footerAction,
+  children,
+}: AuthLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const [language, setLanguage] = useSetting('language');
+  const otherLanguage = language === 'en' ? 'tr' : 'en';
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <StatusBar style="light" />
+      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} style={styles.scroller}>
+        <View style={styles.artwork}>
+          <FieldArtwork />
+          <Row isSpread style={styles.brandRow}>
+            <Typography variant="display" style={styles.brand}>
+              {t('common.appName')}
+            </Typography>
+            <Button
+              kind="outline"
+              size="small"
+              icon="language"
+              label={t(`common.languages.${otherLanguage}`)}
+              onPress={() => setLanguage(otherLanguage)}
+            />
+          </Row>
+          <Svg
+            aria-hidden
+            width="100%"
+            height={DOME_HEIGHT}
+            viewBox="0 0 100 10"
+            preserveAspectRatio="none"
+            style={styles.dome}
+          >
+            <Path d="M0 10 V9 Q50 -9 100 9 V10 Z" fill={colors.surface} />
+          </Svg>
+        </View>
+        <Column gap="lg" style={styles.panel}>
+          <Column gap="xs">
+            <Typography role="heading" variant="display" style={styles.title}>
+              {title}
+            </Typography>
+            <Typography variant="small" tone="muted">
+              {subtitle}
+            </Typography>
+          </Column>
+          {children}
+        </Column>
+      </ScrollView>
+      <ScreenFooter>
+        <Button kind="text" {...footerAction} />
+      </ScreenFooter>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: DARK_PALETTE.colors.selectedSurface },
+  scroller: { backgroundColor: colors.surface },
+  artwork: { height: ARTWORK_HEIGHT },
+  brandRow: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
+  brand: { color: DARK_PALETTE.colors.text },
+  dome: { position: 'absolute', bottom: -1 },
+  panel: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+  title: { color: colors.title },
+}));

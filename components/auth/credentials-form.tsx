@@ -1,0 +1,48 @@
+import { signInSchema, signUpSchema } from '@windrow/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PasswordField, SubmitButton, TextField } from '@/components/forms';
+import { useRuntime } from '@/contexts/services-context';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import type { AuthenticationMode } from '@/services/api/account-api';
+
+export function CredentialsForm({ mode }: { mode: AuthenticationMode }): ReactElement {
+  const { t } = useTranslation();
+  const { account } = useRuntime();
+  const { control, setFocus, submission } = useSchemaForm({
+    schema: mode === 'signup' ? signUpSchema : signInSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: (credentials) => account.authenticateUser(mode, credentials),
+  });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="email"
+        label={t('auth.email')}
+        preset="email"
+        inputProps={{
+          kind: 'tinted',
+          icon: 'mail-outline',
+          returnKeyType: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: () => setFocus('password'),
+        }}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        isNew={mode === 'signup'}
+        inputProps={{
+          kind: 'tinted',
+          icon: 'lock-closed-outline',
+          returnKeyType: 'go',
+          onSubmitEditing: submission.submitForm,
+        }}
+      />
+      <SubmitButton submission={submission} label={t(`auth.${mode}.submit`)} />
+    </>
+  );
+}

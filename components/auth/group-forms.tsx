@@ -1,0 +1,87 @@
+import {
+  createGroupSchema,
+  DEFAULT_CURRENCY,
+  DEFAULT_TIME_ZONE,
+  joinGroupSchema,
+} from '@windrow/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SubmitButton, TextField } from '@/components/forms';
+import { useRuntime } from '@/contexts/services-context';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+
+export function CreateGroupForm(): ReactElement {
+  const { t } = useTranslation();
+  const { account, services } = useRuntime();
+  const { currencyCode, timeZone } = services.deviceLocale;
+  const { control, submission } = useSchemaForm({
+    schema: createGroupSchema,
+    defaultValues: {
+      name: '',
+      displayName: '',
+      currency: currencyCode ?? DEFAULT_CURRENCY,
+      timeZone: timeZone ?? DEFAULT_TIME_ZONE,
+    },
+    onSubmit: (input) => account.createGroup(input),
+  });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="displayName"
+        label={t('fields.displayName')}
+        preset="name"
+        inputProps={{ autoComplete: 'name' }}
+        isRequired
+      />
+      <TextField
+        control={control}
+        name="name"
+        label={t('auth.group.name')}
+        preset="name"
+        isRequired
+      />
+      <TextField
+        control={control}
+        name="currency"
+        label={t('fields.currency')}
+        hint={t('auth.group.currencyHint')}
+        preset="code"
+        isRequired
+      />
+      <SubmitButton submission={submission} label={t('auth.group.create')} />
+    </>
+  );
+}
+
+export function JoinGroupForm(): ReactElement {
+  const { t } = useTranslation();
+  const { account } = useRuntime();
+  const { control, submission } = useSchemaForm({
+    schema: joinGroupSchema,
+    defaultValues: { inviteCode: '', displayName: '' },
+    onSubmit: (input) => account.joinGroup(input),
+  });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="displayName"
+        label={t('fields.displayName')}
+        preset="name"
+        inputProps={{ autoComplete: 'name' }}
+        isRequired
+      />
+      <TextField
+        control={control}
+        name="inviteCode"
+        label={t('auth.group.inviteCode')}
+        hint={t('auth.group.inviteCodeHint')}
+        preset="code"
+        isRequired
+      />
+      <SubmitButton submission={submission} label={t('auth.group.join')} />
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import type { Polygon } from '@windrow/domain';
+
+import { FILL_ALPHA_HEX, PARCEL_COLORS } from '@/constants/map-tokens';
+import type { ParcelItem } from '@/services/database/queries/parcel-queries';
+import type { MapPolygon } from '@/services/map/map-component';
+
+export function buildMapPolygon(id: string, geometry: Polygon, color: string): MapPolygon {
+  return {
+    id,
+    geometry,
+    fillColor: `${color}${FILL_ALPHA_HEX}`,
+    strokeColor: color,
+    strokeWidth: 2,
+  };
+}
+
+export function buildParcelPolygon({ id, geometry, jobState }: ParcelItem): MapPolygon {
+  return buildMapPolygon(id, geometry, PARCEL_COLORS[jobState]);
+}

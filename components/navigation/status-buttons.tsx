@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/design-system';
+import { SyncButton } from '@/components/sync/sync-button';
+
+/** The buttons that every tab shows. */
+export function StatusButtons({ kind = 'plain' }: { kind?: 'plain' | 'floating' }): ReactElement {
+  return (
+    <Row gap="xs">
+      <SyncButton kind={kind} />
+    </Row>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '@/components/design-system';
+import { useLinks } from '@/hooks/use-app-navigation';
+import type { ParcelItem } from '@/services/database/queries/parcel-queries';
+
+import { ParcelRow } from './parcel-row';
+
+export function FarmerParcelsSection({
+  farmerId,
+  parcels,
+}: {
+  farmerId: string;
+  parcels: ParcelItem[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const getLink = useLinks();
+  return (
+    <Section
+      title={t('parcels.title')}
+      emptyText={t('records.empty.parcels')}
+      action={{ label: t('records.add.parcels'), onPress: getLink('ParcelForm', { farmerId }) }}
+    >
+      {parcels
+        .filter(({ status }) => status === 'active')
+        .map((parcel) => (
+          <ParcelRow key={parcel.id} parcel={parcel} />
+        ))}
+    </Section>
+  );
+}

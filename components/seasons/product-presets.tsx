@@ -1,0 +1,66 @@
+import { normalizeSearchText, type ProductUnit } from '@windrow/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Column, Row, Typography } from '@/components/design-system';
+import { useServices } from '@/contexts/services-context';
+import { useAction } from '@/hooks/use-action';
+import { useMutationQueue } from '@/hooks/use-mutations';
+import { useAllRecords } from '@/hooks/use-records';
+import { useToday } from '@/hooks/use-today';
+import { getCalendarYearSeason } from '@/lib/seasons';
+
+const PRESETS = [
+  { key: 'roundBale', unit: 'bale' },
+  { key: 'squareBale', unit: 'bale' },
+  { key: 'silage', unit: 'tonne' },
+] as const;
+
+/** Adds a common product and its season for this year in one tap. */
+export function ProductPresets(): ReactElement | null {
+  const { t } = useTranslation();
+  const { generateId } = useServices();
+  const queue = useMutationQueue();
+  const runAction = useAction();
+  const today = useToday();
+  const productKeys = useAllRecords('products').data?.map(({ name }) => normalizeSearchText(name));
+  const presets = PRESETS.map(({ key, unit }) => ({ name: t(`seasons.presets.${key}`), unit }));
+  const missingPresets = presets.filter(
+    ({ name }) => productKeys && !productKeys.includes(normalizeSearchText(name)),
+  );
+  if (missingPresets.length === 0) return null;
+
+  function addProduct(product: { name: string; unit: ProductUnit }): Promise<void> {
+    const productId = generateId();
+    return queue.submitMutations([
+      { name: 'createProduct', input: { id: productId, ...product } },
+      {
+        name: 'createSeason',
+        input: { id: generateId(), productId, ...getCalendarYearSeason(today) },
+      },
+    ]);
+  }
+
+  return (
+    <Card>
+      <Column>
+        <Typography variant="subheading">{t('seasons.presetsTitle')}</Typography>
+        <Typography variant="small" tone="muted">
+          {t('seasons.presetsHint')}
+        </Typography>
+      </Column>
+      <Row isWrapping>
+        {missingPresets.map((preset) => (
+          <Button
+            key={preset.name}
+            kind="tinted"
+            size="small"
+            icon="add"
+            label={preset.name}
+            onPress={() => runAction(() => addProduct(preset))}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { calculateShipmentCharge } from '@windrow/domain';
+import type { ReactElement } from 'react';
+
+import { Card, Column, Icon, Row, Touchable, Typography } from '@/components/design-system';
+import { useFormatter } from '@/contexts/session-context';
+import { useLinks } from '@/hooks/use-app-navigation';
+import { joinDetails } from '@/lib/formatter';
+import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
+
+import { AdvanceShipmentButton, ShipmentStateBadge } from './shipment-state';
+
+export function ShipmentCard({ shipment }: { shipment: ShipmentItem }): ReactElement {
+  const formatter = useFormatter();
+  const getLink = useLinks();
+  const { product } = shipment;
+  const charge = calculateShipmentCharge(shipment, product.unit);
+  return (
+    <Card>
+      <Touchable onPress={getLink('ShipmentDetail', { id: shipment.id })}>
+        <Column gap="xs">
+          <Row isSpread>
+            <Row isFlexible>
+              <Icon name="truck-outline" />
+              <Typography variant="smallStrong" tone="muted">
+                {shipment.plate}
+              </Typography>
+            </Row>
+            <ShipmentStateBadge shipment={shipment} />
+          </Row>
+          <Typography variant="subheading">
+            {joinDetails(formatter.formatQuantity(shipment.qty, product.unit), product.name)}
+          </Typography>
+          <Row>
+            <Typography variant="small">{shipment.sourceName}</Typography>
+            <Icon name="arrow-forward" size={14} />
+            <Typography variant="small">{shipment.destName}</Typography>
+          </Row>
+          <Typography variant="small" tone="muted">
+            {joinDetails(
+              formatter.formatDateTime(shipment.deliveredAt ?? shipment.loadedAt),
+              charge && formatter.formatMoney(charge),
+            )}
+          </Typography>
+        </Column>
+      </Touchable>
+      <AdvanceShipmentButton shipment={shipment} isCompact />
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { OutboxEntry } from '@/services/database/schema';
+
+/** How each typed field of a mutation's input is shown and edited. */
+const INPUT_FIELD_KINDS = {
+  name: 'text',
+  displayName: 'text',
+  plate: 'text',
+  phone: 'text',
+  taxNo: 'text',
+  chequeNo: 'text',
+  ticketNo: 'text',
+  qty: 'quantity',
+  qtyDelta: 'quantity',
+  expectedQty: 'quantity',
+  contractedM2: 'quantity',
+  grossKg: 'quantity',
+  tareKg: 'quantity',
+  amount: 'money',
+  unitPrice: 'money',
+  pricePerM2: 'areaRate',
+  date: 'date',
+  start: 'date',
+  end: 'date',
+  plannedDate: 'date',
+  dueDate: 'date',
+  note: 'text',
+  notes: 'text',
+} as const;
+
+export interface InputField {
+  name: keyof typeof INPUT_FIELD_KINDS;
+  kind: (typeof INPUT_FIELD_KINDS)[keyof typeof INPUT_FIELD_KINDS];
+}
+
+export function listInputFields(input: OutboxEntry['input']): InputField[] {
+  return (Object.keys(INPUT_FIELD_KINDS) as InputField['name'][])
+    .filter((name) => name in input)
+    .map((name) => ({ name, kind: INPUT_FIELD_KINDS[name] }));
+}
