@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { App } from '@/app/app';
+import { createNativeServices } from '@/services/native/native-services';
+
+// The dev API runs on the computer that serves this bundle.
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const services = createNativeServices(`http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT}`);
+
+registerRootComponent(() => <App services={services} />);
