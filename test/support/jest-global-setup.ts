@@ -1,0 +1,5 @@
+import { startSharedServer } from './test-server';
+
+export default async function startServer() {
+  globalThis.stopSharedServer = await startSharedServer();
+}

@@ -1,0 +1,51 @@
+// What a user does on the rendered app. Each action waits until its target is on the screen.
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+
+const user = userEvent.setup();
+
+const PRESSABLE_ROLE = /^(button|tab|radio|checkbox|switch|link)$/;
+
+/** Presses the last control named `name`, which is the topmost one when a sheet is open. */
+export async function pressControl(name: string | RegExp) {
+  const controls = await screen.findAllByRole(PRESSABLE_ROLE, { name, disabled: false });
+  await user.press(controls.at(-1));
+}
+
+export async function pressControls(...names: (string | RegExp)[]) {
+  for (const name of names) await pressControl(name);
+}
+
+export async function typeText(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  if (input.props.value) await user.clear(input);
+  await user.type(input, text);
+}
+
+export async function chooseOption(label: string, option: string | RegExp) {
+  await pressControl(label);
+  await user.press((await screen.findAllByText(option)).at(-1));
+}
+
+/** Returns the native view of the visible map, which renders its shapes after `mapReady`. */
+export async function findMap() {
+  const map = await waitFor(() =>
+    screen.root.find(
+      (node) =>
+        typeof node.type === 'string' && node.props.onMapReady && !isHiddenFromAccessibility(node),
+    ),
+  );
+  fireEvent(map, 'mapReady');
+  return map;
+}
+
+export async function tapMap(...vertices: number[][]) {
+  for (const [longitude, latitude] of vertices) {
+    fireEvent(await findMap(), 'press', { nativeEvent: { coordinate: { latitude, longitude } } });
+  }
+}
