@@ -24,6 +24,7 @@ interface TextStyleTokens {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;
+  fontVariant: 'no-common-ligatures'[];
 }
 
 function defineTextStyle(
@@ -31,7 +32,13 @@ function defineTextStyle(
   fontSize: number,
   lineHeight: number,
 ): TextStyleTokens {
-  return { fontFamily: FONT_FAMILIES[face], fontSize, lineHeight };
+  // The fi ligature drops the dot, which makes it a different letter in Turkish.
+  return {
+    fontFamily: FONT_FAMILIES[face],
+    fontSize,
+    lineHeight,
+    fontVariant: ['no-common-ligatures'],
+  };
 }
 
 /** No size is below 12, so that text stays readable in a cab. */

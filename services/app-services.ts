@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { TokenStorage } from './api/api-client';
 import type { SqliteConnectionFactory } from './database/sqlite-connection';
+import type { FileService } from './files/file-service';
 import type { MapComponent } from './map/map-component';
 import type { SocketFactory } from './sync/realtime-connection';
 
@@ -41,6 +42,7 @@ export interface AppServices {
   deviceLocale: DeviceLocale;
   /** Null on an Android build without a Google Maps key, where mounting a map crashes. */
   MapComponent: MapComponent | null;
+  files: FileService;
   clock: Clock;
   generateId(): string;
   triggerHaptic(kind: HapticKind): void;

@@ -30,7 +30,7 @@ export function FieldArtwork(): ReactElement {
       style={StyleSheet.absoluteFill}
     >
       <Rect width={390} height={260} fill={COLORS.sky} />
-      <Circle cx={296} cy={102} r={34} fill={COLORS.sun} />
+      <Circle cx={172} cy={106} r={34} fill={COLORS.sun} />
       <Path d="M0 128 Q90 96 200 118 T390 108 V260 H0 Z" fill={COLORS.farHill} />
       <Path d="M0 146 Q195 120 390 134 V260 H0 Z" fill={COLORS.field} />
       {WINDROW_OFFSETS.map((offset) => {

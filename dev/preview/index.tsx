@@ -9,4 +9,9 @@ const apiPort =
   new URLSearchParams(location.search).get('apiPort') ?? process.env.EXPO_PUBLIC_DEV_API_PORT;
 const services = createPreviewServices(`http://${location.hostname}:${Number(apiPort)}`);
 
+// A browser loads each font on first use, which would fail once the preview is offline.
+document.fonts.addEventListener('loadingdone', () =>
+  document.fonts.forEach((font) => void font.load()),
+);
+
 registerRootComponent(() => <App services={services} />);

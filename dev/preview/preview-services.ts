@@ -4,6 +4,7 @@ import { createApiTransport } from '@/services/api/api-transport';
 import type { AppServices, NetworkMonitor } from '@/services/app-services';
 
 import { LeafletMap } from './leaflet-map';
+import { previewFiles } from './preview-files';
 import { previewSqlite } from './preview-sqlite';
 
 const TOKENS_KEY = 'tokens';
@@ -36,6 +37,7 @@ export function createPreviewServices(apiUrl: string): AppServices {
       timeZone: null,
     },
     MapComponent: LeafletMap,
+    files: previewFiles,
     clock: { getCurrentTime: () => new Date() },
     generateId: () => crypto.randomUUID(),
     triggerHaptic: () => undefined,

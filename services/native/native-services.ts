@@ -7,6 +7,7 @@ import { Platform, Share } from 'react-native';
 
 import { createApiTransport } from '../api/api-transport';
 import type { AppServices } from '../app-services';
+import { nativeFiles } from './native-files';
 import { triggerNativeHaptic } from './native-haptics';
 import { NativeMap } from './native-map';
 import { createNativeNetworkMonitor } from './native-network-monitor';
@@ -25,6 +26,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     networkMonitor: createNativeNetworkMonitor(apiUrl),
     deviceLocale: { languageCode, currencyCode, timeZone },
     MapComponent: isMapAvailable ? NativeMap : null,
+    files: nativeFiles,
     clock: { getCurrentTime: () => new Date() },
     generateId: randomUUID,
     triggerHaptic: triggerNativeHaptic,

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import type { AppServices } from '@/services/app-services';
 
+import { FakeFileService } from '../fakes/fake-file-service';
 import { registerCleanup } from './cleanup';
 import { createNodeSqlite } from './node-sqlite';
 import { TestNetwork } from './test-network';
@@ -14,6 +15,7 @@ export class TestDevice {
   readonly directory = mkdtempSync(join(tmpdir(), 'windrow-device-'));
   readonly network: TestNetwork;
   readonly services: AppServices;
+  readonly files = new FakeFileService();
   readonly storedItems = new Map<string, string>();
   readonly sharedTexts: string[] = [];
   readonly openedUrls: string[] = [];
@@ -40,6 +42,7 @@ export class TestDevice {
       },
       deviceLocale: { languageCode: 'en', currencyCode: 'TRY', timeZone: 'Europe/Istanbul' },
       MapComponent: null,
+      files: this.files,
       clock: { getCurrentTime: () => new Date(Date.now() + this.clockOffsetMs) },
       generateId: randomUUID,
       triggerHaptic: () => undefined,
