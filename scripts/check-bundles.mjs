@@ -33,11 +33,13 @@ for (const platform of ['ios', 'android']) {
   const mapFileName = readdirSync(directory).find((fileName) => fileName.endsWith('.map'));
   const { sources } = JSON.parse(readFileSync(join(directory, mapFileName), 'utf8'));
   // Confirms that the paths have the form that FORBIDDEN_SOURCE expects.
-  if (!sources.includes('/app/app.tsx'))
+  if (!sources.includes('/app/app.tsx')) {
     throw new Error(`${platform} source map lacks /app/app.tsx`);
+  }
 
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`${platform} bundle contains ${forbiddenSources.join(', ')}`);
+  }
   console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
 }
