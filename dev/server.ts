@@ -1,8 +1,11 @@
-import { createServer, parseSettings } from '@windrow/server';
+import { createServer, parseSettings, SocketPushGateway } from '@windrow/server';
 import { create as createHttpClient } from 'axios';
 
+import { FakeRegistryGateway } from '../test/fakes/gateways/fake-registry-gateway';
 import { getDatabaseUrl, runQuery } from './database';
 import { seedDemoGroup } from './demo/seed-demo-group';
+import { ConsoleMailGateway } from './fakes/console-mail-gateway';
+import { RecordingPushGateway } from './fakes/recording-push-gateway';
 
 const settings = parseSettings({
   JWT_SECRET: 'windrow-development-secret-not-for-production',
@@ -13,7 +16,12 @@ const settings = parseSettings({
   DATABASE_URL: getDatabaseUrl(),
 });
 
-const app = await createServer({ settings });
+const app = await createServer({
+  settings,
+  registryGateway: new FakeRegistryGateway(),
+  mailGateway: new ConsoleMailGateway(),
+  createPushGateway: (realtime) => new RecordingPushGateway(new SocketPushGateway(realtime)),
+});
 // The browser preview has its own origin.
 app.enableCors();
 app.enableShutdownHooks();

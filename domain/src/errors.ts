@@ -64,11 +64,23 @@ export interface ErrorDetails {
   availableQty?: number;
 }
 
+export type RegistryFailureReason =
+  | 'not_found'
+  | 'ambiguous_name'
+  | 'superseded'
+  | 'multiple_parts'
+  | 'refused'
+  | 'timeout'
+  | 'unavailable'
+  | 'disabled';
+
 export interface ErrorBody {
   code: ErrorCode;
   message: string;
   fieldErrors?: FieldErrors;
   details?: ErrorDetails;
+  /** Only in a 404 from `GET /registry/parcel`. */
+  reason?: RegistryFailureReason;
 }
 
 /** A violated business rule. Any other error is a bug or an infrastructure failure. */
@@ -88,6 +100,19 @@ export class DomainError extends Error {
   toErrorBody(): ErrorBody {
     const { code, message, fieldErrors, details } = this;
     return { code, message, fieldErrors, details };
+  }
+}
+
+export class RegistryLookupError extends DomainError {
+  readonly reason: RegistryFailureReason;
+
+  constructor(reason: RegistryFailureReason) {
+    super('not_found', `registry lookup failed with reason ${reason}`);
+    this.reason = reason;
+  }
+
+  override toErrorBody(): ErrorBody {
+    return { ...super.toErrorBody(), reason: this.reason };
   }
 }
 

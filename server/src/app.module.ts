@@ -15,20 +15,38 @@ import type { Settings } from './config/settings';
 import { DatabaseModule } from './database/database.module';
 import { GroupsModule } from './groups/groups.module';
 import { HealthModule } from './health/health.module';
+import type { MailGateway } from './mail/mail-gateway';
+import { PagesModule } from './pages/pages.module';
+import { PasswordModule } from './password/password.module';
+import { PositionsModule } from './positions/positions.module';
+import type { PushGatewayFactory } from './push/push-gateway';
+import { PushModule } from './push/push.module';
 import { RealtimeModule } from './realtime/realtime.module';
 import { GroupWriteModule } from './records/group-write.module';
 import { RecordsModule } from './records/records.module';
+import type { RegistryGateway } from './registry/registry-gateway';
+import { RegistryModule } from './registry/registry.module';
 import { StaffModule } from './staff/staff.module';
 import { SyncModule } from './sync/sync.module';
 
 /** What an entry point hands to the server. */
 export interface ServerOptions {
   settings: Settings;
+  /** Null disables registry lookups. */
+  registryGateway: RegistryGateway | null;
+  /** Null disables password reset. */
+  mailGateway: MailGateway | null;
+  createPushGateway: PushGatewayFactory;
 }
 
 @Module({})
 export class AppModule {
-  static forRoot({ settings }: ServerOptions): DynamicModule {
+  static forRoot({
+    settings,
+    registryGateway,
+    mailGateway,
+    createPushGateway,
+  }: ServerOptions): DynamicModule {
     return {
       module: AppModule,
       imports: [
@@ -42,12 +60,17 @@ export class AppModule {
         DatabaseModule,
         AccessTokenModule,
         RealtimeModule,
+        PushModule.forRoot(createPushGateway),
         GroupWriteModule,
         HealthModule,
         AuthModule,
+        PasswordModule.forRoot(mailGateway),
         AccountModule,
+        PagesModule,
         GroupsModule,
         StaffModule,
+        PositionsModule,
+        RegistryModule.forRoot(registryGateway),
         SyncModule,
         // Last, because its `:collection` parameter matches every path under a group.
         RecordsModule,

@@ -7,12 +7,14 @@ import { LIMITS } from '@windrow/domain';
 import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
+import type { IncomingMessage } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 
 import { AppModule, type ServerOptions } from './app.module';
 import { createNestLogger, createRequestLogger } from './common/logging';
 import { migrateDatabase } from './database/migrate-database';
+import { DELETION_PAGE_PATH } from './pages/render-pages';
 
 // This file and the built bundle are both one level below the server directory.
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -47,6 +49,9 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   app.set('etag', false);
   app.use(createRequestLogger(logger), helmet(), compression(), disableCaching);
   app.useBodyParser('json', { limit: LIMITS.requestBodyBytes });
+  app.useBodyParser('urlencoded', {
+    type: ({ url }: IncomingMessage) => url?.startsWith(DELETION_PAGE_PATH),
+  });
   serveOpenApiDocument(app);
   return app;
 }

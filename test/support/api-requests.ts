@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createTestHttpClient } from './http-client';
 
 /** Sends a request without a token and returns the response whatever its status. */
@@ -13,4 +15,44 @@ export function buildErrorResponse(status: number, code: string) {
 export async function collectConcurrentStatuses(requestCount: number, sendRequest) {
   const responses = await Promise.all(Array.from({ length: requestCount }, () => sendRequest()));
   return responses.map(({ status }) => status).sort();
+}
+
+/** Removes the member `user`. Without `caller`, the user leaves the group. */
+export function removeMember(user, caller = user) {
+  return caller.requestBody('DELETE', `${caller.groupPath}/members/${user.member.id}`);
+}
+
+export function buildPositionReport(overrides = {}) {
+  const now = new Date().toISOString();
+  return { lat: 41, lng: 29, at: now, sentAt: now, ...overrides };
+}
+
+export function reportPosition(user, overrides = {}) {
+  return user.requestBody('POST', '/positions', buildPositionReport(overrides));
+}
+
+/** Turns on location sharing and reports one fix. */
+export async function sharePosition(user, overrides = {}) {
+  await user.submitMutation('updateProfile', { sharingLocation: true });
+  return reportPosition(user, overrides);
+}
+
+export async function listPositions(user) {
+  return (await user.requestBody('GET', `${user.groupPath}/positions`)).items;
+}
+
+/** Sends one mutation through `POST /sync` and returns its result. */
+export async function syncMutation(user, name: string, input: unknown, id = randomUUID()) {
+  const now = new Date().toISOString();
+  const { results } = await user.requestBody('POST', '/sync', {
+    cursor: null,
+    pageSize: 1,
+    sentAt: now,
+    mutations: [{ id, name, input, createdAt: now, baseVersion: 0 }],
+  });
+  return results[0];
+}
+
+export async function getSignInStatus(credentials) {
+  return (await sendPublicRequest('POST', '/auth/signin', credentials)).status;
 }

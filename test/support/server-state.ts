@@ -11,8 +11,17 @@ export async function queryServerDatabase(text: string, values?: unknown[]) {
   return (await runQuery(process.env.TEST_DATABASE_URL, text, values)).rows;
 }
 
-export function markMemberRemoved({ member }) {
-  return queryServerDatabase(`UPDATE members SET status = 'removed' WHERE id = $1`, [member.id]);
+/** Returns the names of the tables in which the text of any row contains `text`. */
+export async function findTablesContaining(text: string) {
+  const tables = await queryServerDatabase(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'spatial_ref_sys'`,
+  );
+  const queries = tables.map(
+    ({ tablename }) =>
+      `SELECT '${tablename}' AS name FROM "${tablename}" AS entry WHERE strpos(entry::text, $1) > 0`,
+  );
+  const rows = await queryServerDatabase(queries.join(' UNION '), [text]);
+  return rows.map(({ name }) => name);
 }
 
 /** Returns `tokens` with an access token for the same session, signed with `signOptions`. */
@@ -26,15 +35,31 @@ export function expireAccessToken(tokenHolder) {
   tokenHolder.tokens = resignTokens(tokenHolder.tokens, { expiresIn: -1 });
 }
 
-/** Starts another server process for the current test, by default on the shared database. */
-export async function startAdditionalServer(environment: Record<string, string> = {}) {
-  const { apiUrl, child } = await startServerProcess({
-    DATABASE_URL: process.env.TEST_DATABASE_URL,
-    JWT_SECRET: process.env.TEST_JWT_SECRET,
-    ...environment,
-  });
+/** Starts a server process for the current test, by default on the shared database. */
+export async function startTemporaryServer(
+  environment: Record<string, string>,
+  entryPath?: string,
+) {
+  const { apiUrl, child } = await startServerProcess(
+    {
+      DATABASE_URL: process.env.TEST_DATABASE_URL,
+      JWT_SECRET: process.env.TEST_JWT_SECRET,
+      ...environment,
+    },
+    entryPath,
+  );
   registerCleanup(() => stopProcess(child));
-  return apiUrl;
+  return { apiUrl, child };
+}
+
+/** Starts a temporary server with the test stand-ins and returns its URL. */
+export async function startAdditionalServer(environment: Record<string, string> = {}) {
+  return (await startTemporaryServer(environment)).apiUrl;
+}
+
+/** Starts a temporary server with the real adapters and returns its URL. */
+export async function startProductionServer(environment: Record<string, string> = {}) {
+  return (await startTemporaryServer(environment, 'server/src/main.ts')).apiUrl;
 }
 
 /** Ages the failed attempts counted under `key` by 15 minutes. */

@@ -15,12 +15,18 @@ export async function createTestDatabase() {
 }
 
 /** Starts a server on a free loopback port. `environment` needs DATABASE_URL and JWT_SECRET. */
-export async function startServerProcess(environment: Record<string, string>) {
-  const child = spawnNode([...TYPESCRIPT_NODE_ARGUMENTS, 'test/support/server-entry.mts'], {
+export async function startServerProcess(
+  environment: Record<string, string>,
+  entryPath = 'test/support/server-entry.mts',
+) {
+  const child = spawnNode([...TYPESCRIPT_NODE_ARGUMENTS, entryPath], {
     HOST: '127.0.0.1',
     PORT: '0',
     LOG_LEVEL: 'error',
     AUTH_RATE_LIMIT_PER_MINUTE: '100000',
+    // Overrides the developer's shell, so that no test reaches a real service.
+    REGISTRY_URL: '',
+    SMTP_URL: '',
     ...environment,
   });
   const [, apiUrl] = await waitForOutput(child, /listening on (\S+)/);

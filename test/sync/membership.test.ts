@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { removeMember } from '../support/api-requests';
 import { createPhoneWithUnsentLog } from '../support/phone-fixtures';
-import { markMemberRemoved } from '../support/server-state';
 import { throwTimeout } from '../support/sync-interception';
 import { TestDevice } from '../support/test-device';
 import { createTestGroup, createTestUser } from '../support/test-group';
@@ -11,7 +11,7 @@ const GROUP_INPUT = { name: 'Second Baling', displayName: 'Okan' };
 
 async function createRemovedPhone({ hasNewGroup = false } = {}) {
   const { operator, phone } = await createPhoneWithUnsentLog();
-  await markMemberRemoved(operator);
+  await removeMember(operator);
   if (hasNewGroup) {
     const { inviteCode } = (await createTestGroup(GROUP_INPUT)).group;
     await operator.enterGroup('/groups/join', { inviteCode, displayName: 'Okan' });

@@ -1,7 +1,7 @@
 // Membership writes need a connection, so they are server operations instead of queued mutations.
 import { DEFAULT_PERMISSIONS, requireAccess } from '../access/permissions';
 import { redactRecord } from '../access/redaction';
-import { DomainError } from '../errors';
+import { createFieldError, DomainError } from '../errors';
 import type { FieldsOf } from '../records/collections';
 import type { Role } from '../records/enums';
 import type { Group, Instant, Member } from '../records/record-types';
@@ -110,6 +110,14 @@ export async function requireActiveMember(
   return member;
 }
 
+async function requireNonOwnerMember(context: MutationContext, memberId: string): Promise<Member> {
+  const member = await requireActiveMember(context, memberId);
+  if (member.role === 'owner') {
+    throw new DomainError('ownership_transfer_required', `member ${member.id} is the owner`);
+  }
+  return member;
+}
+
 /** Sets a member's role and permissions. A new role without `permissions` gets its defaults. */
 export async function updateMemberAccess(
   context: MutationContext,
@@ -117,14 +125,64 @@ export async function updateMemberAccess(
   { role, permissions }: MemberAccessInput,
 ): Promise<Member> {
   requireAccess(context.member, 'owner');
-  const member = await requireActiveMember(context, memberId);
-  if (member.role === 'owner') {
-    throw new DomainError('ownership_transfer_required', `member ${member.id} is the owner`);
-  }
-
+  const member = await requireNonOwnerMember(context, memberId);
   const roleDefaults = role && role !== member.role ? DEFAULT_PERMISSIONS[role] : undefined;
   return writeFields(context, 'members', member, {
     role,
     permissions: permissions ?? roleDefaults,
   });
+}
+
+/** Ends a membership. The member knows the group's invite code, so `newInviteCode` replaces it. */
+export async function removeMember(
+  context: MutationContext,
+  memberId: string,
+  newInviteCode: string,
+): Promise<Member> {
+  if (memberId.toLowerCase() !== context.member.id) requireAccess(context.member, 'owner');
+  const member = await requireNonOwnerMember(context, memberId);
+  await writeFields(context, 'groups', context.group, { inviteCode: newInviteCode });
+  return writeFields(context, 'members', member, {
+    status: 'removed',
+    sharingLocation: false,
+    machineId: null,
+  });
+}
+
+export async function replaceInviteCode(
+  context: MutationContext,
+  inviteCode: string,
+): Promise<Group> {
+  requireAccess(context.member, 'owner');
+  return writeFields(context, 'groups', context.group, { inviteCode });
+}
+
+/** Makes `memberId` the owner, and returns the membership of the previous owner, now a manager. */
+export async function transferOwnership(
+  context: MutationContext,
+  memberId: string,
+): Promise<Membership> {
+  requireAccess(context.member, 'owner');
+  const newOwner = await requireActiveMember(context, memberId);
+  if (newOwner.id === context.member.id) throw createFieldError('memberId', 'invalid_value');
+
+  const assignRole = (member: Member, role: Role): Promise<Member> =>
+    writeFields(context, 'members', member, { role, permissions: DEFAULT_PERMISSIONS[role] });
+  const member = await assignRole(context.member, 'manager');
+  await assignRole(newOwner, 'owner');
+  const group = await writeFields(context, 'groups', context.group, { ownerId: newOwner.id });
+  return { group: redactRecord('groups', group, member) as Group, member };
+}
+
+/** Erases the personal fields of `context.member`. Business records keep only the member id. */
+export async function anonymizeMember(context: MutationContext): Promise<void> {
+  const { member, store } = context;
+  await writeFields(context, 'members', member, { userId: null, displayName: null, phone: null });
+  for (const panicEvent of await store.findRecords('panicEvents', { memberId: member.id })) {
+    await writeFields(context, 'panicEvents', panicEvent, {
+      lat: null,
+      lng: null,
+      accuracyM: null,
+    });
+  }
 }

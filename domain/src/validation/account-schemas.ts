@@ -4,9 +4,19 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { PERMISSIONS, ROLES } from '../records/enums';
 import type { Group, Member } from '../records/record-types';
-import { currencySchema, nameSchema, timeZoneSchema } from './field-schemas';
+import { currencySchema, idSchema, nameSchema, noteSchema, timeZoneSchema } from './field-schemas';
 
 export const INVITE_CODE_LENGTH = 6;
+export const RESET_CODE_LENGTH = 8;
+export const RESET_CODE_LIFETIME_MINUTES = 30;
+
+/** The languages of the server's mail and public pages. */
+export const SERVER_LANGUAGES = ['en', 'tr'] as const;
+export type ServerLanguage = (typeof SERVER_LANGUAGES)[number];
+
+function normalizeCode(code: string): string {
+  return code.replace(/[\s-]/g, '').toUpperCase();
+}
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const newPasswordSchema = z
@@ -22,6 +32,29 @@ export type Credentials = z.output<typeof signInSchema>;
 export const refreshTokenSchema = z.strictObject({ refreshToken: z.string().min(1).max(2_000) });
 export type RefreshTokenInput = z.output<typeof refreshTokenSchema>;
 
+export const changePasswordSchema = z.strictObject({
+  currentPassword: currentPasswordSchema,
+  password: newPasswordSchema,
+});
+export type ChangePasswordInput = z.output<typeof changePasswordSchema>;
+
+export const requestPasswordResetSchema = z.strictObject({
+  email: emailSchema,
+  /** The language of the mail. Defaults to the request's `Accept-Language`. */
+  language: z.enum(SERVER_LANGUAGES).optional(),
+});
+export type RequestPasswordResetInput = z.output<typeof requestPasswordResetSchema>;
+
+export const confirmPasswordResetSchema = z.strictObject({
+  email: emailSchema,
+  code: z.string().overwrite(normalizeCode).length(RESET_CODE_LENGTH).regex(/^\d*$/),
+  password: newPasswordSchema,
+});
+export type ConfirmPasswordResetInput = z.output<typeof confirmPasswordResetSchema>;
+
+export const registerDeviceSchema = z.strictObject({ deviceToken: noteSchema });
+export type RegisterDeviceInput = z.output<typeof registerDeviceSchema>;
+
 export const createGroupSchema = z.strictObject({
   name: nameSchema,
   displayName: nameSchema,
@@ -33,7 +66,7 @@ export type CreateGroupInput = z.output<typeof createGroupSchema>;
 export const joinGroupSchema = z.strictObject({
   inviteCode: z
     .string()
-    .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
+    .overwrite(normalizeCode)
     .length(INVITE_CODE_LENGTH)
     .regex(/^[A-Z0-9]*$/),
   displayName: nameSchema,
@@ -48,6 +81,9 @@ export const memberAccessSchema = z.strictObject({
     .optional(),
 });
 export type MemberAccessInput = z.output<typeof memberAccessSchema>;
+
+export const transferOwnershipSchema = z.strictObject({ memberId: idSchema });
+export type TransferOwnershipInput = z.output<typeof transferOwnershipSchema>;
 
 export interface TokenPair {
   accessToken: string;

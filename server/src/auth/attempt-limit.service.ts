@@ -1,12 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { ConfigService } from '@nestjs/config';
 import { DomainError } from '@windrow/domain';
 import { eq, lt, sql } from 'drizzle-orm';
-import { createHmac } from 'node:crypto';
 
-import type { Settings } from '../config/settings';
 import { DatabaseService } from '../database/database.service';
 import { failedAttempts } from '../database/schema';
+import { KeyedHashService } from './keyed-hash.service';
 
 const MAX_FAILED_ATTEMPT_COUNT = 10;
 const WINDOW_EXPIRY = sql`now() + interval '15 minutes'`;
@@ -16,7 +14,7 @@ const WINDOW_EXPIRY = sql`now() + interval '15 minutes'`;
 export class AttemptLimitService {
   constructor(
     private readonly database: DatabaseService,
-    private readonly config: ConfigService<Settings, true>,
+    private readonly keyedHash: KeyedHashService,
   ) {}
 
   /**
@@ -27,9 +25,22 @@ export class AttemptLimitService {
     key: string,
     verifyGuess: () => Promise<Result | null>,
   ): Promise<Result | null> {
+    await this.countAttempt(key);
+    const result = await verifyGuess();
+    if (result !== null) {
+      await this.database.orm
+        .update(failedAttempts)
+        .set({ attemptCount: sql`${failedAttempts.attemptCount} - 1` })
+        .where(eq(failedAttempts.keyHash, this.keyedHash.hashText(key)));
+    }
+    return result;
+  }
+
+  /** Throws `too_many_requests` when `key` has no attempts left. */
+  async countAttempt(key: string): Promise<void> {
     const { orm } = this.database;
     // The key can contain an e-mail address, so only its keyed hash is stored.
-    const keyHash = createHmac('sha256', this.config.get('JWT_SECRET')).update(key).digest('hex');
+    const keyHash = this.keyedHash.hashText(key);
 
     await orm.delete(failedAttempts).where(lt(failedAttempts.expiresAt, sql`now()`));
     const countedRows = await orm
@@ -47,14 +58,11 @@ export class AttemptLimitService {
         `${MAX_FAILED_ATTEMPT_COUNT} attempts failed within 15 minutes`,
       );
     }
+  }
 
-    const result = await verifyGuess();
-    if (result !== null) {
-      await orm
-        .update(failedAttempts)
-        .set({ attemptCount: sql`${failedAttempts.attemptCount} - 1` })
-        .where(eq(failedAttempts.keyHash, keyHash));
-    }
-    return result;
+  async clearAttempts(key: string): Promise<void> {
+    await this.database.orm
+      .delete(failedAttempts)
+      .where(eq(failedAttempts.keyHash, this.keyedHash.hashText(key)));
   }
 }

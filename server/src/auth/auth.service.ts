@@ -8,6 +8,10 @@ import { AttemptLimitService } from './attempt-limit.service';
 import { hashPassword, verifyPassword } from './passwords';
 import { SessionService } from './session.service';
 
+export function getPasswordAttemptKey(email: string): string {
+  return `password:${email}`;
+}
+
 @Injectable()
 export class AuthService {
   constructor(
@@ -36,7 +40,7 @@ export class AuthService {
 
   /** Returns the user id, or throws `invalid_credentials`. Failures count towards the guess limit. */
   async verifyCredentials({ email, password }: Credentials): Promise<string> {
-    const userId = await this.attemptLimit.runAttempt(`password:${email}`, async () => {
+    const userId = await this.attemptLimit.runAttempt(getPasswordAttemptKey(email), async () => {
       const [user] = await this.database.orm.select().from(users).where(eq(users.email, email));
       return (await verifyPassword(password, user?.passwordHash)) ? user.id : null;
     });

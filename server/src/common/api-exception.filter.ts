@@ -43,7 +43,7 @@ export class ApiExceptionFilter implements ExceptionFilter {
       .json(body);
   }
 
-  private getErrorBody(error: unknown): ErrorBody {
+  protected getErrorBody(error: unknown): ErrorBody {
     if (error instanceof DomainError) return error.toErrorBody();
     const status = getHttpStatus(error);
     if (status < 500) return ERROR_BODY_BY_STATUS[status] ?? MALFORMED_REQUEST;

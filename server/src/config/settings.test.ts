@@ -21,6 +21,12 @@ describe('parseSettings', () => {
     expect(() => parseSettings({})).toThrow(/DATABASE_URL: is required\n.*JWT_SECRET: is required/);
   });
 
+  it('requires MAIL_FROM when SMTP_URL is set', () => {
+    expect(() => parseSettings({ ...REQUIRED_SETTINGS, SMTP_URL: 'smtp://127.0.0.1' })).toThrow(
+      'MAIL_FROM: is required',
+    );
+  });
+
   it.each([
     ['JWT_SECRET', 's'.repeat(31)],
     ['DATABASE_URL', 'mysql://user:password@localhost'],

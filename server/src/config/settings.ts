@@ -2,21 +2,28 @@ import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 
-const settingsSchema = z.object({
-  DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
-  JWT_SECRET: z
-    .string('is required')
-    .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  /** The number of reverse proxies in front of the server. */
-  TRUST_PROXY: z.coerce.number('must be the number of reverse proxies').int().min(0).default(0),
-  REGISTRY_URL: z.url({ protocol: /^https?$/ }).optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
-  MAIL_FROM: z.string().optional(),
-  LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
-  AUTH_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(60),
-});
+const settingsSchema = z
+  .object({
+    DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+    JWT_SECRET: z
+      .string('is required')
+      .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    /** The number of reverse proxies in front of the server. */
+    TRUST_PROXY: z.coerce.number('must be the number of reverse proxies').int().min(0).default(0),
+    REGISTRY_URL: z.url({ protocol: /^https?$/ }).optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    MAIL_FROM: z.string().optional(),
+    LOG_LEVEL: z
+      .enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'])
+      .default('info'),
+    AUTH_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(60),
+  })
+  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'is required when SMTP_URL is set',
+  });
 
 export type Settings = z.output<typeof settingsSchema>;
 

@@ -1,15 +1,17 @@
-import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { Body, Controller, Delete, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { ApiParam } from '@nestjs/swagger';
 import {
   createGroupSchema,
   joinGroupSchema,
   type CreateGroupInput,
   type JoinGroupInput,
+  type Member,
   type Membership,
 } from '@windrow/domain';
 
 import type { Caller } from '../common/caller';
 import { Access } from '../common/decorators/access.decorators';
-import { CurrentCaller } from '../common/decorators/caller.decorators';
+import { CurrentCaller, CurrentMember } from '../common/decorators/caller.decorators';
 import { GroupsService } from './groups.service';
 
 @Controller('groups')
@@ -33,5 +35,13 @@ export class GroupsController {
     @Body({ schema: joinGroupSchema }) input: JoinGroupInput,
   ): Promise<Membership> {
     return this.groups.joinGroup(caller.user.id, input);
+  }
+
+  @Delete(':groupId')
+  @ApiParam({ name: 'groupId' })
+  @Access('owner')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  deleteGroup(@CurrentMember() caller: Member): Promise<void> {
+    return this.groups.deleteGroup(caller);
   }
 }

@@ -5,8 +5,10 @@ import {
   createUnknownInviteCodeError,
   DomainError,
   INITIAL_GROUP_VERSION,
+  requireAccess,
   type CreateGroupInput,
   type JoinGroupInput,
+  type Member,
   type Membership,
 } from '@windrow/domain';
 import { and, eq } from 'drizzle-orm';
@@ -85,6 +87,15 @@ export class GroupsService {
         userId,
         displayName,
       });
+    });
+  }
+
+  deleteGroup(caller: Member): Promise<void> {
+    return this.groupWrites.runMemberWrite(caller, async (transaction) => {
+      // Ownership may have been transferred while this request waited for the lock.
+      const { member } = await transaction.createContext(caller.id);
+      requireAccess(member, 'owner');
+      await transaction.deleteGroup();
     });
   }
 }

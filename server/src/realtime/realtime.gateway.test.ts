@@ -1,26 +1,12 @@
 import { once } from 'node:events';
-import { io } from 'socket.io-client';
 import { describe, expect, it } from 'vitest';
 
 import { sendPublicRequest } from '@/test/support/api-requests';
 import { createFarmer } from '@/test/support/builders';
-import { registerCleanup } from '@/test/support/cleanup';
 import { createFarmers } from '@/test/support/phone-fixtures';
 import { resignTokens, startAdditionalServer } from '@/test/support/server-state';
 import { createTestGroup, createTestUser } from '@/test/support/test-group';
-
-function connectSocket({ accessToken }, apiUrl = process.env.TEST_API_URL) {
-  const socket = io(apiUrl, {
-    transports: ['websocket'],
-    auth: { token: accessToken },
-    forceNew: true,
-    reconnection: false,
-  });
-  registerCleanup(() => socket.close());
-  return new Promise((resolve, reject) => {
-    socket.on('connect', () => resolve(socket)).on('connect_error', reject);
-  });
-}
+import { connectSocket } from '@/test/support/test-socket';
 
 async function expectSignalOfNextWrite(socket, owner) {
   const firstSignal = once(socket, 'group_changed');

@@ -1,13 +1,16 @@
 import { DomainError, type MutationContext, type MutationOrigin } from '@windrow/domain';
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
 import type { QueryExecutor } from '../database/database.service';
+import { groupVersions } from '../database/schema';
 import { PostgisGeometryEngine } from './postgis-geometry-engine';
 import { PostgresRecordStore } from './postgres-record-store';
 
 /** A database transaction that holds the write lock of one group. */
 export class GroupTransaction {
   readonly store: PostgresRecordStore;
+  isGroupDeleted = false;
 
   constructor(
     readonly executor: QueryExecutor,
@@ -44,6 +47,12 @@ export class GroupTransaction {
         baseVersion,
       }),
     };
+  }
+
+  /** Deletes the group's counter, which cascades to every row of the group. */
+  async deleteGroup(): Promise<void> {
+    await this.executor.delete(groupVersions).where(eq(groupVersions.groupId, this.groupId));
+    this.isGroupDeleted = true;
   }
 
   /** Rolls back the writes of `performWrites` when it throws, and keeps the transaction open. */

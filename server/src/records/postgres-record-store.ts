@@ -12,6 +12,9 @@ function buildCondition(column: PgColumn, value: unknown): SQL {
 }
 
 export class PostgresRecordStore implements RecordStore {
+  /** The collections passed to `saveRecord`, including by writes that were rolled back. */
+  readonly savedCollections = new Set<Collection>();
+
   constructor(
     private readonly executor: QueryExecutor,
     private readonly groupId: string,
@@ -39,6 +42,7 @@ export class PostgresRecordStore implements RecordStore {
   }
 
   async saveRecord<C extends Collection>(collection: C, record: RecordOf<C>): Promise<void> {
+    this.savedCollections.add(collection);
     const table = getRecordTable(collection);
     const row = { ...record, groupId: this.groupId };
     await this.executor

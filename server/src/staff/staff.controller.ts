@@ -1,6 +1,14 @@
-import { Body, Controller, Param, Patch } from '@nestjs/common';
+import { Body, Controller, Delete, HttpCode, HttpStatus, Param, Patch, Post } from '@nestjs/common';
 import { ApiParam } from '@nestjs/swagger';
-import { memberAccessSchema, type Member, type MemberAccessInput } from '@windrow/domain';
+import {
+  memberAccessSchema,
+  transferOwnershipSchema,
+  type Group,
+  type Member,
+  type MemberAccessInput,
+  type Membership,
+  type TransferOwnershipInput,
+} from '@windrow/domain';
 
 import { Access } from '../common/decorators/access.decorators';
 import { CurrentMember } from '../common/decorators/caller.decorators';
@@ -19,5 +27,32 @@ export class StaffController {
     @Body({ schema: memberAccessSchema }) input: MemberAccessInput,
   ): Promise<Member> {
     return this.staff.updateMemberAccess(caller, memberId, input);
+  }
+
+  /** The owner removes any other member, and any other member removes themselves. */
+  @Delete('members/:memberId')
+  @Access('member')
+  removeMember(
+    @CurrentMember() caller: Member,
+    @Param('memberId') memberId: string,
+  ): Promise<Member> {
+    return this.staff.removeMember(caller, memberId);
+  }
+
+  @Post('invite-code')
+  @Access('owner')
+  @HttpCode(HttpStatus.OK)
+  renewInviteCode(@CurrentMember() caller: Member): Promise<Group> {
+    return this.staff.renewInviteCode(caller);
+  }
+
+  @Post('owner')
+  @Access('owner')
+  @HttpCode(HttpStatus.OK)
+  transferOwnership(
+    @CurrentMember() caller: Member,
+    @Body({ schema: transferOwnershipSchema }) input: TransferOwnershipInput,
+  ): Promise<Membership> {
+    return this.staff.transferOwnership(caller, input.memberId);
   }
 }

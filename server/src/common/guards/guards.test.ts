@@ -1,20 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildErrorResponse, sendPublicRequest } from '@/test/support/api-requests';
-import {
-  markMemberRemoved,
-  resignTokens,
-  startAdditionalServer,
-} from '@/test/support/server-state';
+import { buildErrorResponse, removeMember, sendPublicRequest } from '@/test/support/api-requests';
+import { resignTokens, startAdditionalServer } from '@/test/support/server-state';
 import { createTestGroup, createTestUser } from '@/test/support/test-group';
 
 const INVALID_TOKEN = buildErrorResponse(401, 'invalid_token');
 const NOT_A_MEMBER = buildErrorResponse(403, 'not_a_member');
 
 describe('AuthenticationGuard', () => {
-  it('requires a token on every documented route except health and auth', async () => {
+  it('requires a token on every documented route except health, auth and the pages', async () => {
     const { paths } = (await sendPublicRequest('GET', '/openapi.json')).data;
-    const privatePaths = Object.keys(paths).filter((path) => !/^\/(auth|health)/.test(path));
+    const privatePaths = Object.keys(paths).filter(
+      (path) => !/^\/(auth|health|privacy|account-deletion)/.test(path),
+    );
 
     for (const path of privatePaths) {
       for (const method of Object.keys(paths[path])) {
@@ -46,7 +44,7 @@ describe('AccessGuard', () => {
   it('rejects a removed member, who stays signed in', async () => {
     const operator = await (await createTestGroup()).addMember('operator');
 
-    await markMemberRemoved(operator);
+    await removeMember(operator);
 
     expect(await operator.sendRequest('GET', `${operator.groupPath}/jobs`)).toMatchObject(
       NOT_A_MEMBER,

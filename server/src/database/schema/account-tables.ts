@@ -17,8 +17,10 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     lastUsedTokenHash: text(),
+    deviceToken: text(),
   },
-  (table) => [index().on(table.userId)],
+  // A device token can exceed the size limit of a B-tree entry.
+  (table) => [index().on(table.userId), index().using('hash', table.deviceToken)],
 );
 
 export const refreshTokens = pgTable(
@@ -33,6 +35,15 @@ export const refreshTokens = pgTable(
   },
   (table) => [index().on(table.sessionId, table.expiresAt)],
 );
+
+/** A user's latest reset code. */
+export const passwordResets = pgTable('password_resets', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  codeHash: text().notNull().unique('password_resets_code_hash_unique'),
+  expiresAt: instant().notNull(),
+});
 
 /** Counts guesses of a secret across server processes. */
 export const failedAttempts = pgTable(
