@@ -2,12 +2,14 @@ import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 
 import { describeError } from '../common/describe-error';
 import type { Settings } from '../config/settings';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+const SHUTDOWN_TIMEOUT_MS = 5_000;
 
 /** The connection pool or an open transaction. */
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
@@ -32,6 +34,7 @@ export class DatabaseService implements OnApplicationShutdown {
   }
 
   async onApplicationShutdown(): Promise<void> {
-    await this.pool.end();
+    // socket.io's adapter never releases its client when it is closed while still connecting.
+    await Promise.race([this.pool.end(), setTimeout(SHUTDOWN_TIMEOUT_MS, null, { ref: false })]);
   }
 }
