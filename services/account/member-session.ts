@@ -29,8 +29,9 @@ export class MemberSession {
   /** Caches local reads, which stay fresh until a table in their `meta.tables` changes. */
   readonly queryClient = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
-      mutations: { networkMode: 'always' },
+      // A garbage collection timer can start after `clear`, and would retain a closed session.
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
   readonly syncEngine: SyncEngine;
