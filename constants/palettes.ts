@@ -48,7 +48,7 @@ export const LIGHT_PALETTE: Palette = {
     title: '#324A35',
     text: '#0F172A',
     mutedText: '#475569',
-    softText: '#5D6D80',
+    softText: '#566577',
     faintIcon: '#94A3B8',
     border: '#E2E8F0',
     divider: '#F1F5F9',

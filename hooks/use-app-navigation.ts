@@ -22,6 +22,9 @@ export type GetLink = <Name extends RouteName>(
   ...params: undefined extends RouteParams[Name] ? [RouteParams[Name]?] : [RouteParams[Name]]
 ) => (() => void) | undefined;
 
+/** Goes back without the discard warning, for a screen whose record no longer exists. */
+export const FORCED_BACK_ACTION = { type: 'GO_BACK', payload: { isForced: true } };
+
 export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
   return useNavigation();
 }

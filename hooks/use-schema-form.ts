@@ -17,6 +17,8 @@ interface SchemaFormOptions<Input extends FieldValues, Output extends FieldValue
   /** A schema from the domain, so that the form and the server share each rule. */
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
+  /** The fields that can display an error. Defaults to every field. */
+  visibleFields?: string[];
   /** `changedValues` holds only the fields that the user edited, which is what an update sends. */
   onSubmit(values: Output, changedValues: Partial<Output>): Promise<unknown>;
 }
@@ -39,6 +41,7 @@ export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>({
   schema,
   defaultValues,
+  visibleFields,
   onSubmit,
 }: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
   const { t } = useTranslation();
@@ -62,7 +65,9 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     } catch (error) {
       const fieldErrors =
         error instanceof DomainError ? Object.entries(error.fieldErrors ?? {}) : [];
-      const visibleErrors = fieldErrors.filter(([field]) => field in values);
+      const visibleErrors = fieldErrors.filter(
+        ([field]) => visibleFields?.includes(field) ?? field in values,
+      );
       for (const [field, code] of visibleErrors) {
         form.setError(field as Path<Input>, { message: code });
       }

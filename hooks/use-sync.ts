@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useToast } from '@/contexts/feedback-context';
 import { useSession } from '@/contexts/session-context';
+import { hasErrorCode } from '@/services/api/api-errors';
 import {
   outboxListQuery,
   syncSummaryQuery,
@@ -39,9 +40,11 @@ export function useManualSync(): { isSyncing: boolean; runSync(): void } {
   const showToast = useToast();
   const { isPending, mutate } = useMutation({
     mutationFn: () => syncEngine.runSync(),
-    onError: () =>
-      showToast(t(`sync.failures.${statusStore.getState().failure ?? 'server'}.title`), 'danger'),
-    gcTime: 0,
+    onError(error) {
+      // These errors replace the current screen with one that explains them.
+      if (hasErrorCode(error, 'not_a_member') || hasErrorCode(error, 'invalid_token')) return;
+      showToast(t(`sync.failures.${statusStore.getState().failure ?? 'server'}.title`), 'danger');
+    },
   });
   return { isSyncing: isPending, runSync: () => mutate() };
 }

@@ -13,6 +13,8 @@ export function GroupSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const [mode, setMode] = useState<Mode>('create');
+  const [displayName, setDisplayName] = useState('');
+  const GroupForm = mode === 'create' ? CreateGroupForm : JoinGroupForm;
   return (
     <AuthLayout
       title={t('auth.group.title')}
@@ -24,7 +26,7 @@ export function GroupSetupScreen(): ReactElement {
         value={mode}
         onChange={setMode}
       />
-      {mode === 'create' ? <CreateGroupForm /> : <JoinGroupForm />}
+      <GroupForm displayName={displayName} onDisplayNameChange={setDisplayName} />
     </AuthLayout>
   );
 }

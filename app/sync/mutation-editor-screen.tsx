@@ -1,9 +1,9 @@
-import { MUTATIONS, type ArchivableCollection } from '@windrow/domain';
+import { MUTATIONS } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { DetailHeading } from '@/components/design-system';
+import { DetailHeading, Notice } from '@/components/design-system';
 import {
   DateField,
   FormScreen,
@@ -11,53 +11,38 @@ import {
   RecordPickerField,
   TextField,
 } from '@/components/forms';
-import { listInputFields, type InputField } from '@/components/sync/input-fields';
+import {
+  listEditableFieldNames,
+  listInputFields,
+  listReferenceFields,
+  type InputField,
+} from '@/components/sync/input-fields';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useMutationQueue } from '@/hooks/use-mutations';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { OutboxEntry } from '@/services/database/schema';
 
 type Input = OutboxEntry['input'];
-type ReferenceName =
-  | 'farmerId'
-  | 'parcelId'
-  | 'seasonId'
-  | 'machineId'
-  | 'warehouseId'
-  | 'stackId'
-  | 'sourceId'
-  | 'destId'
-  | 'partyId';
-
-function listReferenceFields(input: Input): [ReferenceName, ArchivableCollection][] {
-  const references: [ReferenceName, ArchivableCollection][] = [
-    ['farmerId', 'farmers'],
-    ['parcelId', 'parcels'],
-    ['seasonId', 'seasons'],
-    ['machineId', 'machines'],
-    ['warehouseId', 'warehouses'],
-    ['stackId', 'stacks'],
-    ['destId', input.destType === 'stack' ? 'stacks' : 'customers'],
-    ['partyId', input.partyType === 'farmer' ? 'farmers' : 'customers'],
-  ];
-  if (input.sourceType === 'stack') references.unshift(['sourceId', 'stacks']);
-  return references.filter(([name]) => name in input);
-}
-
 /** Edits the input of a rejected mutation of any kind, and retries it. */
 export function MutationEditorScreen({
   route: { params },
 }: ScreenProps<'MutationEditor'>): ReactElement {
   const { t } = useTranslation();
   const queue = useMutationQueue();
+  const schema = MUTATIONS[params.name].inputSchema as z.ZodType<Input, Input>;
   const { control, submission } = useSchemaForm({
-    schema: MUTATIONS[params.name].inputSchema as z.ZodType<Input, Input>,
+    schema,
     defaultValues: params.input as object,
+    visibleFields: listEditableFieldNames(params.input),
     onSubmit: (input) => queue.retryMutation(params.id, input),
   });
 
+  function isFieldRequired(name: string): boolean {
+    return !schema.safeParse({ ...params.input, [name]: null }).success;
+  }
+
   function renderField({ name, kind }: InputField): ReactElement {
-    const props = { control, name, label: t(`fields.${name}`) };
+    const props = { control, name, label: t(`fields.${name}`), isRequired: isFieldRequired(name) };
     if (kind === 'text') return <TextField key={name} {...props} />;
     return kind === 'date' ? (
       <DateField key={name} {...props} />
@@ -69,6 +54,7 @@ export function MutationEditorScreen({
   return (
     <FormScreen submission={submission} submitLabel={t('sync.saveAndRetry')}>
       <DetailHeading title={t(`mutations.${params.name}`)} />
+      <Notice tone="warning" text={params.reasonText} />
       {listReferenceFields(params.input).map(([name, collection]) => (
         <RecordPickerField
           key={name}
@@ -76,6 +62,7 @@ export function MutationEditorScreen({
           name={name}
           collection={collection}
           label={t(`fields.${name}`)}
+          isRequired={isFieldRequired(name)}
         />
       ))}
       {listInputFields(params.input).map(renderField)}

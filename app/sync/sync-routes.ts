@@ -8,7 +8,7 @@ import { SyncStatusScreen } from './sync-status-screen';
 export interface SyncRouteParams {
   SyncStatus: undefined;
   RejectedMutations: undefined;
-  MutationEditor: Pick<OutboxEntry, 'id' | 'name' | 'input'>;
+  MutationEditor: Pick<OutboxEntry, 'id' | 'name' | 'input'> & { reasonText: string | null };
 }
 
 export const syncRoutes: RouteDefinition[] = [

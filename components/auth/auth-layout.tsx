@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
@@ -20,7 +20,8 @@ import { useSetting } from '@/hooks/use-settings';
 
 import { FieldArtwork } from './field-artwork';
 
-const ARTWORK_HEIGHT = 240;
+const MAX_ARTWORK_HEIGHT = 240;
+const ARTWORK_HEIGHT_RATIO = 0.28;
 const DOME_HEIGHT = 44;
 
 interface AuthLayoutProps {
@@ -41,13 +42,19 @@ export function AuthLayout({
   const styles = useStyles();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const [language, setLanguage] = useSetting('language');
   const otherLanguage = language === 'en' ? 'tr' : 'en';
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <StatusBar style="light" />
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} style={styles.scroller}>
-        <View style={styles.artwork}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
+        <View style={{ height: Math.min(MAX_ARTWORK_HEIGHT, height * ARTWORK_HEIGHT_RATIO) }}>
           <FieldArtwork />
           <Row isSpread style={styles.brandRow}>
             <Typography variant="display" style={styles.brand}>
@@ -83,10 +90,11 @@ export function AuthLayout({
           </Column>
           {children}
         </Column>
+        {/* The footer scrolls, because a pinned one covers the submit button on a short screen. */}
+        <ScreenFooter>
+          <Button kind="text" {...footerAction} />
+        </ScreenFooter>
       </ScrollView>
-      <ScreenFooter>
-        <Button kind="text" {...footerAction} />
-      </ScreenFooter>
     </View>
   );
 }
@@ -94,10 +102,10 @@ export function AuthLayout({
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: DARK_PALETTE.colors.selectedSurface },
   scroller: { backgroundColor: colors.surface },
-  artwork: { height: ARTWORK_HEIGHT },
+  content: { flexGrow: 1 },
   brandRow: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
   brand: { color: DARK_PALETTE.colors.text },
   dome: { position: 'absolute', bottom: -1 },
-  panel: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+  panel: { flexGrow: 1, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
   title: { color: colors.title },
 }));

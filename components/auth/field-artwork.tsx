@@ -26,7 +26,7 @@ export function FieldArtwork(): ReactElement {
       width="100%"
       height="100%"
       viewBox="0 0 390 260"
-      preserveAspectRatio="xMidYMax slice"
+      preserveAspectRatio="xMidYMin slice"
       style={StyleSheet.absoluteFill}
     >
       <Rect width={390} height={260} fill={COLORS.sky} />

@@ -11,7 +11,16 @@ import { SubmitButton, TextField } from '@/components/forms';
 import { useRuntime } from '@/contexts/services-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
-export function CreateGroupForm(): ReactElement {
+/** The parent holds `displayName`, so that it survives a switch between the two forms. */
+interface GroupFormProps {
+  displayName: string;
+  onDisplayNameChange(displayName: string): void;
+}
+
+export function CreateGroupForm({
+  displayName,
+  onDisplayNameChange,
+}: GroupFormProps): ReactElement {
   const { t } = useTranslation();
   const { account, services } = useRuntime();
   const { currencyCode, timeZone } = services.deviceLocale;
@@ -19,7 +28,7 @@ export function CreateGroupForm(): ReactElement {
     schema: createGroupSchema,
     defaultValues: {
       name: '',
-      displayName: '',
+      displayName,
       currency: currencyCode ?? DEFAULT_CURRENCY,
       timeZone: timeZone ?? DEFAULT_TIME_ZONE,
     },
@@ -32,7 +41,10 @@ export function CreateGroupForm(): ReactElement {
         name="displayName"
         label={t('fields.displayName')}
         preset="name"
-        inputProps={{ autoComplete: 'name' }}
+        inputProps={{
+          autoComplete: 'name',
+          onChange: ({ nativeEvent }) => onDisplayNameChange(nativeEvent.text),
+        }}
         isRequired
       />
       <TextField
@@ -55,12 +67,12 @@ export function CreateGroupForm(): ReactElement {
   );
 }
 
-export function JoinGroupForm(): ReactElement {
+export function JoinGroupForm({ displayName, onDisplayNameChange }: GroupFormProps): ReactElement {
   const { t } = useTranslation();
   const { account } = useRuntime();
   const { control, submission } = useSchemaForm({
     schema: joinGroupSchema,
-    defaultValues: { inviteCode: '', displayName: '' },
+    defaultValues: { inviteCode: '', displayName },
     onSubmit: (input) => account.joinGroup(input),
   });
   return (
@@ -70,7 +82,10 @@ export function JoinGroupForm(): ReactElement {
         name="displayName"
         label={t('fields.displayName')}
         preset="name"
-        inputProps={{ autoComplete: 'name' }}
+        inputProps={{
+          autoComplete: 'name',
+          onChange: ({ nativeEvent }) => onDisplayNameChange(nativeEvent.text),
+        }}
         isRequired
       />
       <TextField

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, ScrollScreen } from '@/components/design-system';
 import { useConfirmation, useToast } from '@/contexts/feedback-context';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { FORCED_BACK_ACTION, useAppNavigation } from '@/hooks/use-app-navigation';
 import type { FormSubmission } from '@/hooks/use-schema-form';
 
 /** Asks before the user leaves the screen while `hasUnsavedInput` is true. */
@@ -13,6 +13,7 @@ export function useDiscardWarning(hasUnsavedInput: boolean): void {
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    if (data.action.payload === FORCED_BACK_ACTION.payload) return navigation.dispatch(data.action);
     const isConfirmed = await requestConfirmation({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
@@ -79,8 +80,12 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactElement {
   useFormNavigation(submission, onSaved);
+  // A saved form still receives presses during its closing transition.
+  const isSubmitting = submission.isSubmitting || submission.isSaved;
   return (
-    <ScrollScreen footer={<SubmitButton submission={submission} label={submitLabel} />}>
+    <ScrollScreen
+      footer={<SubmitButton submission={{ ...submission, isSubmitting }} label={submitLabel} />}
+    >
       {children}
     </ScrollScreen>
   );

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/design-system';
 import { useConfirmation, useToast } from '@/contexts/feedback-context';
 import { useAction } from '@/hooks/use-action';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { FORCED_BACK_ACTION, useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMutationQueue } from '@/hooks/use-mutations';
 import { hasErrorCode } from '@/services/api/api-errors';
 
@@ -40,7 +40,7 @@ export function RemoveRecordButton({
     try {
       await queue.submitMutation(`delete${entityName}`, { id });
       showToast(t('records.deleted', { name }));
-      navigation.goBack();
+      navigation.dispatch(FORCED_BACK_ACTION);
     } catch (error) {
       if (!hasErrorCode(error, 'has_linked_records')) throw error;
       const offer = {

@@ -25,10 +25,10 @@ export function ProductPresets(): ReactElement | null {
   const today = useToday();
   const productKeys = useAllRecords('products').data?.map(({ name }) => normalizeSearchText(name));
   const presets = PRESETS.map(({ key, unit }) => ({ name: t(`seasons.presets.${key}`), unit }));
-  const missingPresets = presets.filter(
-    ({ name }) => productKeys && !productKeys.includes(normalizeSearchText(name)),
-  );
-  if (missingPresets.length === 0) return null;
+  if (!productKeys) return null;
+  const isAdded = ({ name }: { name: string }): boolean =>
+    productKeys.includes(normalizeSearchText(name));
+  if (presets.every(isAdded)) return null;
 
   function addProduct(product: { name: string; unit: ProductUnit }): Promise<void> {
     const productId = generateId();
@@ -50,12 +50,14 @@ export function ProductPresets(): ReactElement | null {
         </Typography>
       </Column>
       <Row isWrapping>
-        {missingPresets.map((preset) => (
+        {/* An added preset keeps its position, or a double tap would add its neighbour. */}
+        {presets.map((preset) => (
           <Button
             key={preset.name}
             kind="tinted"
             size="small"
-            icon="add"
+            icon={isAdded(preset) ? 'checkmark' : 'add'}
+            isDisabled={isAdded(preset)}
             label={preset.name}
             onPress={() => runAction(() => addProduct(preset))}
           />

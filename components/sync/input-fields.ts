@@ -1,3 +1,5 @@
+import type { ArchivableCollection } from '@windrow/domain';
+
 import type { OutboxEntry } from '@/services/database/schema';
 
 /** How each typed field of a mutation's input is shown and edited. */
@@ -36,4 +38,39 @@ export function listInputFields(input: OutboxEntry['input']): InputField[] {
   return (Object.keys(INPUT_FIELD_KINDS) as InputField['name'][])
     .filter((name) => name in input)
     .map((name) => ({ name, kind: INPUT_FIELD_KINDS[name] }));
+}
+
+type ReferenceName =
+  | 'farmerId'
+  | 'parcelId'
+  | 'seasonId'
+  | 'machineId'
+  | 'warehouseId'
+  | 'stackId'
+  | 'sourceId'
+  | 'destId'
+  | 'partyId';
+
+export function listReferenceFields(
+  input: OutboxEntry['input'],
+): [ReferenceName, ArchivableCollection][] {
+  const references: [ReferenceName, ArchivableCollection][] = [
+    ['farmerId', 'farmers'],
+    ['parcelId', 'parcels'],
+    ['seasonId', 'seasons'],
+    ['machineId', 'machines'],
+    ['warehouseId', 'warehouses'],
+    ['stackId', 'stacks'],
+    ['destId', input.destType === 'stack' ? 'stacks' : 'customers'],
+    ['partyId', input.partyType === 'farmer' ? 'farmers' : 'customers'],
+  ];
+  if (input.sourceType === 'stack') references.unshift(['sourceId', 'stacks']);
+  return references.filter(([name]) => name in input);
+}
+
+export function listEditableFieldNames(input: OutboxEntry['input']): string[] {
+  return [
+    ...listReferenceFields(input).map(([name]) => name),
+    ...listInputFields(input).map(({ name }) => name),
+  ];
 }

@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row } from '@/components/design-system';
 import { useAction } from '@/hooks/use-action';
 import { useLinks } from '@/hooks/use-app-navigation';
-import { useErrorText } from '@/hooks/use-error-text';
 import { useMutationQueue } from '@/hooks/use-mutations';
 import type { OutboxItem } from '@/services/database/queries/sync-queries';
 
-import { listInputFields } from './input-fields';
+import { listEditableFieldNames } from './input-fields';
 import { MutationCard } from './mutation-card';
+import { useRejectionReason } from './use-rejection-reason';
 
 export function RejectedMutationCard({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation();
-  const { getRejectionText } = useErrorText();
+  const reasonText = useRejectionReason(item);
   const queue = useMutationQueue();
   const runAction = useAction();
   const getLink = useLinks();
-  const { id, name, input, error } = item;
+  const { id, name, input } = item;
   const confirmation = {
     title: t('sync.discard.title'),
     message: t('sync.discard.message'),
@@ -26,19 +26,19 @@ export function RejectedMutationCard({ item }: { item: OutboxItem }): ReactEleme
   };
   return (
     <MutationCard item={item}>
-      <Notice tone="danger" text={error && getRejectionText(error)} />
+      <Notice tone="danger" text={reasonText} />
       <Row isWrapping>
         <Button
           size="small"
           label={t('sync.retry')}
           onPress={() => runAction(() => queue.retryMutation(id))}
         />
-        {listInputFields(input).length > 0 && (
+        {listEditableFieldNames(input).length > 0 && (
           <Button
             size="small"
             kind="outline"
             label={t('common.edit')}
-            onPress={getLink('MutationEditor', { id, name, input })}
+            onPress={getLink('MutationEditor', { id, name, input, reasonText })}
           />
         )}
         <Button

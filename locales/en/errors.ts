@@ -53,6 +53,8 @@ export const errors = {
       invalid_value: 'Enter three letters, such as TRY or EUR.',
     },
     inviteCode: {
+      too_short: 'The code has 6 letters and digits.',
+      too_long: 'The code has 6 letters and digits.',
       not_found: 'No group has this code. Check it with the owner.',
     },
     end: {

@@ -31,6 +31,14 @@ export const sync = {
   nothingRejected: 'Nothing needs attention',
   rejectedExplanation:
     'These entries were not accepted, so they do not count yet. Fix the cause and retry, or discard them.',
+  reasons: {
+    rejectedDependency: 'This needs an entry above that was not accepted. Fix that one first.',
+    deletedReference: 'Your choice for “{{field}}” was deleted. Choose another.',
+    stackEmpty: 'Nothing is left in {{name}}.',
+    stockChanged: '{{name}} did not have enough then. It now holds {{qty}}.',
+    stockRemaining_one: 'Only {{qty}} is left in {{name}}.',
+    stockRemaining_other: 'Only {{qty}} are left in {{name}}.',
+  },
   retry: 'Retry',
   retryAll: 'Retry all in order',
   stillRejected_one: '{{count}} entry still cannot be saved',

@@ -55,6 +55,8 @@ export const errors: typeof en.errors = {
       invalid_value: 'TRY ya da EUR gibi üç harf girin.',
     },
     inviteCode: {
+      too_short: 'Kod 6 harf ve rakamdan oluşur.',
+      too_long: 'Kod 6 harf ve rakamdan oluşur.',
       not_found: 'Bu kodla bir ekip yok. İşletme sahibine sorun.',
     },
     end: {

@@ -33,7 +33,15 @@ export const sync: typeof en.sync = {
   nothingRejected: 'Kontrol bekleyen kayıt yok',
   rejectedExplanation:
     'Bu kayıtlar kabul edilmedi ve henüz hesaba katılmıyor. Nedenini giderip yeniden gönderin ya da silin.',
-  retry: 'Yeniden gönder',
+  reasons: {
+    rejectedDependency: 'Bu kayıt, yukarıdaki kabul edilmeyen bir kayda bağlı. Önce onu düzeltin.',
+    deletedReference: '“{{field}}” için seçtiğiniz kayıt silinmiş. Başkasını seçin.',
+    stackEmpty: '{{name}} stoğunda ürün kalmadı.',
+    stockChanged: '{{name}} stoğu o sırada yetmedi. Şimdi {{qty}} var.',
+    stockRemaining_one: '{{name}} stoğunda yalnızca {{qty}} kaldı.',
+    stockRemaining_other: '{{name}} stoğunda yalnızca {{qty}} kaldı.',
+  },
+  retry: 'Gönder',
   retryAll: 'Hepsini sırayla gönder',
   stillRejected_one: '{{count}} kayıt hâlâ kaydedilemiyor',
   stillRejected_other: '{{count}} kayıt hâlâ kaydedilemiyor',

@@ -11,8 +11,10 @@ const NAMED_COLLECTIONS = Object.keys(ARCHIVABLE_ENTITY_NAMES) as ArchivableColl
  * the label of the record that it belongs to. Returns null when the record is not on this phone.
  */
 export async function findRecordLabel(orm: LocalOrm, id: string): Promise<string | null> {
+  // A season's name is usually a year, so it follows its product's name.
   const selects = [
-    ...NAMED_COLLECTIONS.map(
+    sql`SELECT (SELECT name FROM products WHERE id = seasons.product_id) || ' ' || name, NULL FROM seasons`,
+    ...NAMED_COLLECTIONS.filter((collection) => collection !== 'seasons').map(
       (collection) => sql`SELECT name, NULL FROM ${getRecordTable(collection)}`,
     ),
     sql`SELECT data ->> 'plate', NULL FROM shipments`,

@@ -1,9 +1,10 @@
-import { COLLECTIONS, type Instant } from '@windrow/domain';
+import { COLLECTIONS, type Instant, type ProductUnit } from '@windrow/domain';
 import { eq, inArray, isNotNull, or } from 'drizzle-orm';
 
 import { getSyncState } from '../../sync/sync-state';
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
+import { getRecord } from '../record-rows';
 import { outbox, type OutboxEntry } from '../schema';
 import { findRecordLabel } from './record-labels';
 
@@ -16,6 +17,10 @@ export interface SyncSummary {
 export interface OutboxItem extends OutboxEntry {
   /** The labels of the records that `input` references. */
   recordLabels: string[];
+  /** Whether `input` references a record whose creation was rejected. */
+  hasRejectedDependency: boolean;
+  /** The current state of the stack that `error` names. */
+  stack: { name: string; qty: number; unit: ProductUnit } | null;
 }
 
 const OUTBOX_CONDITIONS = {
@@ -25,14 +30,36 @@ const OUTBOX_CONDITIONS = {
 };
 export type OutboxSubset = keyof typeof OUTBOX_CONDITIONS;
 
-async function listRecordLabels(orm: LocalOrm, input: OutboxEntry['input']): Promise<string[]> {
-  const labels = new Set<string>();
-  for (const [field, value] of Object.entries(input)) {
-    const isReference = (field === 'id' || field.endsWith('Id')) && typeof value === 'string';
-    const label = isReference && (await findRecordLabel(orm, value));
-    if (label) labels.add(label);
+/** Matches the mutations whose `input.id` is the id of a new record. */
+const CREATION_NAME_PATTERN = /^(create|log|merge|record|repeat)/;
+
+type Input = OutboxEntry['input'];
+/** The labels of each rejected creation, by record id. */
+type RejectedCreations = Map<unknown, string[]>;
+
+function listReferencedIds(input: Input): string[] {
+  return Object.entries(input).flatMap(([field, value]) =>
+    (field === 'id' || field.endsWith('Id')) && typeof value === 'string' ? value : [],
+  );
+}
+
+async function listRecordLabels(
+  orm: LocalOrm,
+  input: Input,
+  rejectedCreations: RejectedCreations,
+): Promise<string[]> {
+  const labels: string[] = [];
+  for (const id of listReferencedIds(input)) {
+    const label = await findRecordLabel(orm, id);
+    labels.push(...(label ? [label] : (rejectedCreations.get(id) ?? [])));
   }
-  return [...labels];
+  return [...new Set(labels)];
+}
+
+async function findStack(orm: LocalOrm, stackId?: string): Promise<OutboxItem['stack']> {
+  const stack = stackId ? await getRecord(orm, 'stacks', stackId) : null;
+  const product = stack && (await getRecord(orm, 'products', stack.productId));
+  return product && { name: stack.name, qty: stack.qty, unit: product.unit };
 }
 
 export const syncSummaryQuery: LocalQuery<null, SyncSummary> = {
@@ -57,8 +84,20 @@ export const outboxListQuery: LocalListQuery<{ subset: OutboxSubset }, OutboxIte
       .orderBy(outbox.createdAt, outbox.sequence)
       .limit(limit);
     const items: OutboxItem[] = [];
+    const rejectedCreations: RejectedCreations = new Map();
     for (const entry of entries) {
-      items.push({ ...entry, recordLabels: await listRecordLabels(orm, entry.input) });
+      const { name, input, error } = entry;
+      const recordLabels = await listRecordLabels(orm, input, rejectedCreations);
+      items.push({
+        ...entry,
+        recordLabels,
+        hasRejectedDependency: listReferencedIds(input).some((id) => rejectedCreations.has(id)),
+        stack: await findStack(orm, error?.details?.stackId),
+      });
+      if (error && CREATION_NAME_PATTERN.test(name)) {
+        const ownLabel = input.name ?? input.plate;
+        rejectedCreations.set(input.id, typeof ownLabel === 'string' ? [ownLabel] : recordLabels);
+      }
     }
     return items;
   },
