@@ -32,6 +32,14 @@ export async function chooseOption(label: string, option: string | RegExp) {
   await user.press((await screen.findAllByText(option)).at(-1));
 }
 
+/** Goes back as the native header's back button does. */
+export function pressBackButton() {
+  const nativeScreens = screen.root.findAll(
+    (node) => typeof node.type === 'string' && node.props.onHeaderBackButtonClicked,
+  );
+  fireEvent(nativeScreens.at(-1), 'headerBackButtonClicked');
+}
+
 /** Returns the native view of the visible map, which renders its shapes after `mapReady`. */
 export async function findMap() {
   const map = await waitFor(() =>
@@ -48,4 +56,10 @@ export async function tapMap(...vertices: number[][]) {
   for (const [longitude, latitude] of vertices) {
     fireEvent(await findMap(), 'press', { nativeEvent: { coordinate: { latitude, longitude } } });
   }
+}
+
+export async function submitCredentials({ email, password }, submitLabel = 'Sign in') {
+  await user.paste(await screen.findByLabelText('E-mail'), email);
+  await user.paste(await screen.findByLabelText('Password'), password);
+  await pressControl(submitLabel);
 }
