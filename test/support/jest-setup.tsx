@@ -1,4 +1,6 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { globalAgent } from 'node:http';
 
 import { runCleanups } from './cleanup';
 
@@ -19,6 +21,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 4_000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// react-query cannot cancel a retry delay, so a failed sync would keep the worker process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+// A long render can outlast the server's keep-alive timeout, and reusing that socket then fails.
+globalAgent.keepAlive = false;
 
 configure({ asyncUtilTimeout: 30_000 });
 
