@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type { PaymentDirection } from '../records/enums';
 import type { Agreement, Money } from '../records/record-types';
-import { negateMoney, roundMoney, sumQuantities } from '../values/decimals';
+import { negateMoney, roundMoney, sumMoney, sumQuantities } from '../values/decimals';
 
 const VARIANCE_TOLERANCE_PERCENT = 5;
 
@@ -28,6 +28,25 @@ export function calculateAgreementAmount(contractedM2: number, pricePerM2: Money
 /** Returns the change that an agreement of `amount` makes to the farmer's balance. */
 export function getAgreementCharge(amount: Money, paymentDirection: PaymentDirection): Money {
   return paymentDirection === 'farmer_pays' ? amount : negateMoney(amount);
+}
+
+export type AgreementPricing = Pick<Agreement, 'contractedM2' | 'pricePerM2' | 'paymentDirection'>;
+
+function calculateCharge(pricing: AgreementPricing | null): Money {
+  if (!pricing?.pricePerM2) return '0';
+  const amount = calculateAgreementAmount(pricing.contractedM2, pricing.pricePerM2);
+  return getAgreementCharge(amount, pricing.paymentDirection);
+}
+
+/**
+ * Returns the change to the farmer's balance when `next` replaces `previous`. `previous` is null for
+ * a creation and `next` is null for a cancellation.
+ */
+export function calculateChargeDifference(
+  previous: AgreementPricing | null,
+  next: AgreementPricing | null,
+): Money {
+  return sumMoney([calculateCharge(next), negateMoney(calculateCharge(previous))]);
 }
 
 /** Returns the connected components of the relation "same season and a common parcel". */
@@ -69,4 +88,17 @@ export function calculateAreaVariances(
     for (const { id } of cluster) varianceByAgreementId.set(id, variance);
   }
   return varianceByAgreementId;
+}
+
+/**
+ * Returns why an agreement cannot be settled on marked area, or null when it can. Settling agreements
+ * that share a parcel would charge for that parcel twice.
+ */
+export function getSettlementBlocker({
+  agreementIds,
+  contractedM2,
+  markedM2,
+}: AreaVariance): 'shared_parcel' | 'no_difference' | null {
+  if (agreementIds.length > 1) return 'shared_parcel';
+  return contractedM2 === markedM2 ? 'no_difference' : null;
 }

@@ -49,6 +49,26 @@ describe('createAgreement', () => {
 });
 
 describe('updateAgreement', () => {
+  it('rejects a settlement when another agreement of the season shares a parcel', async () => {
+    const { id, farmerId, seasonId, parcelIds } = await createAgreement(owner);
+    await createAgreement(owner, { farmerId, seasonId, parcelIds });
+
+    await expectRejection(
+      owner.submitMutation('updateAgreement', { id, contractedM2: 10_000, isSettlement: true }),
+      'invalid_state',
+    );
+  });
+
+  it('accepts a settlement when the agreement that shares a parcel is cancelled', async () => {
+    const { id, farmerId, seasonId, parcelIds } = await createAgreement(owner);
+    const duplicate = await createAgreement(owner, { farmerId, seasonId, parcelIds });
+    await owner.submitMutation('cancelAgreement', { id: duplicate.id });
+
+    await owner.submitMutation('updateAgreement', { id, contractedM2: 10_000, isSettlement: true });
+
+    expect(await group.getBalance(farmerId)).toBe('5000.00');
+  });
+
   it('appends the difference with the reason as its note', async () => {
     const { id } = await createAgreement(owner);
 

@@ -3,7 +3,9 @@ import { z } from 'zod';
 import type { AccessRule } from '../access/permissions';
 import {
   calculateAgreementAmount,
+  calculateAreaVariances,
   getAgreementCharge,
+  getSettlementBlocker,
 } from '../calculations/agreement-calculations';
 import { createFieldError, DomainError } from '../errors';
 import { reconcileLedger, requireMoneyWithinLimit, type Charge } from '../postings/ledger-postings';
@@ -86,6 +88,18 @@ function requireNotCancelled({ id, cancelledAt }: Agreement): void {
   if (cancelledAt) throw new DomainError('invalid_state', `agreement ${id} is cancelled`);
 }
 
+async function requireNoSharedParcel(
+  context: MutationContext,
+  { id, farmerId, seasonId }: Agreement,
+): Promise<void> {
+  const agreements = await context.store.findRecords('agreements', { farmerId, seasonId });
+  // Parcel areas do not affect which agreements are compared together.
+  const variance = calculateAreaVariances(agreements, new Map()).get(id);
+  if (variance && getSettlementBlocker(variance) === 'shared_parcel') {
+    throw new DomainError('invalid_state', `agreement ${id} shares a parcel and cannot be settled`);
+  }
+}
+
 export const agreementMutations = {
   createAgreement: defineMutation({
     access,
@@ -106,12 +120,16 @@ export const agreementMutations = {
 
   updateAgreement: defineMutation({
     access,
-    inputSchema: agreementFieldsSchema
-      .partial()
-      .extend({ id: idSchema, reason: optionalNoteSchema }),
-    async handleInput(context, { id, reason, ...input }) {
+    inputSchema: agreementFieldsSchema.partial().extend({
+      id: idSchema,
+      reason: optionalNoteSchema,
+      /** True when `contractedM2` is the marked area that the author saw. */
+      isSettlement: z.boolean().optional(),
+    }),
+    async handleInput(context, { id, reason, isSettlement, ...input }) {
       const agreement = await requireRecord(context, 'agreements', id);
       requireNotCancelled(agreement);
+      if (isSettlement) await requireNoSharedParcel(context, agreement);
       const changes = omitSupersededChanges(context, agreement, input);
       const { parcelIds, amount } = await resolveTerms(context, { ...agreement, ...changes });
       const updatedAgreement = await writeFields(context, 'agreements', agreement, {
