@@ -1,4 +1,4 @@
-import type { Language, PaymentDirection } from '@windrow/domain';
+import type { AreaUnit, Language, PaymentDirection } from '@windrow/domain';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
 
@@ -8,6 +8,7 @@ export interface Settings {
   language: Language;
   appearance: (typeof APPEARANCES)[number];
   lastPaymentDirection: PaymentDirection;
+  agreementAreaUnit: AreaUnit;
 }
 
 export type SettingsStore = Mutate<StoreApi<Settings>, [['zustand/persist', unknown]]>;
@@ -21,6 +22,7 @@ export function createSettingsStore(
     language: deviceLanguageCode === 'tr' ? 'tr' : 'en',
     appearance: 'system',
     lastPaymentDirection: 'farmer_pays',
+    agreementAreaUnit: 'm2',
   };
   return createStore<Settings>()(
     persist(() => defaults, {

@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, MenuRow, RowGroup, ScrollScreen } from '@/components/design-system';
+import { Column, MenuRow, QueryView, RowGroup, ScrollScreen } from '@/components/design-system';
+import { AccountTotals, LargestBalances } from '@/components/ledger/account-summary-views';
 import { TabHeader } from '@/components/navigation/tab-header';
 import { useLinks } from '@/hooks/use-app-navigation';
+import { useAccountSummary } from '@/hooks/use-ledger';
 
 export function AccountsScreen(): ReactElement {
   const { t } = useTranslation();
   const getLink = useLinks();
+  const result = useAccountSummary();
   return (
     <Column isFlexible>
       <TabHeader icon="wallet-outline" title={t('ledger.accounts')} />
       <ScrollScreen>
+        <QueryView result={result}>{(summary) => <AccountTotals summary={summary} />}</QueryView>
         <RowGroup>
           <MenuRow
             icon="storefront-outline"
@@ -25,7 +29,20 @@ export function AccountsScreen(): ReactElement {
             details={[t('ledger.farmersHint')]}
             onPress={getLink('Farmers')}
           />
+          <MenuRow
+            icon="calendar-outline"
+            title={t('ledger.cheques.title')}
+            details={[t('ledger.cheques.hint')]}
+            onPress={getLink('Cheques')}
+          />
+          <MenuRow
+            icon="receipt-outline"
+            title={t('ledger.expenses.title')}
+            details={[t('ledger.expenses.hint')]}
+            onPress={getLink('Expenses')}
+          />
         </RowGroup>
+        {result.isSuccess && <LargestBalances summary={result.data} />}
       </ScrollScreen>
     </Column>
   );

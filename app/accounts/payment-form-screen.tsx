@@ -3,7 +3,6 @@ import {
   negateMoney,
   PAYMENT_METHODS,
   paymentFieldsSchema,
-  sumMoney,
   type PartyType,
 } from '@windrow/domain';
 import type { ReactElement } from 'react';
@@ -11,8 +10,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ComputedValue, DetailHeading, QueryView } from '@/components/design-system';
+import { DetailHeading, QueryView } from '@/components/design-system';
 import { ChoiceField, DateField, FormScreen, NumberField, TextField } from '@/components/forms';
+import { BalancePreview } from '@/components/ledger/balance-views';
 import { useFormatter } from '@/contexts/session-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useParty } from '@/hooks/use-ledger';
@@ -24,7 +24,20 @@ import type { Party } from '@/services/database/queries/ledger-queries';
 
 const PAYMENT_KINDS = ['payment', 'payment_to_farmer'] as const;
 
-const schema = paymentFieldsSchema.extend({ kind: z.enum(PAYMENT_KINDS) });
+const schema = paymentFieldsSchema
+  .extend({ kind: z.enum(PAYMENT_KINDS) })
+  .refine(({ method, chequeNo }) => method !== 'cheque' || chequeNo, {
+    path: ['chequeNo'],
+    error: 'required',
+  })
+  .refine(({ method, dueDate }) => method !== 'cheque' || dueDate, {
+    path: ['dueDate'],
+    error: 'required',
+  })
+  // The cheque fields keep their values while another method hides them.
+  .transform((values) =>
+    values.method === 'cheque' ? values : { ...values, chequeNo: null, dueDate: null },
+  );
 
 function PaymentForm({ partyType, party }: { partyType: PartyType; party: Party }): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +57,8 @@ function PaymentForm({ partyType, party }: { partyType: PartyType; party: Party 
         ? queue.submitMutation('recordPayment', { id, partyType, partyId: party.id, ...values })
         : queue.submitMutation('recordFarmerPayment', { id, farmerId: party.id, ...values }),
   });
-  const { amount, kind } = useWatch({ control });
+  const { kind, method, ...draft } = useWatch({ control });
+  const amount = paymentFieldsSchema.shape.amount.safeParse(draft.amount).data;
 
   return (
     <FormScreen submission={submission}>
@@ -54,6 +68,7 @@ function PaymentForm({ partyType, party }: { partyType: PartyType; party: Party 
           control={control}
           name="kind"
           label={t('ledger.paymentKind')}
+          hint={kind && t(`ledger.paymentKindHints.${kind}`)}
           choices={PAYMENT_KINDS.map((value) => ({ value, label: t(`ledger.kinds.${value}`) }))}
         />
       )}
@@ -66,11 +81,9 @@ function PaymentForm({ partyType, party }: { partyType: PartyType; party: Party 
         isRequired
       />
       {amount ? (
-        <ComputedValue
-          label={t('ledger.afterPayment', { amount: formatter.formatMoney(amount) })}
-          value={formatter.formatBalance(
-            sumMoney([party.balance, kind === 'payment' ? negateMoney(amount) : amount]),
-          )}
+        <BalancePreview
+          balance={party.balance}
+          balanceChange={kind === 'payment' ? negateMoney(amount) : amount}
         />
       ) : null}
       <DateField control={control} name="date" label={t('fields.date')} isRequired />
@@ -80,6 +93,18 @@ function PaymentForm({ partyType, party }: { partyType: PartyType; party: Party 
         label={t('ledger.method')}
         choices={PAYMENT_METHODS.map((value) => ({ value, label: t(`ledger.methods.${value}`) }))}
       />
+      {method === 'cheque' && (
+        <>
+          <TextField
+            control={control}
+            name="chequeNo"
+            label={t('fields.chequeNo')}
+            preset="code"
+            isRequired
+          />
+          <DateField control={control} name="dueDate" label={t('fields.dueDate')} isRequired />
+        </>
+      )}
       <TextField control={control} name="note" label={t('fields.note')} preset="note" />
     </FormScreen>
   );

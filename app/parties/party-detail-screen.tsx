@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PartyType } from '@windrow/domain';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FarmerLandSections } from '@/components/agreements/farmer-land-sections';
@@ -16,29 +17,23 @@ import {
   ValueRow,
 } from '@/components/design-system';
 import { BalanceCard } from '@/components/ledger/balance-views';
+import { CallRow } from '@/components/ledger/call-row';
 import { LedgerEntryRow } from '@/components/ledger/ledger-entry-row';
 import { PARTY_ROUTE_NAMES } from '@/components/ledger/party-route-names';
 import { HeaderAction } from '@/components/navigation/header-action';
 import { ArchivedBadge } from '@/components/records/archived-badge';
-import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
+import { useAppNavigation, useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
 import { useLedger, useParty } from '@/hooks/use-ledger';
 import { usePermission } from '@/hooks/use-permission';
-import type { Party } from '@/services/database/queries/ledger-queries';
+import type { Party, PartyKey } from '@/services/database/queries/ledger-queries';
 
-function PartyDetail({
-  partyType,
-  party,
-  children,
-}: {
-  partyType: PartyType;
-  party: Party;
-  children?: ReactNode;
-}): ReactElement {
+function PartyDetail({ partyType, party }: { partyType: PartyType; party: Party }): ReactElement {
   const { t } = useTranslation();
   const getLink = useLinks();
   const canViewFinance = usePermission('view_finance');
   const partyKey = { partyType, partyId: party.id };
   const ledger = useLedger(partyKey);
+  const isOpening = ledger.result.data?.length === 0;
   const addPayment = getLink('PaymentForm', partyKey);
   const summary = (
     <>
@@ -49,7 +44,7 @@ function PartyDetail({
       <DetailHeading title={party.name} badge={<ArchivedBadge record={party} />} />
       {canViewFinance && <BalanceCard balance={party.balance} />}
       <RowGroup>
-        {party.phone && <ValueRow label={t('fields.phone')} value={party.phone} />}
+        {party.phone && <CallRow phone={party.phone} />}
         {'taxNo' in party && party.taxNo && (
           <ValueRow label={t('fields.taxNo')} value={party.taxNo} />
         )}
@@ -57,7 +52,7 @@ function PartyDetail({
           <ValueRow label={t('fields.notes')} value={party.notes} />
         )}
       </RowGroup>
-      {children}
+      {partyType === 'farmer' && <FarmerLandSections farmerId={party.id} />}
     </>
   );
 
@@ -69,7 +64,15 @@ function PartyDetail({
         header={
           <>
             {summary}
-            <Section title={t('ledger.title')} />
+            <Section
+              title={t('ledger.title')}
+              action={{
+                label: t(
+                  isOpening ? 'ledger.adjustment.purposes.opening' : 'ledger.adjustment.title',
+                ),
+                onPress: getLink('AdjustmentForm', { ...partyKey, isOpening }),
+              }}
+            />
           </>
         }
         renderItem={(entry) => <LedgerEntryRow entry={entry} />}
@@ -88,22 +91,28 @@ function PartyDetail({
   );
 }
 
-export function CustomerDetailScreen({ route }: ScreenProps<'CustomerDetail'>): ReactElement {
+/** Closes itself once the party is deleted, so that deleting from the form returns to the list. */
+function PartyScreen(partyKey: PartyKey): ReactElement | null {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const result = useParty(partyKey);
+  const isDeleted = result.data === null;
+  useEffect(() => {
+    if (isDeleted && isFocused) navigation.goBack();
+  }, [isDeleted, isFocused, navigation]);
+
+  if (isDeleted) return null;
   return (
-    <QueryView result={useParty({ partyType: 'customer', partyId: route.params.id })}>
-      {(party) => <PartyDetail partyType="customer" party={party} />}
+    <QueryView result={result}>
+      {(party) => <PartyDetail partyType={partyKey.partyType} party={party} />}
     </QueryView>
   );
 }
 
+export function CustomerDetailScreen({ route }: ScreenProps<'CustomerDetail'>): ReactElement {
+  return <PartyScreen partyType="customer" partyId={route.params.id} />;
+}
+
 export function FarmerDetailScreen({ route }: ScreenProps<'FarmerDetail'>): ReactElement {
-  return (
-    <QueryView result={useParty({ partyType: 'farmer', partyId: route.params.id })}>
-      {(party) => (
-        <PartyDetail partyType="farmer" party={party}>
-          <FarmerLandSections farmerId={party.id} />
-        </PartyDetail>
-      )}
-    </QueryView>
-  );
+  return <PartyScreen partyType="farmer" partyId={route.params.id} />;
 }

@@ -1,9 +1,18 @@
-import { DECIMAL_PLACES } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Row, StatusBadge, Typography } from '@/components/design-system';
+import {
+  Card,
+  Column,
+  Icon,
+  Row,
+  StatusBadge,
+  Touchable,
+  Typography,
+} from '@/components/design-system';
 import { useFormatter } from '@/contexts/session-context';
+import { useRateText } from '@/hooks/use-agreements';
+import { useLinks } from '@/hooks/use-app-navigation';
 import { joinDetails } from '@/lib/formatter';
 import type { AgreementItem } from '@/services/database/queries/agreement-queries';
 
@@ -13,8 +22,9 @@ export function AgreementCard({ agreement }: { agreement: AgreementItem }): Reac
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { amount, pricePerM2, variance } = agreement;
-  const rate = pricePerM2 && `${formatter.formatMoney(pricePerM2, DECIMAL_PLACES.areaRate)}/m²`;
-  return (
+  const rate = useRateText(pricePerM2);
+  const openDetail = useLinks()('AgreementDetail', { id: agreement.id });
+  const card = (
     <Card>
       <Row isSpread>
         <Column isFlexible>
@@ -29,6 +39,7 @@ export function AgreementCard({ agreement }: { agreement: AgreementItem }): Reac
         {!agreement.cancelledAt && amount && (
           <Typography variant="subheading">{formatter.formatMoney(amount)}</Typography>
         )}
+        {openDetail && <Icon name="chevron-forward" size={16} />}
       </Row>
       {variance && <VarianceSummary variance={variance} />}
       {agreement.notes ? (
@@ -38,4 +49,5 @@ export function AgreementCard({ agreement }: { agreement: AgreementItem }): Reac
       ) : null}
     </Card>
   );
+  return openDetail ? <Touchable onPress={openDetail}>{card}</Touchable> : card;
 }

@@ -1,18 +1,26 @@
-import { calculateAgreementAmount, calculateAreaVariances, type Agreement } from '@windrow/domain';
+import {
+  calculateAgreementAmount,
+  calculateAreaVariances,
+  calculateChargeDifference,
+  type Agreement,
+} from '@windrow/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Card, ComputedValue } from '@/components/design-system';
-import { useFormatter } from '@/contexts/session-context';
+import { Card } from '@/components/design-system';
+import { BalancePreview } from '@/components/ledger/balance-views';
+import { useParty } from '@/hooks/use-ledger';
 import { useFarmerLand } from '@/hooks/use-parcels';
 
 import { VarianceSummary } from './variance-summary';
 
 type AgreementDraft = Partial<
-  Pick<Agreement, 'farmerId' | 'seasonId' | 'parcelIds' | 'contractedM2' | 'pricePerM2'>
+  Pick<
+    Agreement,
+    'farmerId' | 'seasonId' | 'parcelIds' | 'contractedM2' | 'pricePerM2' | 'paymentDirection'
+  >
 >;
 
-/** The amount and variance that the agreement `id` would have with the values of `draft`. */
+/** The amount, balance and variance that result from saving `draft` as the agreement `id`. */
 export function AgreementPreview({
   id,
   draft,
@@ -20,12 +28,13 @@ export function AgreementPreview({
   id: string;
   draft: AgreementDraft;
 }): ReactElement | null {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { farmerId = '', seasonId = '', parcelIds = [], contractedM2, pricePerM2 } = draft;
+  const { farmerId = '', seasonId = '', parcelIds = [] } = draft;
+  const { contractedM2, pricePerM2, paymentDirection } = draft;
   const { data: land } = useFarmerLand(farmerId);
-  if (!land || !contractedM2) return null;
+  const { data: farmer } = useParty({ partyType: 'farmer', partyId: farmerId });
+  if (!land || !farmer || !contractedM2) return null;
 
+  const savedAgreement = land.agreements.find((agreement) => agreement.id === id) ?? null;
   const otherAgreements = land.agreements.filter((agreement) => agreement.id !== id);
   const variance = calculateAreaVariances(
     [...otherAgreements, { id, seasonId, parcelIds, contractedM2, cancelledAt: null }],
@@ -33,10 +42,15 @@ export function AgreementPreview({
   ).get(id);
   return (
     <>
-      {pricePerM2 ? (
-        <ComputedValue
-          label={t('fields.amount')}
-          value={formatter.formatMoney(calculateAgreementAmount(contractedM2, pricePerM2))}
+      {pricePerM2 && paymentDirection ? (
+        <BalancePreview
+          balance={farmer.balance}
+          amount={calculateAgreementAmount(contractedM2, pricePerM2)}
+          balanceChange={calculateChargeDifference(savedAgreement, {
+            contractedM2,
+            pricePerM2,
+            paymentDirection,
+          })}
         />
       ) : null}
       {variance && (

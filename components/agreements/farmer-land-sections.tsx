@@ -1,32 +1,66 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Section } from '@/components/design-system';
+import { Button, QueryView, Section } from '@/components/design-system';
 import { FarmerParcelsSection } from '@/components/parcels/farmer-parcels-section';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { useFarmerLand } from '@/hooks/use-parcels';
+import type { FarmerLand } from '@/services/database/queries/parcel-queries';
 
 import { AgreementCard } from './agreement-card';
 
-export function FarmerLandSections({ farmerId }: { farmerId: string }): ReactElement {
+/** The ledger follows these sections, so their height must not grow with the farmer's records. */
+const MAX_PREVIEW_COUNT = 2;
+
+function LandPreview({
+  farmerId,
+  land: { agreements, parcels },
+}: {
+  farmerId: string;
+  land: FarmerLand;
+}): ReactElement {
   const { t } = useTranslation();
   const getLink = useLinks();
+  const activeParcels = parcels.filter(({ status }) => status === 'active');
+  return (
+    <>
+      <Section
+        title={t('agreements.title')}
+        emptyText={t('agreements.empty')}
+        action={{ label: t('agreements.add'), onPress: getLink('AgreementForm', { farmerId }) }}
+      >
+        {agreements.slice(0, MAX_PREVIEW_COUNT).map((agreement) => (
+          <AgreementCard key={agreement.id} agreement={agreement} />
+        ))}
+      </Section>
+      {agreements.length > MAX_PREVIEW_COUNT && (
+        <Button
+          kind="outline"
+          size="small"
+          label={t('agreements.showAllAgreements', { total: agreements.length })}
+          onPress={getLink('FarmerAgreements', { farmerId })}
+        />
+      )}
+      <FarmerParcelsSection
+        farmerId={farmerId}
+        parcels={activeParcels.slice(0, MAX_PREVIEW_COUNT)}
+      />
+      {activeParcels.length > MAX_PREVIEW_COUNT && (
+        <Button
+          kind="outline"
+          size="small"
+          label={t('agreements.showAllParcels', { total: activeParcels.length })}
+          onPress={getLink('FarmerParcels', { farmerId })}
+        />
+      )}
+    </>
+  );
+}
+
+export function FarmerLandSections({ farmerId }: { farmerId: string }): ReactElement {
   return (
     <QueryView result={useFarmerLand(farmerId)}>
-      {({ agreements, parcels }) => (
-        <>
-          <Section
-            title={t('agreements.title')}
-            emptyText={t('agreements.empty')}
-            action={{ label: t('agreements.add'), onPress: getLink('AgreementForm', { farmerId }) }}
-          >
-            {agreements.map((agreement) => (
-              <AgreementCard key={agreement.id} agreement={agreement} />
-            ))}
-          </Section>
-          <FarmerParcelsSection farmerId={farmerId} parcels={parcels} />
-        </>
-      )}
+      {(land) => <LandPreview farmerId={farmerId} land={land} />}
     </QueryView>
   );
 }

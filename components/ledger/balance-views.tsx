@@ -1,7 +1,8 @@
-import { getMoneySign, type Money } from '@windrow/domain';
+import { getMoneySign, sumMoney, type Money } from '@windrow/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Typography } from '@/components/design-system';
+import { Card, Column, ComputedValue, Typography } from '@/components/design-system';
 import type { Tone } from '@/constants/palettes';
 import { useFormatter } from '@/contexts/session-context';
 
@@ -37,5 +38,32 @@ export function BalanceSummary({ balance }: { balance: Money }): ReactElement {
         {label}
       </Typography>
     </>
+  );
+}
+
+interface BalancePreviewProps {
+  balance: Money;
+  /** The signed amount that saving posts. */
+  balanceChange: Money;
+  /** Defaults to the magnitude of `balanceChange`. */
+  amount?: Money;
+}
+
+/** The parsed amount of a money form and the balance that saving it results in. */
+export function BalancePreview({
+  balance,
+  balanceChange,
+  amount = balanceChange,
+}: BalancePreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    <Column gap="xs">
+      <ComputedValue label={t('fields.amount')} value={formatter.describeBalance(amount).amount} />
+      <ComputedValue
+        label={t('ledger.newBalance')}
+        value={formatter.formatBalance(sumMoney([balance, balanceChange]))}
+      />
+    </Column>
   );
 }

@@ -2,11 +2,15 @@ import { getMoneySign, type LedgerEntryKind } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordRow, Typography, type IconName } from '@/components/design-system';
+import type { IconName } from '@/components/design-system';
 import { useFormatter } from '@/contexts/session-context';
-import { useLinks } from '@/hooks/use-app-navigation';
+import { useLinks, type GetLink } from '@/hooks/use-app-navigation';
+import { useMemberNames } from '@/hooks/use-members';
 import { joinDetails } from '@/lib/formatter';
 import type { LedgerItem } from '@/services/database/queries/ledger-queries';
+
+import { AmendmentBadge } from './amendment-badge';
+import { MoneyRow } from './money-row';
 
 const ENTRY_ICONS: Record<LedgerEntryKind, IconName> = {
   shipment_charge: 'truck-outline',
@@ -16,31 +20,41 @@ const ENTRY_ICONS: Record<LedgerEntryKind, IconName> = {
   adjustment: 'create-outline',
 };
 
+function getEntryLink(getLink: GetLink, { id, kind, refId }: LedgerItem): (() => void) | undefined {
+  if (!refId) return getLink('LedgerEntry', { id });
+  return getLink(kind === 'shipment_charge' ? 'ShipmentDetail' : 'AgreementDetail', { id: refId });
+}
+
 export function LedgerEntryRow({ entry }: { entry: LedgerItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getLink = useLinks();
-  const { shipment, product, method, amount } = entry;
+  const getMemberName = useMemberNames();
+  const { shipment, product, method, chequeNo, dueDate, amount, amendmentStatus } = entry;
+  // An amended entry may have been posted for a `qty` other than the shipment's current one.
+  const qtyText =
+    !amendmentStatus && shipment && product && formatter.formatQuantity(shipment.qty, product.unit);
   return (
-    <RecordRow
-      icon={ENTRY_ICONS[entry.kind]}
+    <MoneyRow
+      icon={amendmentStatus === 'reversal' ? 'arrow-undo-outline' : ENTRY_ICONS[entry.kind]}
       title={t(`ledger.kinds.${entry.kind}`)}
+      amountText={`${getMoneySign(amount) > 0 ? '+' : ''}${formatter.formatMoney(amount)}`}
+      tone={amendmentStatus === 'reversed' ? 'muted' : undefined}
+      badge={amendmentStatus && <AmendmentBadge status={amendmentStatus} />}
       details={[
-        joinDetails(formatter.formatDate(entry.date), method && t(`ledger.methods.${method}`)),
-        shipment &&
-          product &&
-          joinDetails(formatter.formatQuantity(shipment.qty, product.unit), shipment.plate),
+        joinDetails(
+          method && t(`ledger.methods.${method}`),
+          chequeNo && t('ledger.cheques.number', { chequeNo }),
+          dueDate && t('ledger.cheques.dueOn', { date: formatter.formatDate(dueDate) }),
+        ),
+        joinDetails(qtyText, shipment?.plate),
         entry.note,
+        amendmentStatus &&
+          joinDetails(getMemberName(entry.createdBy), formatter.formatDateTime(entry.createdAt)),
       ]}
-      trailing={
-        <>
-          <Typography variant="bodyStrong">{`${getMoneySign(amount) > 0 ? '+' : ''}${formatter.formatMoney(amount)}`}</Typography>
-          <Typography variant="caption" tone="muted">
-            {t('ledger.balanceAfter', { amount: formatter.formatMoney(entry.balanceAfter) })}
-          </Typography>
-        </>
-      }
-      onPress={shipment ? getLink('ShipmentDetail', { id: shipment.id }) : undefined}
+      dateText={formatter.formatDate(entry.date)}
+      caption={formatter.formatBalance(entry.balanceAfter)}
+      onPress={getEntryLink(getLink, entry)}
     />
   );
 }

@@ -1,14 +1,22 @@
 import { calculateAreaVariances, type Agreement, type AreaVariance } from '@windrow/domain';
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { LocalOrm } from '../local-database';
+import type { LocalQuery } from '../local-query';
+import { getRecord } from '../record-rows';
 import { agreements, parcels, products, seasons } from '../schema';
+import { partyQuery, type Party } from './ledger-queries';
 
 export interface AgreementItem extends Agreement {
   seasonName: string;
   productName: string;
   /** Null for a cancelled agreement. */
   variance: AreaVariance | null;
+}
+
+export interface AgreementDetail extends AgreementItem {
+  farmer: Party;
+  parcelNames: string[];
 }
 
 /** Returns the agreements of a farmer, newest first. */
@@ -37,3 +45,25 @@ export async function selectFarmerAgreements(
     variance: variances.get(agreement.id) ?? null,
   }));
 }
+
+export const agreementDetailQuery: LocalQuery<string, AgreementDetail | null> = {
+  name: 'agreementDetail',
+  tables: [...partyQuery.tables, 'agreements', 'parcels', 'seasons', 'products'],
+  async readResult(orm, id) {
+    const record = await getRecord(orm, 'agreements', id);
+    if (!record) return null;
+    const farmer = await partyQuery.readResult(orm, {
+      partyType: 'farmer',
+      partyId: record.farmerId,
+    });
+    const items = await selectFarmerAgreements(orm, record.farmerId);
+    const agreement = items.find((item) => item.id === id);
+    if (!farmer || !agreement) return null;
+    const parcelRows = await orm
+      .select({ name: parcels.name })
+      .from(parcels)
+      .where(inArray(parcels.id, record.parcelIds))
+      .orderBy(parcels.sortKey);
+    return { ...agreement, farmer, parcelNames: parcelRows.map(({ name }) => name) };
+  },
+};

@@ -16,8 +16,8 @@ import { desc, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
-import { getRecord } from '../record-rows';
-import { ledgerEntries, products, shipments } from '../schema';
+import { findRecords, getRecord } from '../record-rows';
+import { agreements, ledgerEntries, products, shipments } from '../schema';
 import { createDirectoryQuery, type DirectoryFilter } from './record-queries';
 
 export type Party = (Customer | Farmer) & { balance: Money };
@@ -27,10 +27,23 @@ export interface PartyKey {
   partyId: string;
 }
 
-export interface LedgerItem extends LedgerEntry {
-  balanceAfter: Money;
+/** A `correction` changes a `corrected` charge, and a `reversal` undoes a `reversed` entry. */
+export type AmendmentStatus = 'correction' | 'corrected' | 'reversal' | 'reversed';
+
+interface AnnotatedEntry extends LedgerEntry {
+  amendmentStatus: AmendmentStatus | null;
   shipment: Shipment | null;
   product: Product | null;
+}
+
+export interface LedgerItem extends AnnotatedEntry {
+  balanceAfter: Money;
+}
+
+export interface LedgerEntryDetail extends AnnotatedEntry {
+  party: Party;
+  /** The entry that reverses this one, or that this one reverses. */
+  oppositeEntry: LedgerEntry | null;
 }
 
 const ZERO_BALANCE: Money = '0.00';
@@ -81,25 +94,97 @@ export const partyQuery: LocalQuery<PartyKey, Party | null> = {
   },
 };
 
+/**
+ * The id of the first entry with the same `refId`. `version` is the order in which the server posted
+ * them, which offline phones can make differ from `createdAt`.
+ */
+const FIRST_POSTING_ID = sql<string | null>`(
+  SELECT posting.id FROM ${ledgerEntries} AS posting WHERE posting.ref_id = ${ledgerEntries.refId}
+  ORDER BY posting.data ->> 'version', posting.created_at LIMIT 1)`;
+
+const POSTING_COUNT = sql<number>`(
+  SELECT count(*) FROM ${ledgerEntries} AS posting WHERE posting.ref_id = ${ledgerEntries.refId})`;
+
+/** When the entry, its shipment or its agreement was undone. */
+const REVERSED_AT = sql<string | null>`coalesce(
+  ${shipments.reversedAt},
+  ${agreements.data} ->> 'cancelledAt',
+  (SELECT reversal.created_at FROM ${ledgerEntries} AS reversal
+   WHERE reversal.reversed_entry_id = ${ledgerEntries.id}))`;
+
+interface PostingHistory {
+  firstPostingId: string | null;
+  postingCount: number;
+  reversedAt: string | null;
+}
+
+function getAmendmentStatus(
+  entry: LedgerEntry,
+  { firstPostingId, postingCount, reversedAt }: PostingHistory,
+): AmendmentStatus | null {
+  if (entry.reversedEntryId) return 'reversal';
+  if (firstPostingId && firstPostingId !== entry.id) {
+    return entry.createdAt === reversedAt ? 'reversal' : 'correction';
+  }
+  if (reversedAt) return 'reversed';
+  return postingCount > 1 ? 'corrected' : null;
+}
+
+async function selectAnnotatedEntries(
+  orm: LocalOrm,
+  condition: SQL,
+  limit: number,
+): Promise<AnnotatedEntry[]> {
+  const rows = await orm
+    .select({
+      entry: ledgerEntries.data,
+      shipment: shipments.data,
+      product: products.data,
+      firstPostingId: FIRST_POSTING_ID,
+      postingCount: POSTING_COUNT,
+      reversedAt: REVERSED_AT,
+    })
+    .from(ledgerEntries)
+    .leftJoin(shipments, eq(shipments.id, ledgerEntries.refId))
+    .leftJoin(products, eq(products.id, shipments.productId))
+    .leftJoin(agreements, eq(agreements.id, ledgerEntries.refId))
+    .where(condition)
+    .orderBy(desc(ledgerEntries.date), desc(ledgerEntries.createdAt))
+    .limit(limit);
+  return rows.map(({ entry, shipment, product, ...history }) => ({
+    ...entry,
+    shipment,
+    product,
+    amendmentStatus: getAmendmentStatus(entry, history),
+  }));
+}
+
 /** A party's entries, newest first. */
 export const ledgerQuery: LocalListQuery<PartyKey, LedgerItem> = {
   name: 'ledger',
-  tables: [...partyQuery.tables, 'shipments', 'products'],
+  tables: [...partyQuery.tables, 'shipments', 'products', 'agreements'],
   async readResult(orm, { limit, ...partyKey }) {
-    const rows = await orm
-      .select({ entry: ledgerEntries.data, shipment: shipments.data, product: products.data })
-      .from(ledgerEntries)
-      .leftJoin(shipments, eq(shipments.id, ledgerEntries.refId))
-      .leftJoin(products, eq(products.id, shipments.productId))
-      .where(eq(ledgerEntries.partyId, partyKey.partyId))
-      .orderBy(desc(ledgerEntries.date), desc(ledgerEntries.createdAt))
-      .limit(limit);
+    const condition = eq(ledgerEntries.partyId, partyKey.partyId);
+    const entries = await selectAnnotatedEntries(orm, condition, limit);
 
     let balance = (await partyQuery.readResult(orm, partyKey))?.balance ?? ZERO_BALANCE;
-    return rows.map(({ entry, shipment, product }) => {
+    return entries.map((entry) => {
       const balanceAfter = balance;
       balance = sumMoney([balance, negateMoney(entry.amount)]);
-      return { ...entry, balanceAfter, shipment, product };
+      return { ...entry, balanceAfter };
     });
+  },
+};
+
+export const ledgerEntryQuery: LocalQuery<string, LedgerEntryDetail | null> = {
+  name: 'ledgerEntry',
+  tables: ledgerQuery.tables,
+  async readResult(orm, id) {
+    const [entry] = await selectAnnotatedEntries(orm, eq(ledgerEntries.id, id), 1);
+    if (!entry) return null;
+    const party = await partyQuery.readResult(orm, entry);
+    const filter = entry.reversedEntryId ? { id: entry.reversedEntryId } : { reversedEntryId: id };
+    const [oppositeEntry = null] = await findRecords(orm, 'ledgerEntries', filter);
+    return party && { ...entry, party, oppositeEntry };
   },
 };

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column, FilterStrip, RecordList, ScreenFooter } from '@/components/design-system';
+import { EXPENSE_ICONS } from '@/components/expenses/expense-icons';
+import { ExpenseSummaryView } from '@/components/expenses/expense-summary-view';
+import { MoneyRow } from '@/components/ledger/money-row';
+import { useFormatter } from '@/contexts/session-context';
+import { useLinks } from '@/hooks/use-app-navigation';
+import { useExpenseList, useExpenseSummary } from '@/hooks/use-expenses';
+import { useRecordOptions } from '@/hooks/use-records';
+import { joinDetails } from '@/lib/formatter';
+
+interface RecordFilterStripProps {
+  collection: 'seasons' | 'machines';
+  allLabel: string;
+  value: string | undefined;
+  onChange(id: string | undefined): void;
+}
+
+function RecordFilterStrip({
+  collection,
+  allLabel,
+  ...props
+}: RecordFilterStripProps): ReactElement | null {
+  const { data: options = [] } = useRecordOptions(collection, {});
+  if (options.length === 0) return null;
+  const choices = options.map(({ id, label }) => ({ value: id, label }));
+  return <FilterStrip {...props} choices={[{ value: undefined, label: allLabel }, ...choices]} />;
+}
+
+export function ExpenseListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const getLink = useLinks();
+  const [seasonId, setSeasonId] = useState<string>();
+  const [machineId, setMachineId] = useState<string>();
+  const filter = { seasonId, machineId };
+  const { data: summary } = useExpenseSummary(filter);
+  const addExpense = getLink('ExpenseForm', filter);
+  return (
+    <Column isFlexible>
+      <RecordFilterStrip
+        collection="seasons"
+        allLabel={t('ledger.expenses.allSeasons')}
+        value={seasonId}
+        onChange={setSeasonId}
+      />
+      <RecordFilterStrip
+        collection="machines"
+        allLabel={t('ledger.expenses.allMachines')}
+        value={machineId}
+        onChange={setMachineId}
+      />
+      <RecordList
+        list={useExpenseList(filter)}
+        header={
+          summary && summary.categories.length > 0 && <ExpenseSummaryView summary={summary} />
+        }
+        renderItem={(expense) => (
+          <MoneyRow
+            icon={EXPENSE_ICONS[expense.category]}
+            title={t(`ledger.expenses.categories.${expense.category}`)}
+            amountText={formatter.formatMoney(expense.amount)}
+            details={[expense.note]}
+            dateText={formatter.formatDate(expense.date)}
+            caption={joinDetails(expense.machineName, expense.seasonName)}
+            onPress={getLink('ExpenseForm', { id: expense.id })}
+          />
+        )}
+        isFiltered={Boolean(seasonId ?? machineId)}
+        emptyState={{
+          icon: 'receipt-outline',
+          title: t(addExpense ? 'ledger.expenses.empty' : 'records.emptyReadOnly'),
+        }}
+      />
+      {addExpense && (
+        <ScreenFooter>
+          <Button size="large" icon="add" label={t('ledger.expenses.add')} onPress={addExpense} />
+        </ScreenFooter>
+      )}
+    </Column>
+  );
+}
