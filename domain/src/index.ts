@@ -1,11 +1,17 @@
 export * from './access/permissions';
 export * from './access/redaction';
+export * from './boundary-files/boundary-file-error';
+export { sanitizeName } from './boundary-files/feature-properties';
+export * from './boundary-files/parse-boundary-file';
+export * from './boundary-files/serialize-boundaries';
 export * from './calculations/agreement-calculations';
 export * from './calculations/job-calculations';
+export * from './calculations/merge-preview';
 export * from './calculations/shipment-calculations';
 export * from './errors';
 export * from './geometry/geometry-engine';
 export * from './geometry/normalize-polygon';
+export * from './geometry/overlap';
 export * from './geometry/polygons';
 export * from './geometry/projection';
 export * from './geometry/turf-geometry-engine';

@@ -5,6 +5,8 @@ export const LIMITS = {
   maxPageSize: 5_000,
   verticesPerParcel: 5_000,
   parcelsPerMerge: 100,
+  importedFileBytes: 20 * 1024 * 1024,
+  boundariesPerImport: 5_000,
   idsPerList: 2_000,
   nameLength: 200,
   noteLength: 2_000,

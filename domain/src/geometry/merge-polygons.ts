@@ -13,9 +13,9 @@ import {
 import { createLocalProjection } from './projection';
 
 /** Decimal places of a metre. */
-const OFFSET_PRECISION = 6;
+export const OFFSET_PRECISION = 6;
 
-function offsetPaths(paths: PathsD, distanceM: number): PathsD {
+export function offsetPaths(paths: PathsD, distanceM: number): PathsD {
   return inflatePathsD(
     paths,
     distanceM,

@@ -29,3 +29,27 @@ export function getBoundsCenter({ west, south, east, north }: Bounds): LatLng {
 export function containsPoint(polygon: Polygon, { lat, lng }: LatLng): boolean {
   return booleanPointInPolygon([lng, lat], polygon);
 }
+
+const boundsByPolygon = new WeakMap<Polygon, Bounds>();
+
+/** The result is cached, so `polygon` must not be mutated afterwards. */
+export function getPolygonBounds(polygon: Polygon): Bounds {
+  const bounds = boundsByPolygon.get(polygon) ?? getBounds(polygon.coordinates[0]);
+  boundsByPolygon.set(polygon, bounds);
+  return bounds;
+}
+
+export function intersectsBounds(first: Bounds, second: Bounds): boolean {
+  return (
+    first.west <= second.east &&
+    second.west <= first.east &&
+    first.south <= second.north &&
+    second.south <= first.north
+  );
+}
+
+/** Returns a key of the vertices at about 0.1 m precision that ignores winding and start vertex. */
+export function getShapeKey({ coordinates }: Polygon): string {
+  const vertexKeys = coordinates.flat().map(([lng, lat]) => `${lng.toFixed(6)},${lat.toFixed(6)}`);
+  return [...new Set(vertexKeys)].sort().join(' ');
+}

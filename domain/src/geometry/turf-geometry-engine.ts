@@ -3,6 +3,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { earthRadius } from '@turf/helpers';
 import { kinks } from '@turf/kinks';
 
+import { DomainError, type GeometryErrorCode } from '../errors';
 import type { Polygon, Vertex } from '../records/record-types';
 import { createGeometryError, MIN_PARCEL_AREA_M2, type GeometryEngine } from './geometry-engine';
 import { mergeTouchingPolygons } from './merge-polygons';
@@ -60,6 +61,20 @@ export function validatePolygonShape(input: Polygon): Polygon {
     throw createGeometryError('area_too_small');
   }
   return polygon;
+}
+
+export type ShapeCheck =
+  | { polygon: Polygon; errorCode?: undefined }
+  | { polygon?: undefined; errorCode: GeometryErrorCode };
+
+/** Like `validatePolygonShape`, but returns the reason for a refusal. */
+export function checkPolygonShape(input: Polygon): ShapeCheck {
+  try {
+    return { polygon: validatePolygonShape(input) };
+  } catch (error) {
+    if (!(error instanceof DomainError)) throw error;
+    return { errorCode: error.fieldErrors?.geometry as GeometryErrorCode };
+  }
 }
 
 export const turfGeometryEngine: GeometryEngine = {
