@@ -4,11 +4,14 @@ import type { ProductionLog } from '@windrow/domain';
 import {
   jobDetailQuery,
   jobListQuery,
+  openJobKeysQuery,
+  openJobListQuery,
   productionLogListQuery,
   sourceJobsQuery,
   type JobDetail,
   type JobFilter,
   type JobItem,
+  type JobKeys,
 } from '@/services/database/queries/job-queries';
 
 import { useLocalList, useLocalQuery, type LocalList } from './use-local-query';
@@ -27,4 +30,14 @@ export function useJobDetail(id: string): UseQueryResult<JobDetail | null> {
 
 export function useProductionLogs(jobId: string): LocalList<ProductionLog> {
   return useLocalList(productionLogListQuery, { jobId });
+}
+
+export function useOpenJobList(filter: Omit<JobFilter, 'state'>): LocalList<JobItem> {
+  return useLocalList(openJobListQuery, filter);
+}
+
+export function useOpenJobKeys(
+  filter: Omit<JobFilter, 'state'> = { searchText: '' },
+): UseQueryResult<JobKeys[]> {
+  return useLocalQuery(openJobKeysQuery, filter);
 }

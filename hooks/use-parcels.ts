@@ -4,16 +4,17 @@ import {
   farmerLandQuery,
   mapParcelsQuery,
   parcelDetailQuery,
+  parcelKeysQuery,
   parcelListQuery,
   type FarmerLand,
   type ParcelDetail,
+  type ParcelFilter,
   type ParcelItem,
 } from '@/services/database/queries/parcel-queries';
-import type { DirectoryFilter } from '@/services/database/queries/record-queries';
 
 import { useLocalList, useLocalQuery, type LocalList } from './use-local-query';
 
-export function useParcelList(filter: DirectoryFilter): LocalList<ParcelItem> {
+export function useParcelList(filter: ParcelFilter): LocalList<ParcelItem> {
   return useLocalList(parcelListQuery, filter);
 }
 
@@ -27,4 +28,8 @@ export function useParcelDetail(id: string): UseQueryResult<ParcelDetail | null>
 
 export function useFarmerLand(farmerId: string): UseQueryResult<FarmerLand> {
   return useLocalQuery(farmerLandQuery, farmerId);
+}
+
+export function useParcelKeys(filter: ParcelFilter): UseQueryResult<{ id: string }[]> {
+  return useLocalQuery(parcelKeysQuery, filter);
 }

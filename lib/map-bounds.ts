@@ -1,4 +1,12 @@
-import { getBounds, type Bounds, type LatLng, type Polygon, type Vertex } from '@windrow/domain';
+import {
+  getBounds,
+  getBoundsCenter,
+  intersectsBounds,
+  type Bounds,
+  type LatLng,
+  type Polygon,
+  type Vertex,
+} from '@windrow/domain';
 
 import { DEFAULT_MAP_BOUNDS } from '@/constants/map-tokens';
 
@@ -24,4 +32,32 @@ export function getViewportForVertices(vertices: Vertex[]): Bounds {
 
 export function getViewportForPolygons(polygons: Polygon[]): Bounds {
   return getViewportForVertices(polygons.flatMap(({ coordinates }) => coordinates[0]));
+}
+
+/** Each polygon and marker is a native view, and the map lags with more than about this many. */
+export const MAX_MAP_SHAPES = 300;
+
+/**
+ * Returns the `items` in `viewport`, or the `limit` nearest to its centre when there are more. The
+ * order of `items` is kept, because Android's map mishandles reordered children.
+ */
+export function cullToViewport<Item>(
+  items: Item[],
+  getItemBounds: (item: Item) => Bounds,
+  viewport: Bounds,
+  limit = MAX_MAP_SHAPES,
+): Item[] {
+  const visibleItems = items.filter((item) => intersectsBounds(getItemBounds(item), viewport));
+  if (visibleItems.length <= limit) return visibleItems;
+
+  const center = getBoundsCenter(viewport);
+  return visibleItems
+    .map((item, index) => {
+      const { lat, lng } = getBoundsCenter(getItemBounds(item));
+      return { item, index, distance: Math.hypot(lat - center.lat, lng - center.lng) };
+    })
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, limit)
+    .sort((first, second) => first.index - second.index)
+    .map(({ item }) => item);
 }

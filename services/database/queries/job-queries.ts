@@ -25,6 +25,9 @@ export interface JobFilter {
   operatorId?: string;
 }
 
+export type JobKeys = Pick<Job, 'id' | 'parcelId' | 'seasonId'>;
+
+const IS_OPEN = inArray(jobs.state, ['planned', 'in_progress']);
 const JOB_ITEM_TABLES = ['jobs', 'parcels', 'farmers', 'seasons', 'products'] as const;
 const LISTED_STATE_ORDER: JobState[] = ['in_progress', 'planned', 'done', 'cancelled'];
 
@@ -54,14 +57,18 @@ export async function selectJobItems(
   return rows.map(({ job, ...related }) => ({ ...job, ...related }));
 }
 
+function buildJobCondition({ searchText, operatorId }: JobFilter): SQL | undefined {
+  return and(
+    buildFilterCondition('jobs', { operatorIds: operatorId }),
+    buildSearchCondition(searchText, parcels.searchKey, farmers.searchKey, products.searchKey),
+  );
+}
+
 export const jobListQuery: LocalListQuery<JobFilter, JobItem> = {
   name: 'jobList',
   tables: JOB_ITEM_TABLES,
-  async readResult(orm, { searchText, state, operatorId, limit }) {
-    const condition = and(
-      buildFilterCondition('jobs', { operatorIds: operatorId }),
-      buildSearchCondition(searchText, parcels.searchKey, farmers.searchKey, products.searchKey),
-    );
+  async readResult(orm, { state, limit, ...filter }) {
+    const condition = buildJobCondition(filter);
     const items: JobItem[] = [];
     for (const listedState of state ? [state] : LISTED_STATE_ORDER) {
       items.push(
@@ -74,6 +81,27 @@ export const jobListQuery: LocalListQuery<JobFilter, JobItem> = {
     }
     return items;
   },
+};
+
+export const openJobListQuery: LocalListQuery<Omit<JobFilter, 'state'>, JobItem> = {
+  name: 'openJobList',
+  tables: JOB_ITEM_TABLES,
+  readResult: (orm, filter) =>
+    selectJobItems(orm, and(IS_OPEN, buildJobCondition(filter)), filter.limit),
+};
+
+/** The keys of the jobs on all pages of `openJobListQuery`. */
+export const openJobKeysQuery: LocalQuery<Omit<JobFilter, 'state'>, JobKeys[]> = {
+  name: 'openJobKeys',
+  tables: JOB_ITEM_TABLES,
+  readResult: (orm, filter) =>
+    orm
+      .select({ id: jobs.id, parcelId: jobs.parcelId, seasonId: jobs.seasonId })
+      .from(jobs)
+      .innerJoin(parcels, eq(parcels.id, jobs.parcelId))
+      .innerJoin(farmers, eq(farmers.id, parcels.farmerId))
+      .innerJoin(products, eq(products.id, jobs.productId))
+      .where(and(IS_OPEN, buildJobCondition(filter))),
 };
 
 /** The jobs that have started, and so can be the source of a shipment. */

@@ -8,7 +8,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
-import { getRecords, NO_LIMIT } from '../record-rows';
+import { findRecords, getRecords, NO_LIMIT } from '../record-rows';
 import { farmers, jobs, parcels } from '../schema';
 import { buildSearchCondition } from '../text-keys';
 import { selectFarmerAgreements, type AgreementItem } from './agreement-queries';
@@ -24,6 +24,14 @@ export interface ParcelDetail extends ParcelItem {
   agreements: AgreementItem[];
   /** Includes the closed jobs of the parcels that were merged into this one. */
   jobs: JobItem[];
+  /** The parcels that were merged into this one. */
+  sources: Parcel[];
+  /** The parcel that this one was merged into. */
+  successor: Parcel | null;
+}
+
+export interface ParcelFilter extends DirectoryFilter {
+  farmerId?: string;
 }
 
 export interface FarmerLand {
@@ -66,18 +74,30 @@ async function listLineageIds(orm: LocalOrm, { id, mergedFrom }: Parcel): Promis
   return ids;
 }
 
-export const parcelListQuery: LocalListQuery<DirectoryFilter, ParcelItem> = {
+function buildParcelCondition({ searchText, status, farmerId }: ParcelFilter): SQL | undefined {
+  return and(
+    eq(parcels.status, status),
+    farmerId ? eq(parcels.farmerId, farmerId) : undefined,
+    buildSearchCondition(searchText, parcels.searchKey, farmers.searchKey),
+  );
+}
+
+export const parcelListQuery: LocalListQuery<ParcelFilter, ParcelItem> = {
   name: 'parcelList',
   tables: ['parcels', 'farmers', 'jobs'],
-  readResult: (orm, { searchText, status, limit }) =>
-    selectParcelItems(
-      orm,
-      and(
-        eq(parcels.status, status),
-        buildSearchCondition(searchText, parcels.searchKey, farmers.searchKey),
-      ),
-      limit,
-    ),
+  readResult: (orm, filter) => selectParcelItems(orm, buildParcelCondition(filter), filter.limit),
+};
+
+/** The ids on all pages of `parcelListQuery`. */
+export const parcelKeysQuery: LocalQuery<ParcelFilter, { id: string }[]> = {
+  name: 'parcelKeys',
+  tables: ['parcels', 'farmers'],
+  readResult: (orm, filter) =>
+    orm
+      .select({ id: parcels.id })
+      .from(parcels)
+      .innerJoin(farmers, eq(farmers.id, parcels.farmerId))
+      .where(buildParcelCondition(filter)),
 };
 
 export const mapParcelsQuery: LocalQuery<null, ParcelItem[]> = {
@@ -93,8 +113,12 @@ export const parcelDetailQuery: LocalQuery<string, ParcelDetail | null> = {
     const [parcel] = await selectParcelItems(orm, eq(parcels.id, id));
     if (!parcel) return null;
     const agreements = await selectFarmerAgreements(orm, parcel.farmerId);
+    const successors =
+      parcel.status === 'archived' ? await findRecords(orm, 'parcels', { mergedFrom: id }, 1) : [];
     return {
       ...parcel,
+      sources: await getRecords(orm, 'parcels', parcel.mergedFrom),
+      successor: successors[0] ?? null,
       agreements: agreements.filter(({ parcelIds }) => parcelIds.includes(id)),
       jobs: await selectJobItems(orm, inArray(jobs.parcelId, await listLineageIds(orm, parcel))),
     };
