@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/design-system';
-import { DateField, FormScreen, MemberPickerField, RecordPickerField } from '@/components/forms';
+import { FormScreen, RecordPickerField } from '@/components/forms';
+import { JobAssignmentFields } from '@/components/jobs/job-assignment-fields';
 import { FormRecordLoader, type RecordFormProps } from '@/components/records/form-record-loader';
 import { useAppNavigation, type ScreenProps } from '@/hooks/use-app-navigation';
 import { useAllRecords } from '@/hooks/use-records';
@@ -49,20 +50,7 @@ function JobForm({
         label={t('fields.seasonId')}
         isRequired
       />
-      <DateField control={control} name="plannedDate" label={t('fields.plannedDate')} />
-      <MemberPickerField
-        control={control}
-        name="operatorIds"
-        label={t('jobs.operators')}
-        isMultiple
-      />
-      <RecordPickerField
-        control={control}
-        name="machineIds"
-        collection="machines"
-        label={t('machines.title')}
-        isMultiple
-      />
+      <JobAssignmentFields control={control} />
     </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import {
   Column,
   FilterStrip,
   RecordList,
+  Row,
   ScreenFooter,
   SearchBar,
 } from '@/components/design-system';
@@ -43,6 +44,28 @@ export function JobListScreen(): ReactElement {
       <RecordList
         list={useJobList({ searchText, state, operatorId: canManage ? undefined : member.id })}
         renderItem={(job) => <JobRow job={job} />}
+        header={
+          canManage && (
+            <Row>
+              <Button
+                isFlexible
+                size="small"
+                kind="outline"
+                icon="calendar-outline"
+                label={t('jobs.plan.title')}
+                onPress={getLink('PlanJobs')}
+              />
+              <Button
+                isFlexible
+                size="small"
+                kind="outline"
+                icon="people-outline"
+                label={t('jobs.reassign.action')}
+                onPress={getLink('ReassignJobs')}
+              />
+            </Row>
+          )
+        }
         isFiltered={searchText !== '' || state !== undefined}
         emptyState={{ icon: 'tractor', title: t(canManage ? 'jobs.empty' : 'jobs.ownEmpty') }}
       />

@@ -1,4 +1,4 @@
-import { measurePolygonArea, parcelFieldsSchema, type Polygon, type Vertex } from '@windrow/domain';
+import { measurePolygonArea, parcelFieldsSchema, type Polygon } from '@windrow/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { Button, ComputedValue, QueryView, ScrollScreen } from '@/components/des
 import { RecordPickerField, SubmitButton, TextField, useFormNavigation } from '@/components/forms';
 import { buildMapPolygon } from '@/components/map/parcel-shapes';
 import { BoundaryEditor } from '@/components/parcels/boundary-editor';
+import { OverlapNotice } from '@/components/parcels/overlap-notice';
 import { ShapePreview } from '@/components/parcels/shape-preview';
 import { MAP_COLORS } from '@/constants/map-tokens';
 import { useFormatter } from '@/contexts/session-context';
@@ -14,26 +15,32 @@ import { useMutationQueue } from '@/hooks/use-mutations';
 import { useMapParcels } from '@/hooks/use-parcels';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useShapeDraft, useStoredShapeDraft } from '@/hooks/use-shape-draft';
+import type { StoredShapeDraft } from '@/services/database/queries/shape-draft-queries';
 
 /** Two steps: the boundary, then the farmer and name. */
-export function AddParcelScreen({
+function AddParcelForm({
   navigation,
   route: { params },
-}: ScreenProps<'ParcelForm'>): ReactElement {
+  storedDraft,
+}: ScreenProps<'ParcelForm'> & { storedDraft: StoredShapeDraft | null }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const queue = useMutationQueue();
   const neighbours = useMapParcels();
   const id = useRecordId(params?.newId);
-  const [vertices, setVertices] = useState<Vertex[]>([]);
+  const draft = useShapeDraft(storedDraft);
   const [boundary, setBoundary] = useState<Polygon | null>(null);
   const { control, setValue, submission } = useSchemaForm({
     schema: parcelFieldsSchema,
     defaultValues: { name: '', farmerId: params?.farmerId, source: 'drawn' },
-    onSubmit: (values) => queue.submitMutation('createParcel', { id, ...values }),
+    async onSubmit(values) {
+      await queue.submitMutation('createParcel', { id, ...values });
+      await draft.deleteStoredDraft();
+    },
   });
   useFormNavigation(
-    { isDirty: vertices.length > 0, isSaved: submission.isSaved },
+    submission,
     params?.newId ? undefined : () => navigation.replace('ParcelDetail', { id }),
   );
 
@@ -48,8 +55,8 @@ export function AddParcelScreen({
         {(parcels) => (
           <BoundaryEditor
             neighbours={parcels}
-            vertices={vertices}
-            onChange={setVertices}
+            mode="draw"
+            draft={draft}
             onComplete={acceptBoundary}
           />
         )}
@@ -63,6 +70,7 @@ export function AddParcelScreen({
         label={t('parcels.area')}
         value={formatter.formatArea(measurePolygonArea(boundary))}
       />
+      {neighbours.data && <OverlapNotice polygon={boundary} neighbours={neighbours.data} />}
       <RecordPickerField
         control={control}
         name="farmerId"
@@ -78,5 +86,13 @@ export function AddParcelScreen({
         onPress={() => setBoundary(null)}
       />
     </ScrollScreen>
+  );
+}
+
+export function AddParcelScreen(props: ScreenProps<'ParcelForm'>): ReactElement {
+  return (
+    <QueryView result={useStoredShapeDraft()}>
+      {({ draft }) => <AddParcelForm {...props} storedDraft={draft} />}
+    </QueryView>
   );
 }

@@ -6,6 +6,7 @@ import {
   Button,
   DetailHeading,
   QueryView,
+  Row,
   RowGroup,
   ScrollScreen,
   Section,
@@ -14,19 +15,21 @@ import {
 import { JobRow } from '@/components/jobs/job-row';
 import { buildParcelPolygon } from '@/components/map/parcel-shapes';
 import { HeaderAction } from '@/components/navigation/header-action';
+import { MergeHistory } from '@/components/parcels/merge-history';
 import { ShapePreview } from '@/components/parcels/shape-preview';
 import { ArchivedBadge } from '@/components/records/archived-badge';
 import { RemoveRecordButton } from '@/components/records/remove-record-button';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
 import { useParcelDetail } from '@/hooks/use-parcels';
+import { formatRegistryRef } from '@/lib/registry-refs';
 import type { ParcelDetail } from '@/services/database/queries/parcel-queries';
 
 function ParcelDetailView({ parcel }: { parcel: ParcelDetail }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getLink = useLinks();
-  const { id, farmerId } = parcel;
+  const { id, farmerId, registryRef, successor } = parcel;
   const isActive = parcel.status === 'active';
   const createJob = isActive && getLink('JobForm', { parcelId: id });
   const createAgreement = isActive
@@ -51,22 +54,47 @@ function ParcelDetailView({ parcel }: { parcel: ParcelDetail }): ReactElement {
           value={parcel.farmerName}
           onPress={getLink('FarmerDetail', { id: farmerId })}
         />
+        {registryRef && (
+          <ValueRow label={t('parcels.registryRef')} value={formatRegistryRef(registryRef)} />
+        )}
       </RowGroup>
+      {isActive && (
+        <Row>
+          <Button
+            isFlexible
+            size="small"
+            kind="outline"
+            icon="vector-polygon"
+            label={t('parcels.editShape')}
+            onPress={getLink('EditShape', { id })}
+          />
+          <Button
+            isFlexible
+            size="small"
+            kind="outline"
+            icon="git-merge-outline"
+            label={t('parcels.merge.action')}
+            onPress={getLink('MergeParcels', { farmerId, parcelId: id })}
+          />
+        </Row>
+      )}
+      {successor && <MergeHistory title={t('parcels.merge.successor')} parcels={[successor]} />}
       <Section
         title={t('agreements.title')}
-        emptyText={t('agreements.empty')}
+        emptyText={t(isActive ? 'agreements.empty' : 'parcels.noAgreements')}
         action={{ label: t('agreements.add'), onPress: createAgreement }}
       >
         {parcel.agreements.map((agreement) => (
           <AgreementCard key={agreement.id} agreement={agreement} />
         ))}
       </Section>
-      <Section title={t('jobs.title')} emptyText={t('jobs.empty')}>
+      <Section title={t('jobs.title')} emptyText={t(isActive ? 'jobs.empty' : 'parcels.noJobs')}>
         {parcel.jobs.map((job) => (
           <JobRow key={job.id} job={job} />
         ))}
       </Section>
-      <RemoveRecordButton collection="parcels" record={parcel} />
+      <MergeHistory title={t('parcels.merge.sources')} parcels={parcel.sources} />
+      {!successor && <RemoveRecordButton collection="parcels" record={parcel} />}
     </ScrollScreen>
   );
 }

@@ -1,6 +1,7 @@
-import type { Polygon } from '@windrow/domain';
+import { getPolygonBounds, type Bounds, type Polygon } from '@windrow/domain';
 
 import { FILL_ALPHA_HEX, PARCEL_COLORS } from '@/constants/map-tokens';
+import { cullToViewport } from '@/lib/map-bounds';
 import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 import type { MapPolygon } from '@/services/map/map-component';
 
@@ -16,4 +17,13 @@ export function buildMapPolygon(id: string, geometry: Polygon, color: string): M
 
 export function buildParcelPolygon({ id, geometry, jobState }: ParcelItem): MapPolygon {
   return buildMapPolygon(id, geometry, PARCEL_COLORS[jobState]);
+}
+
+/** `cullToViewport` for parcels, map polygons and anything else that has a `geometry`. */
+export function cullShapes<Shape extends { geometry: Polygon }>(
+  shapes: Shape[],
+  viewport: Bounds,
+  limit?: number,
+): Shape[] {
+  return cullToViewport(shapes, ({ geometry }) => getPolygonBounds(geometry), viewport, limit);
 }

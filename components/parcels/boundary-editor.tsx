@@ -1,164 +1,124 @@
-import {
-  DomainError,
-  getBoundsCenter,
-  measurePolygonArea,
-  validatePolygonShape,
-  type LatLng,
-  type Polygon,
-  type Vertex,
-} from '@windrow/domain';
-import { useState, type ReactElement } from 'react';
+import { checkPolygonShape, getBoundsCenter, type LatLng, type Polygon } from '@windrow/domain';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  Column,
-  ComputedValue,
-  Icon,
-  Notice,
-  RoundButton,
-  Row,
-  ScreenFooter,
-} from '@/components/design-system';
+import { Column, Icon, Notice, RoundButton } from '@/components/design-system';
 import { FieldMap } from '@/components/map/field-map';
-import { buildMapPolygon, buildParcelPolygon } from '@/components/map/parcel-shapes';
-import { RADII } from '@/constants/design-tokens';
+import { buildMapPolygon, buildParcelPolygon, cullShapes } from '@/components/map/parcel-shapes';
+import { HeaderAction } from '@/components/navigation/header-action';
 import { MAP_COLORS } from '@/constants/map-tokens';
-import { useFormatter } from '@/contexts/session-context';
-import { useErrorText } from '@/hooks/use-error-text';
-import { convertVertexToLatLng, getViewportForPolygons } from '@/lib/map-bounds';
+import type { ShapeDraft } from '@/hooks/use-shape-draft';
+import { convertVertexToLatLng, getViewportForPolygons, MAX_MAP_SHAPES } from '@/lib/map-bounds';
+import { snapVertex } from '@/lib/shape-editing';
 import type { ParcelItem } from '@/services/database/queries/parcel-queries';
-import type { MapMarker } from '@/services/map/map-component';
 
-const VERTEX_SIZE = 16;
+import { BoundaryEditorPanel } from './boundary-editor-panel';
+import { OverlapNotice } from './overlap-notice';
+import { buildVertexMarkers, MAX_VERTEX_MARKERS } from './vertex-markers';
 
 interface BoundaryEditorProps {
+  /** A new vertex follows the last one in `draw`, and splits the nearest edge in `edit`. */
+  mode: 'draw' | 'edit';
   neighbours: ParcelItem[];
-  vertices: Vertex[];
-  onChange(vertices: Vertex[]): void;
+  draft: ShapeDraft;
   onComplete(polygon: Polygon): void;
 }
 
-function checkShape(polygon: Polygon): Polygon | DomainError {
-  try {
-    return validatePolygonShape(polygon);
-  } catch (error) {
-    if (error instanceof DomainError) return error;
-    throw error;
-  }
-}
-
-function buildVertexMarker(vertex: Vertex, index: number): MapMarker {
-  return {
-    id: `vertex-${index}`,
-    coordinate: convertVertexToLatLng(vertex),
-    width: VERTEX_SIZE,
-    height: VERTEX_SIZE,
-    content: <View style={styles.vertex} />,
-    contentKey: 'vertex',
-  };
-}
-
 export function BoundaryEditor({
+  mode,
   neighbours,
-  vertices,
-  onChange,
+  draft,
   onComplete,
 }: BoundaryEditorProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { getErrorText } = useErrorText();
-  const draft: Polygon = { type: 'Polygon', coordinates: [vertices] };
+  const { rings, selection, history, dispatchAction } = draft;
+  const [outerRing] = rings;
+  const outline = useMemo<Polygon>(() => ({ type: 'Polygon', coordinates: rings }), [rings]);
+  const shape = useMemo(
+    () => (outerRing.length >= 3 ? checkPolygonShape(outline) : null),
+    [outerRing, outline],
+  );
   const [initialBounds] = useState(() =>
     getViewportForPolygons(
-      vertices.length > 0 ? [draft] : neighbours.map(({ geometry }) => geometry),
+      outerRing.length > 0 ? [outline] : neighbours.map(({ geometry }) => geometry),
     ),
   );
   const [viewport, setViewport] = useState(initialBounds);
-  const shape = vertices.length >= 3 ? checkShape(draft) : null;
-  const validShape = shape instanceof DomainError ? null : shape;
+  const visibleNeighbours = useMemo(
+    () =>
+      cullShapes(neighbours, viewport, MAX_MAP_SHAPES - MAX_VERTEX_MARKERS).map(buildParcelPolygon),
+    [neighbours, viewport],
+  );
 
-  function addVertex({ lat, lng }: LatLng): void {
-    onChange([...vertices, [lng, lat]]);
+  function placeVertex({ lat, lng }: LatLng): void {
+    const additionType = mode === 'draw' ? 'appendVertex' : 'insertOnNearestEdge';
+    dispatchAction({
+      type: selection ? 'moveSelection' : additionType,
+      vertex: snapVertex([lng, lat], visibleNeighbours, viewport),
+    });
   }
 
   return (
     <Column isFlexible>
+      <HeaderAction
+        label={t('parcels.editor.reset')}
+        onPress={draft.isDirty ? draft.resetShape : undefined}
+      />
       <FieldMap
         initialBounds={initialBounds}
-        polygons={[
-          ...neighbours.map(buildParcelPolygon),
-          ...(shape ? [buildMapPolygon('draft', draft, MAP_COLORS.draft)] : []),
-        ]}
+        polygons={
+          outerRing.length >= 3
+            ? [...visibleNeighbours, buildMapPolygon('draft', outline, MAP_COLORS.draft)]
+            : visibleNeighbours
+        }
         lines={
-          vertices.length === 2
+          outerRing.length === 2
             ? [
                 {
                   id: 'draft',
-                  points: vertices.map(convertVertexToLatLng),
+                  points: outerRing.map(convertVertexToLatLng),
                   color: MAP_COLORS.draft,
                 },
               ]
             : []
         }
-        markers={vertices.map(buildVertexMarker)}
-        onPress={addVertex}
+        markers={buildVertexMarkers(draft, viewport, t)}
+        onPress={placeVertex}
         onViewportChange={setViewport}
       >
         <View style={styles.crosshair}>
           <Icon name="add" size={40} color={MAP_COLORS.vertex} />
         </View>
+
         <RoundButton
           kind="floating"
           icon="arrow-undo"
           label={t('common.undo')}
-          isDisabled={vertices.length === 0}
-          onPress={() => onChange(vertices.slice(0, -1))}
+          isDisabled={history.length === 0}
+          onPress={() => dispatchAction({ type: 'undoEdit' })}
         />
-      </FieldMap>
-      <ScreenFooter>
-        {validShape ? (
-          <ComputedValue
-            label={t('parcels.area')}
-            value={formatter.formatArea(measurePolygonArea(validShape))}
-          />
-        ) : (
+        <View style={styles.notices}>
+          {shape?.polygon && <OverlapNotice polygon={shape.polygon} neighbours={neighbours} />}
           <Notice
-            tone={shape ? 'danger' : 'brand'}
-            text={shape ? getErrorText(shape) : t('parcels.drawHint')}
+            tone="danger"
+            text={shape?.errorCode && t(`errors.byField.geometry.${shape.errorCode}`)}
           />
-        )}
-        <Row>
-          <Button
-            isFlexible
-            size="large"
-            kind="outline"
-            label={t('parcels.addPoint')}
-            onPress={() => addVertex(getBoundsCenter(viewport))}
-          />
-          <Button
-            isFlexible
-            size="large"
-            label={t('common.next')}
-            isDisabled={!validShape}
-            onPress={() => validShape && onComplete(validShape)}
-          />
-        </Row>
-      </ScreenFooter>
+        </View>
+      </FieldMap>
+      <BoundaryEditorPanel
+        draft={draft}
+        polygon={shape?.polygon}
+        submitLabel={t(mode === 'draw' ? 'common.next' : 'common.save')}
+        onComplete={onComplete}
+        onPlaceAtCrosshair={() => placeVertex(getBoundsCenter(viewport))}
+      />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  vertex: {
-    width: VERTEX_SIZE,
-    height: VERTEX_SIZE,
-    borderRadius: RADII.pill,
-    borderWidth: 3,
-    borderColor: MAP_COLORS.draft,
-    backgroundColor: MAP_COLORS.vertex,
-  },
+  notices: { alignSelf: 'stretch', pointerEvents: 'none' },
   crosshair: {
     position: 'absolute',
     inset: 0,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/design-system';
+import { Button, Section } from '@/components/design-system';
 import { useLinks } from '@/hooks/use-app-navigation';
 import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 
@@ -16,17 +16,26 @@ export function FarmerParcelsSection({
 }): ReactElement {
   const { t } = useTranslation();
   const getLink = useLinks();
+  const activeParcels = parcels.filter(({ status }) => status === 'active');
   return (
-    <Section
-      title={t('parcels.title')}
-      emptyText={t('records.empty.parcels')}
-      action={{ label: t('records.add.parcels'), onPress: getLink('ParcelForm', { farmerId }) }}
-    >
-      {parcels
-        .filter(({ status }) => status === 'active')
-        .map((parcel) => (
+    <>
+      <Section
+        title={t('parcels.title')}
+        emptyText={t('records.empty.parcels')}
+        action={{ label: t('records.add.parcels'), onPress: getLink('ParcelForm', { farmerId }) }}
+      >
+        {activeParcels.map((parcel) => (
           <ParcelRow key={parcel.id} parcel={parcel} />
         ))}
-    </Section>
+      </Section>
+      {activeParcels.length > 1 && (
+        <Button
+          kind="outline"
+          icon="git-merge-outline"
+          label={t('parcels.merge.title')}
+          onPress={getLink('MergeParcels', { farmerId })}
+        />
+      )}
+    </>
   );
 }

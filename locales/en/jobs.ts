@@ -50,4 +50,21 @@ export const jobs = {
     message: 'It stays in the log and no longer counts.',
     confirm: 'Yes, undo',
   },
+  plan: {
+    title: 'Plan jobs',
+    submit_one: 'Create {{count}} job',
+    submit_other: 'Create {{count}} jobs',
+    alreadyPlanned_one:
+      '{{count}} of these parcels already has an open job in this season and will get another.',
+    alreadyPlanned_other:
+      '{{count}} of these parcels already have an open job in this season and will get another.',
+  },
+  reassign: {
+    action: 'Reassign',
+    title: 'Reassign jobs',
+    empty: 'No open jobs – plan some first',
+    hint: 'What you choose replaces what these jobs have now. Anything you leave empty stays as it is.',
+    submit_one: 'Reassign {{count}} job',
+    submit_other: 'Reassign {{count}} jobs',
+  },
 };

@@ -52,4 +52,21 @@ export const jobs: typeof en.jobs = {
     message: 'Kayıt listede kalır ama toplama katılmaz.',
     confirm: 'Evet, geri al',
   },
+  plan: {
+    title: 'Toplu planla',
+    submit_one: '{{count}} iş oluştur',
+    submit_other: '{{count}} iş oluştur',
+    alreadyPlanned_one:
+      'Bu parsellerden {{count}} tanesinin bu sezonda açık işi var; bir iş daha eklenecek.',
+    alreadyPlanned_other:
+      'Bu parsellerden {{count}} tanesinin bu sezonda açık işi var; birer iş daha eklenecek.',
+  },
+  reassign: {
+    action: 'Devret',
+    title: 'İşleri devret',
+    empty: 'Açık iş yok – önce planlayın',
+    hint: 'Seçtikleriniz bu işlerdeki bilgilerin yerine geçer. Boş bıraktıklarınız değişmez.',
+    submit_one: '{{count}} işi devret',
+    submit_other: '{{count}} işi devret',
+  },
 };
