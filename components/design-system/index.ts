@@ -4,6 +4,7 @@ export * from './card';
 export * from './chips';
 export * from './confirmation-provider';
 export * from './count-button';
+export * from './figure-tile';
 export * from './icon';
 export * from './layout';
 export * from './notice';
