@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { DECIMAL_PLACES } from '../limits';
 import type { ProductUnit } from '../records/enums';
 import type { Money, Shipment } from '../records/record-types';
 import { roundMoney } from '../values/decimals';
@@ -13,6 +14,11 @@ export type ShipmentPricing = Pick<
 
 export function calculateNetTonnes(grossKg: number, tareKg: number): Big {
   return new Big(grossKg).minus(tareKg).div(KG_PER_TONNE);
+}
+
+/** Returns the net weight as the `qty` of a product in tonnes. */
+export function calculateWeighedQty(grossKg: number, tareKg: number): number {
+  return calculateNetTonnes(grossKg, tareKg).round(DECIMAL_PLACES.quantity).toNumber();
 }
 
 /** Returns the quantity in `priceUnit`, or null while bales priced per tonne are unweighed. */

@@ -193,3 +193,29 @@ describe('weighShipment', () => {
     });
   });
 });
+
+describe('weighShipment with a reason', () => {
+  async function buildCorrection() {
+    const { id, destId } = await createStartedShipment({ unitPrice: '3000', priceUnit: 'tonne' });
+    await driver.submitMutation('weighShipment', { id, grossKg: 28_000, tareKg: 8_000 });
+    await driver.submitMutation('deliverShipment', { id });
+    return { destId, input: { id, grossKg: 18_000, tareKg: 8_000, reason: 'Mistyped gross' } };
+  }
+
+  it('corrects the charge of a delivered shipment', async () => {
+    const { destId, input } = await buildCorrection();
+
+    await owner.submitMutation('weighShipment', input);
+
+    expect(await group.getBalance(destId)).toBe('30000.00');
+    expect(await group.listRecords('ledgerEntries')).toContainEqual(
+      expect.objectContaining({ amount: '-30000.00', note: 'Mistyped gross' }),
+    );
+  });
+
+  it('rejects a driver without manage_shipments', async () => {
+    const { input } = await buildCorrection();
+
+    await expectRejection(driver.submitMutation('weighShipment', input), 'permission_denied');
+  });
+});

@@ -1,14 +1,19 @@
 import { z } from 'zod';
 
-import { hasPermission, type AccessRule, type MemberAccess } from '../access/permissions';
-import { calculateNetTonnes } from '../calculations/shipment-calculations';
+import {
+  hasPermission,
+  requireAccess,
+  type AccessRule,
+  type MemberAccess,
+} from '../access/permissions';
+import { calculateWeighedQty } from '../calculations/shipment-calculations';
 import { createFieldError, DomainError } from '../errors';
-import { DECIMAL_PLACES } from '../limits';
 import type { ShipmentState } from '../records/enums';
 import type { Shipment } from '../records/record-types';
 import {
   idInputSchema,
   idSchema,
+  optionalNoteSchema,
   optionalTextSchema,
   quantitySchema,
   signedQuantitySchema,
@@ -105,15 +110,16 @@ export const shipmentDrivingMutations = {
 
   weighShipment: defineMutation({
     access,
-    inputSchema: weighingFieldsSchema.extend({ id: idSchema }),
-    async handleInput(context, { id, grossKg, tareKg, ticketNo = null }) {
+    inputSchema: weighingFieldsSchema.extend({ id: idSchema, reason: optionalNoteSchema }),
+    async handleInput(context, { id, grossKg, tareKg, ticketNo = null, reason = null }) {
       const shipment = await requireDrivableShipment(context, id);
       requireNotVoid(shipment);
-      const netTonnes = calculateNetTonnes(grossKg, tareKg)
-        .round(DECIMAL_PLACES.quantity)
-        .toNumber();
+      const netTonnes = calculateWeighedQty(grossKg, tareKg);
       if (netTonnes <= 0) throw createFieldError('tareKg', 'tare_not_below_gross');
-      if (shipment.state === 'delivered') {
+      // A reason marks a correction, which only a manager may make and which may follow delivery.
+      if (reason) {
+        requireAccess(context.member, ['manage_shipments']);
+      } else if (shipment.state === 'delivered') {
         if (!hasConcurrentEdit(context, shipment, 'state')) {
           throw new DomainError('invalid_state', `shipment ${id} is already delivered`);
         }
@@ -123,7 +129,7 @@ export const shipmentDrivingMutations = {
       const product = await requireRecord(context, 'products', shipment.productId);
       const qty = product.unit === 'tonne' ? netTonnes : undefined;
       const changes = omitSupersededChanges(context, shipment, { grossKg, tareKg, ticketNo, qty });
-      await saveShipmentChanges(context, shipment, changes);
+      await saveShipmentChanges(context, shipment, changes, reason);
     },
     handleRejection: notifyRejectedDriverReport,
   }),

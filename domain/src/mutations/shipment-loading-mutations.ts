@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { requireAccess } from '../access/permissions';
+import { hasPermission, type MemberAccess } from '../access/permissions';
 import { requireWritableFields } from '../access/redaction';
-import { createFieldError } from '../errors';
+import { createFieldError, DomainError } from '../errors';
 import { reconcileShipmentPostings } from '../postings/shipment-postings';
 import type { FieldsOf } from '../records/collections';
 import { PRODUCT_UNITS, SHIPMENT_DEST_TYPES, SHIPMENT_SOURCE_TYPES } from '../records/enums';
@@ -33,6 +33,11 @@ export const shipmentFieldsSchema = z.strictObject({
 });
 
 type ShipmentTerms = Pick<Shipment, 'id' | keyof z.output<typeof shipmentFieldsSchema>>;
+
+export function canRepeatShipment(member: MemberAccess, shipment: Shipment): boolean {
+  if (hasPermission(member, 'manage_shipments')) return true;
+  return hasPermission(member, 'repeat_shipments') && shipment.driverId === member.id;
+}
 
 export async function assignDriver(
   context: MutationContext,
@@ -109,8 +114,11 @@ export const shipmentLoadingMutations = {
         templateShipmentId,
         'templateShipmentId',
       );
-      if (template.driverId !== context.member.id) {
-        requireAccess(context.member, ['manage_shipments']);
+      if (!canRepeatShipment(context.member, template)) {
+        throw new DomainError(
+          'permission_denied',
+          `member ${context.member.id} is not the driver of templateShipmentId ${templateShipmentId}`,
+        );
       }
       await insertShipment(context, { ...template, id, qty });
     },
