@@ -13,6 +13,7 @@ import {
   Section,
   Typography,
 } from '@/components/design-system';
+import { JobLoadSummary } from '@/components/jobs/job-load-summary';
 import { JobStateBadge } from '@/components/jobs/job-row';
 import { JobSummary } from '@/components/jobs/job-summary';
 import { CancelJobButton, JobFooter } from '@/components/jobs/job-transition-buttons';
@@ -48,6 +49,7 @@ function JobOverview({ job }: { job: JobDetail }): ReactElement {
         </Row>
         {job.state === 'in_progress' && canWorkOnJob(member, job) && <ProductionLogger job={job} />}
       </Card>
+      {job.state !== 'planned' && <JobLoadSummary job={job} />}
       <JobSummary job={job} />
       {(job.state === 'in_progress' || job.state === 'done') && (
         <Button

@@ -17,6 +17,7 @@ const MENU_GROUPS = [
   [
     { route: 'Parcels', icon: 'vector-polygon', titleKey: 'parcels.title' },
     { route: 'Farmers', icon: 'people-outline', titleKey: 'ledger.farmers' },
+    { route: 'Warehouses', icon: 'warehouse', titleKey: 'stock.warehouses' },
     { route: 'Machines', icon: 'tractor', titleKey: 'machines.title' },
     { route: 'Seasons', icon: 'calendar-outline', titleKey: 'seasons.title' },
   ],

@@ -9,6 +9,7 @@ import { partyRoutes, type PartyRouteParams } from '../parties/party-routes';
 import { profileRoutes, type ProfileRouteParams } from '../profile/profile-routes';
 import { seasonRoutes, type SeasonRouteParams } from '../seasons/season-routes';
 import { shipmentRoutes, type ShipmentRouteParams } from '../shipments/shipment-routes';
+import { stockRoutes, type StockRouteParams } from '../stock/stock-routes';
 import { syncRoutes, type SyncRouteParams } from '../sync/sync-routes';
 import type { RouteDefinition } from './route-definition';
 import { TabNavigator, type TabParams } from './tab-navigator';
@@ -26,6 +27,7 @@ declare global {
         ProfileRouteParams,
         SeasonRouteParams,
         ShipmentRouteParams,
+        StockRouteParams,
         SyncRouteParams {
       Tabs: NavigatorScreenParams<TabParams> | undefined;
     }
@@ -42,5 +44,6 @@ export const MEMBER_ROUTES: RouteDefinition[] = [
   ...profileRoutes,
   ...seasonRoutes,
   ...shipmentRoutes,
+  ...stockRoutes,
   ...syncRoutes,
 ];

@@ -1,19 +1,19 @@
-import { calculateShipmentCharge } from '@windrow/domain';
+import { calculateShipmentCharge, sumQuantities } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   DetailHeading,
+  Notice,
   QueryView,
   RowGroup,
   ScrollScreen,
   ValueRow,
 } from '@/components/design-system';
-import {
-  AdvanceShipmentButton,
-  getNextMutationName,
-  ShipmentStateBadge,
-} from '@/components/shipments/shipment-state';
+import { getNextAction, NextShipmentAction } from '@/components/shipments/next-shipment-action';
+import { ShipmentActions } from '@/components/shipments/shipment-actions';
+import { ShipmentHistory } from '@/components/shipments/shipment-history';
+import { ShipmentStateBadge } from '@/components/shipments/shipment-state';
 import { ShipmentTimeline } from '@/components/shipments/shipment-timeline';
 import { useFormatter, useMembership } from '@/contexts/session-context';
 import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
@@ -21,57 +21,70 @@ import { useMemberNames } from '@/hooks/use-members';
 import { useShipmentDetail } from '@/hooks/use-shipments';
 import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
 
+const DETAIL_ROUTE_NAMES = {
+  job: 'JobDetail',
+  stack: 'StackDetail',
+  customer: 'CustomerDetail',
+} as const;
+
 function ShipmentDetail({ shipment }: { shipment: ShipmentItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getLink = useLinks();
   const getMemberName = useMemberNames();
   const { member } = useMembership();
-  const { product, driverId, unitPrice } = shipment;
+  const { product, driverId, unitPrice, grossKg, tareKg, ticketNo } = shipment;
+  const nextAction = getNextAction(member, shipment);
   const charge = calculateShipmentCharge(shipment, product.unit);
   return (
-    <ScrollScreen
-      footer={
-        getNextMutationName(member, shipment) && <AdvanceShipmentButton shipment={shipment} />
-      }
-    >
+    <ScrollScreen footer={nextAction && <NextShipmentAction shipment={shipment} />}>
       <DetailHeading
         title={formatter.formatQuantity(shipment.qty, product.unit)}
         subtitle={product.name}
         badge={<ShipmentStateBadge shipment={shipment} />}
       />
+      {nextAction === 'weigh' && <Notice tone="warning" text={t('shipments.weighing.required')} />}
       <ShipmentTimeline shipment={shipment} />
       <RowGroup>
         <ValueRow
           label={t('fields.sourceId')}
           value={shipment.sourceName}
-          onPress={
-            shipment.sourceType === 'job'
-              ? getLink('JobDetail', { id: shipment.sourceId })
-              : undefined
-          }
+          onPress={getLink(DETAIL_ROUTE_NAMES[shipment.sourceType], { id: shipment.sourceId })}
         />
         <ValueRow
           label={t('fields.destId')}
           value={shipment.destName}
-          onPress={
-            shipment.destType === 'customer'
-              ? getLink('CustomerDetail', { id: shipment.destId })
-              : undefined
-          }
+          onPress={getLink(DETAIL_ROUTE_NAMES[shipment.destType], { id: shipment.destId })}
         />
         <ValueRow label={t('fields.plate')} value={shipment.plate} />
         {driverId && <ValueRow label={t('shipments.driver')} value={getMemberName(driverId)} />}
       </RowGroup>
-      <RowGroup>
-        {unitPrice && (
+      {grossKg !== null && tareKg !== null && (
+        <RowGroup>
+          <ValueRow label={t('fields.grossKg')} value={formatter.formatNumber(grossKg)} />
+          <ValueRow label={t('fields.tareKg')} value={formatter.formatNumber(tareKg)} />
+          <ValueRow
+            label={t('shipments.weighing.net')}
+            value={t('shipments.weighing.kilograms', {
+              value: formatter.formatNumber(sumQuantities([grossKg, -tareKg])),
+            })}
+          />
+          {ticketNo && <ValueRow label={t('fields.ticketNo')} value={ticketNo} />}
+        </RowGroup>
+      )}
+      {shipment.destType === 'customer' && unitPrice && (
+        <RowGroup>
           <ValueRow
             label={t(`shipments.pricePer.${shipment.priceUnit}`)}
             value={formatter.formatMoney(unitPrice)}
           />
-        )}
-        {charge && <ValueRow label={t('shipments.total')} value={formatter.formatMoney(charge)} />}
-      </RowGroup>
+          {charge && (
+            <ValueRow label={t('shipments.total')} value={formatter.formatMoney(charge)} />
+          )}
+        </RowGroup>
+      )}
+      <ShipmentActions shipment={shipment} />
+      <ShipmentHistory shipment={shipment} />
     </ScrollScreen>
   );
 }

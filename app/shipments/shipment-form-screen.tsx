@@ -1,81 +1,147 @@
-import { calculateShipmentCharge, shipmentFieldsSchema } from '@windrow/domain';
+import type { Product, ShipmentSourceType } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ComputedValue, QueryView } from '@/components/design-system';
+import { ScrollScreen } from '@/components/design-system';
 import {
-  FormScreen,
-  MemberPickerField,
   NumberField,
   PickerField,
-  RecordPickerField,
-  TextField,
+  SubmitButton,
+  useFormNavigation,
+  type PickerOption,
 } from '@/components/forms';
+import { FreshQueryView } from '@/components/forms/fresh-query-view';
+import { ExcessLoadNotice } from '@/components/jobs/job-load-summary';
+import { LoadSummary } from '@/components/shipments/load-summary';
+import { PriceFields } from '@/components/shipments/price-fields';
+import { buildStackOption, RouteFields } from '@/components/shipments/route-fields';
+import {
+  resolvePriceUnit,
+  shipmentFormSchema,
+  type ShipmentFormValues,
+} from '@/components/shipments/shipment-form-values';
+import { VehicleFields } from '@/components/shipments/vehicle-fields';
 import { useFormatter } from '@/contexts/session-context';
-import { useAppNavigation, type ScreenProps } from '@/hooks/use-app-navigation';
+import { useAppNavigation, type RouteParams, type ScreenProps } from '@/hooks/use-app-navigation';
 import { useSourceJobs } from '@/hooks/use-jobs';
 import { useMutationQueue } from '@/hooks/use-mutations';
+import { usePermission } from '@/hooks/use-permission';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useRecentVehicles } from '@/hooks/use-shipments';
+import { useAllStacks } from '@/hooks/use-stock';
 import { joinDetails } from '@/lib/formatter';
 import type { JobItem } from '@/services/database/queries/job-queries';
+import type { Vehicle } from '@/services/database/queries/shipment-prefill-queries';
+import type { StackItem } from '@/services/database/queries/stock-queries';
 
-function ShipmentForm({
-  jobs,
-  defaultJobId,
-}: {
+interface NewShipmentFormProps {
   jobs: JobItem[];
-  defaultJobId?: string;
-}): ReactElement {
+  stacks: StackItem[];
+  lastVehicle: Vehicle | undefined;
+  params: RouteParams['ShipmentForm'];
+}
+
+function buildJobOption({
+  id,
+  parcelName,
+  farmerName,
+  product,
+  seasonName,
+}: JobItem): PickerOption {
+  return { id, label: parcelName, detail: joinDetails(farmerName, product.name, seasonName) };
+}
+
+function NewShipmentForm({
+  jobs,
+  stacks,
+  lastVehicle,
+  params,
+}: NewShipmentFormProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const queue = useMutationQueue();
+  const canSell = usePermission('view_finance');
   const id = useRecordId();
-  const findJob = (jobId?: string): JobItem | undefined => jobs.find((job) => job.id === jobId);
-  const { control, setValue, submission } = useSchemaForm({
-    schema: shipmentFieldsSchema,
+  const findProduct = (sourceId?: string): Product | undefined =>
+    [...jobs, ...stacks].find((source) => source.id === sourceId)?.product;
+  const getUnit = (sourceId: string): Product['unit'] => findProduct(sourceId)?.unit ?? 'bale';
+  const getSourceType = (sourceId: string): ShipmentSourceType =>
+    stacks.some((stack) => stack.id === sourceId) ? 'stack' : 'job';
+
+  function createShipment({ unitPrice, priceUnit, ...fields }: ShipmentFormValues): Promise<void> {
+    const price = fields.destType === 'customer' && {
+      unitPrice,
+      priceUnit: resolvePriceUnit(priceUnit, getUnit(fields.sourceId)),
+    };
+    return queue.submitMutation('createShipment', { id, ...fields, ...price });
+  }
+
+  const form = useSchemaForm({
+    schema: shipmentFormSchema,
     defaultValues: {
-      sourceType: 'job',
-      sourceId: defaultJobId,
-      productId: findJob(defaultJobId)?.productId,
-      destType: 'customer',
-      plate: '',
+      sourceType: params?.sourceType ?? 'job',
+      sourceId: params?.sourceId ?? '',
+      productId: findProduct(params?.sourceId)?.id ?? '',
+      destType: canSell ? (params?.destType ?? 'customer') : 'stack',
+      destId: '',
       unitPrice: null,
+      priceUnit: 'bale',
+      plate: lastVehicle?.plate ?? '',
+      driverId: lastVehicle?.driverId ?? null,
     },
-    onSubmit: (values) => queue.submitMutation('createShipment', { id, ...values }),
+    onSubmit: createShipment,
   });
-  const { sourceId, qty, unitPrice } = useWatch({ control });
-  const unit = findJob(sourceId)?.product.unit ?? 'bale';
-  const charge =
-    qty &&
-    calculateShipmentCharge({ qty, unitPrice, priceUnit: unit, grossKg: null, tareKg: null }, unit);
+  useFormNavigation(form.submission, () => navigation.replace('ShipmentDetail', { id }));
+  const { control, getValues, setValue } = form;
+  const [sourceId, qty] = useWatch({ control, name: ['sourceId', 'qty'] });
+  const sourceJob = jobs.find((job) => job.id === sourceId);
+  const sourceStack = stacks.find((stack) => stack.id === sourceId);
+  const unit = getUnit(sourceId);
+  const sourceOptions = [
+    ...jobs.filter(({ state }) => state === 'in_progress').map(buildJobOption),
+    ...stacks
+      .filter((stack) => stack.status === 'active' || stack === sourceStack)
+      .map((stack) => buildStackOption(stack, formatter)),
+    ...jobs.filter(({ state }) => state !== 'in_progress').map(buildJobOption),
+  ];
+
+  function handleSourceChange([nextSourceId]: string[]): void {
+    const productId = findProduct(nextSourceId)?.id ?? '';
+    const destStack = stacks.find((stack) => stack.id === getValues('destId'));
+    setValue('sourceType', getSourceType(nextSourceId));
+    setValue('productId', productId);
+    if (destStack && (destStack.id === nextSourceId || destStack.productId !== productId)) {
+      setValue('destId', '');
+    }
+  }
 
   return (
-    <FormScreen
-      submission={submission}
-      onSaved={() => navigation.replace('ShipmentDetail', { id })}
+    <ScrollScreen
+      footer={
+        <>
+          <LoadSummary form={form} unit={unit} />
+          <SubmitButton submission={form.submission} />
+        </>
+      }
     >
-      <PickerField
-        control={control}
-        name="sourceId"
-        label={t('fields.sourceId')}
-        hint={jobs.length === 0 ? t('shipments.noSourceJobs') : undefined}
-        isRequired
-        options={jobs.map((job) => ({
-          id: job.id,
-          label: job.parcelName,
-          detail: joinDetails(job.farmerName, job.product.name, job.seasonName),
-        }))}
-        onSelectionChange={([jobId]) => setValue('productId', findJob(jobId)?.productId ?? '')}
-      />
-      <RecordPickerField
-        control={control}
-        name="destId"
-        collection="customers"
-        label={t('fields.customerId')}
-        isRequired
+      <RouteFields
+        form={form}
+        sourceField={
+          <PickerField
+            control={control}
+            name="sourceId"
+            label={t('fields.sourceId')}
+            hint={
+              sourceOptions.length === 0 ? t('shipments.noSources') : findProduct(sourceId)?.name
+            }
+            isRequired
+            options={sourceOptions}
+            onSelectionChange={handleSourceChange}
+          />
+        }
       />
       <NumberField
         control={control}
@@ -83,35 +149,42 @@ function ShipmentForm({
         kind="quantity"
         label={t('fields.qty')}
         unit={t(`common.units.${unit}`)}
+        hint={
+          sourceStack &&
+          t('shipments.inStock', { qty: formatter.formatQuantity(sourceStack.qty, unit) })
+        }
         isRequired
       />
-      <NumberField
-        control={control}
-        name="unitPrice"
-        kind="money"
-        label={t(`shipments.pricePer.${unit}`)}
-        unit={formatter.currencySymbol}
-        isRequired
-      />
-      {charge ? (
-        <ComputedValue label={t('shipments.total')} value={formatter.formatMoney(charge)} />
-      ) : null}
-      <TextField
-        control={control}
-        name="plate"
-        label={t('fields.plate')}
-        preset="code"
-        isRequired
-      />
-      <MemberPickerField control={control} name="driverId" label={t('shipments.driver')} />
-    </FormScreen>
+      {sourceJob && qty > 0 && !form.submission.isSaved && (
+        <ExcessLoadNotice job={sourceJob} addedQty={qty} />
+      )}
+      <PriceFields form={form} unit={unit} />
+      <VehicleFields form={form} />
+    </ScrollScreen>
   );
 }
 
 export function ShipmentFormScreen({ route }: ScreenProps<'ShipmentForm'>): ReactElement {
+  const stacksResult = useAllStacks();
+  const vehiclesResult = useRecentVehicles();
   return (
-    <QueryView result={useSourceJobs()}>
-      {(jobs) => <ShipmentForm jobs={jobs} defaultJobId={route.params?.sourceId} />}
-    </QueryView>
+    <FreshQueryView result={useSourceJobs()}>
+      {(jobs) => (
+        <FreshQueryView result={stacksResult}>
+          {(stacks) => (
+            <FreshQueryView result={vehiclesResult}>
+              {(vehicles) => (
+                <NewShipmentForm
+                  jobs={jobs}
+                  stacks={stacks}
+                  lastVehicle={vehicles.at(0)}
+                  params={route.params}
+                />
+              )}
+            </FreshQueryView>
+          )}
+        </FreshQueryView>
+      )}
+    </FreshQueryView>
   );
 }

@@ -7,13 +7,15 @@ import { useLinks } from '@/hooks/use-app-navigation';
 import { joinDetails } from '@/lib/formatter';
 import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
 
-import { AdvanceShipmentButton, ShipmentStateBadge } from './shipment-state';
+import { NextShipmentAction } from './next-shipment-action';
+import { ShipmentStateBadge } from './shipment-state';
 
 export function ShipmentCard({ shipment }: { shipment: ShipmentItem }): ReactElement {
   const formatter = useFormatter();
   const getLink = useLinks();
   const { product } = shipment;
-  const charge = calculateShipmentCharge(shipment, product.unit);
+  const charge =
+    shipment.destType === 'customer' && calculateShipmentCharge(shipment, product.unit);
   return (
     <Card>
       <Touchable onPress={getLink('ShipmentDetail', { id: shipment.id })}>
@@ -43,7 +45,7 @@ export function ShipmentCard({ shipment }: { shipment: ShipmentItem }): ReactEle
           </Typography>
         </Column>
       </Touchable>
-      <AdvanceShipmentButton shipment={shipment} isCompact />
+      <NextShipmentAction shipment={shipment} isCompact />
     </Card>
   );
 }

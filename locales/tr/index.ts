@@ -13,4 +13,5 @@ export { profile } from './profile';
 export { records } from './records';
 export { seasons } from './seasons';
 export { shipments } from './shipments';
+export { stock } from './stock';
 export { sync } from './sync';

@@ -10,7 +10,7 @@ export const shipments: typeof en.shipments = {
   create: 'Yeni sevkiyat',
   driver: 'Şoför',
   total: 'Toplam',
-  noSourceJobs: 'Önce bir iş başlatın. Tarlası burada görünür.',
+  noSources: 'Önce bir iş başlatın ya da istif ekleyin. Burada görünür.',
   pricePer: {
     bale: 'Balya fiyatı',
     tonne: 'Ton fiyatı',
@@ -27,5 +27,70 @@ export const shipments: typeof en.shipments = {
   deliveryQuestion: {
     title: 'Bu yük teslim edildi mi?',
     confirm: 'Evet, teslim edildi',
+  },
+  slideToDeliver: 'Teslim için kaydırın',
+  destTypes: {
+    customer: 'Satış',
+    stack: 'Depoya',
+  },
+  cannotSell:
+    'Satış yapamazsınız, çünkü satış için fiyat gerekir ve fiyatları görme yetkiniz yok. İşletme sahibinden isteyin. İstife yük gönderebilirsiniz.',
+  inStock: 'Stokta {{qty}}',
+  priceUnit: 'Fiyatlandırma',
+  priceUnits: {
+    bale: 'Balya başına',
+    tonne: 'Ton başına',
+  },
+  lastPrice: {
+    bale: 'Bu müşteriye son balya fiyatı: {{price}}',
+    tonne: 'Bu müşteriye son ton fiyatı: {{price}}',
+  },
+  balanceAfterDelivery: 'Teslimden sonra {{name}}',
+  balanceAfterChange: 'Bu işlemden sonra {{name}}',
+  reason: 'Neden',
+  deliveryDate: 'Teslim tarihi',
+  edit: {
+    loaded: 'Yükü düzenle',
+    in_transit: 'Yönlendir ya da düzenle',
+    delivered: 'Sevkiyatı düzelt',
+  },
+  cancel: {
+    action: 'Yükü iptal et',
+    title: 'Bu yük iptal edilsin mi?',
+    message: '{{qty}} yerine dönecek: {{source}}.',
+    confirm: 'Evet, yükü iptal et',
+  },
+  reverse: {
+    action: 'Sevkiyatı geri al',
+    amount: 'Cariden düşülecek',
+    explanation:
+      'Yanlışlıkla girilen yük içindir. Stok ve cari hareketleri ters kayıtla kapatılır, iki kayıt da saklanır. Bu işlemden dönülemez.',
+  },
+  repeat: {
+    action: 'Seferi tekrarla',
+    confirm: '{{qty}} yükle',
+  },
+  weighing: {
+    title: 'Kantar',
+    action: 'Yükü tart',
+    correct: 'Tartımı düzelt',
+    net: 'Net ağırlık',
+    kilograms: '{{value}} kg',
+    lastTare: '{{plate}} için son dara: {{value}} kg',
+    required: 'Bu yük teslimden önce tartılmalı.',
+  },
+  history: {
+    title: 'Geçmiş',
+    reason: 'Neden: {{reason}}',
+  },
+  filters: {
+    show: 'Müşteri ya da tarihe göre filtrele',
+    clear: 'Müşteri ve tarihleri temizle',
+  },
+  field: {
+    loaded: 'Yüklenen',
+    remaining: 'Tarlada kalan',
+    exceeded:
+      'Yüklenen miktar üretimden {{qty}} fazla. Yükleri kontrol edin ya da eksik üretimi girin.',
   },
 };

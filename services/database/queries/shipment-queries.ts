@@ -1,12 +1,15 @@
-import type { Product, Shipment, ShipmentState } from '@windrow/domain';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Instant, Product, Shipment, ShipmentState } from '@windrow/domain';
+import { and, desc, eq, gte, inArray, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
+
+import { formatPlate } from '@/lib/plates';
 
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
-import { buildFilterCondition } from '../record-rows';
+import { buildFilterCondition, NO_LIMIT } from '../record-rows';
 import { customers, jobs, parcels, products, shipments, stacks } from '../schema';
 import { buildSearchCondition } from '../text-keys';
+import { sumHundredths } from './ledger-queries';
 
 export interface ShipmentItem extends Shipment {
   sourceName: string;
@@ -18,9 +21,13 @@ export interface ShipmentFilter {
   searchText: string;
   state?: ShipmentState;
   driverId?: string;
+  destId?: string;
+  /** Inclusive bounds on the delivery time, or on the loading time before delivery. */
+  startAt?: Instant;
+  endAt?: Instant;
 }
 
-const SHIPMENT_ITEM_TABLES = [
+export const SHIPMENT_ITEM_TABLES = [
   'shipments',
   'products',
   'jobs',
@@ -32,8 +39,15 @@ const SHIPMENT_ITEM_TABLES = [
 const sourceStacks = alias(stacks, 'source_stacks');
 const destStacks = alias(stacks, 'dest_stacks');
 
+export const isNotVoid = and(ne(shipments.state, 'cancelled'), isNull(shipments.reversedAt));
+
+/** Removes spaces, hyphens and case from `plate`, which defaults to the shipment's own. */
+export function buildPlateKey(plate: SQL | string = sql`${shipments.data} ->> 'plate'`): SQL {
+  return sql`lower(replace(replace(${plate}, ' ', ''), '-', ''))`;
+}
+
 /** Returns the matching shipments, newest first. */
-async function selectShipmentItems(
+export async function selectShipmentItems(
   orm: LocalOrm,
   condition: SQL | undefined,
   limit: number,
@@ -55,16 +69,21 @@ async function selectShipmentItems(
     .where(condition)
     .orderBy(desc(shipments.loadedAt))
     .limit(limit);
-  return rows.map(({ shipment, ...related }) => ({ ...shipment, ...related }));
+  return rows.map(({ shipment, ...related }) => ({
+    ...shipment,
+    ...related,
+    plate: formatPlate(shipment.plate),
+  }));
 }
 
 export const shipmentListQuery: LocalListQuery<ShipmentFilter, ShipmentItem> = {
   name: 'shipmentList',
   tables: SHIPMENT_ITEM_TABLES,
-  readResult(orm, { searchText, limit, ...filter }) {
-    const plateKey = sql`lower(replace(${shipments.data} ->> 'plate', ' ', ''))`;
+  readResult(orm, { searchText, limit, startAt, endAt, ...filter }) {
+    const listedAt = sql`coalesce(${shipments.deliveredAt}, ${shipments.loadedAt})`;
     const searchKeys = [
-      plateKey,
+      buildPlateKey(),
+      sql`lower(${shipments.data} ->> 'plate')`,
       parcels.searchKey,
       customers.searchKey,
       sourceStacks.searchKey,
@@ -74,6 +93,8 @@ export const shipmentListQuery: LocalListQuery<ShipmentFilter, ShipmentItem> = {
       orm,
       and(
         buildFilterCondition('shipments', filter),
+        startAt ? gte(listedAt, startAt) : undefined,
+        endAt ? lte(listedAt, endAt) : undefined,
         buildSearchCondition(searchText, ...searchKeys),
       ),
       limit,
@@ -86,4 +107,33 @@ export const shipmentDetailQuery: LocalQuery<string, ShipmentItem | null> = {
   tables: SHIPMENT_ITEM_TABLES,
   readResult: async (orm, id) =>
     (await selectShipmentItems(orm, eq(shipments.id, id), 1)).at(0) ?? null,
+};
+
+/** The undelivered shipments that come from or go to a stack. */
+export const openStackShipmentsQuery: LocalQuery<string, ShipmentItem[]> = {
+  name: 'openStackShipments',
+  tables: SHIPMENT_ITEM_TABLES,
+  readResult: (orm, stackId) =>
+    selectShipmentItems(
+      orm,
+      and(
+        inArray(shipments.state, ['loaded', 'in_transit']),
+        isNotVoid,
+        or(eq(shipments.sourceId, stackId), eq(shipments.destId, stackId)),
+      ),
+      NO_LIMIT,
+    ),
+};
+
+/** The total quantity that has been loaded from a source. */
+export const loadedQtyQuery: LocalQuery<string, number> = {
+  name: 'loadedQty',
+  tables: ['shipments'],
+  async readResult(orm, sourceId) {
+    const [{ qty }] = await orm
+      .select({ qty: sumHundredths(shipments.qtyHundredths) })
+      .from(shipments)
+      .where(and(eq(shipments.sourceId, sourceId), isNotVoid));
+    return Number(qty);
+  },
 };

@@ -1,0 +1,107 @@
+import {
+  calculateShipmentCharge,
+  getBillableQty,
+  negateMoney,
+  sumMoney,
+  type Money,
+  type ProductUnit,
+  type Shipment,
+  type ShipmentPricing,
+} from '@windrow/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, ComputedValue } from '@/components/design-system';
+import { useFormatter } from '@/contexts/session-context';
+import { useParty } from '@/hooks/use-ledger';
+
+/** A net weight in tonnes is exact to the kilogram. */
+const BILLABLE_QTY_DECIMAL_PLACES = 3;
+
+type ChargeTerms = ShipmentPricing & Pick<Shipment, 'destType' | 'destId'>;
+
+interface ChargePreviewProps {
+  unit: ProductUnit;
+  /** The terms that the form would save, or null when it reverses the shipment. */
+  terms: ChargeTerms | null;
+  /** The saved shipment that `terms` replace. */
+  shipment?: Shipment;
+}
+
+function getCustomerCharge(terms: ChargeTerms | null, unit: ProductUnit): Money | null {
+  return terms?.destType === 'customer' ? calculateShipmentCharge(terms, unit) : null;
+}
+
+function ResultingBalance({
+  customerId,
+  change,
+  isDelivered,
+}: {
+  customerId: string;
+  change: Money;
+  isDelivered: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { data: customer } = useParty({ partyType: 'customer', partyId: customerId });
+  if (!customer) return null;
+  const { name, balance } = customer;
+  return (
+    <ComputedValue
+      tone="neutral"
+      label={t(isDelivered ? 'shipments.balanceAfterChange' : 'shipments.balanceAfterDelivery', {
+        name,
+      })}
+      value={formatter.formatBalance(sumMoney([balance, change]))}
+    />
+  );
+}
+
+/** Shows the charge of `terms` and the resulting balance of each customer that they affect. */
+export function ChargePreview({ unit, terms, shipment }: ChargePreviewProps): ReactElement | null {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const isDelivered = shipment?.state === 'delivered';
+  const charge = getCustomerCharge(terms, unit);
+  const postedCharge = isDelivered ? getCustomerCharge(shipment, unit) : null;
+  const isIncomplete = terms?.destType === 'customer' && !charge;
+  if (isIncomplete || (!charge && !postedCharge)) return null;
+
+  const changeByCustomerId = new Map<string, Money>();
+  if (terms && charge) changeByCustomerId.set(terms.destId, charge);
+  if (shipment && postedCharge) {
+    const nextCharge = changeByCustomerId.get(shipment.destId) ?? '0';
+    changeByCustomerId.set(shipment.destId, sumMoney([nextCharge, negateMoney(postedCharge)]));
+  }
+
+  function formatCalculation(pricing: ShipmentPricing, unitPrice: Money): string {
+    const count = Number(getBillableQty(pricing, unit));
+    const value = formatter.formatNumber(count, BILLABLE_QTY_DECIMAL_PLACES);
+    return `${t(`common.quantity.${pricing.priceUnit}`, { count, value })} × ${formatter.formatMoney(unitPrice)}`;
+  }
+
+  return (
+    <Column gap="sm">
+      {terms?.unitPrice && charge && (
+        <ComputedValue
+          label={formatCalculation(terms, terms.unitPrice)}
+          value={formatter.formatMoney(charge)}
+        />
+      )}
+      {terms?.destType !== 'customer' && postedCharge && (
+        <ComputedValue
+          label={t('shipments.reverse.amount')}
+          value={formatter.formatMoney(postedCharge)}
+        />
+      )}
+      {[...changeByCustomerId].map(([customerId, change]) => (
+        <ResultingBalance
+          key={customerId}
+          customerId={customerId}
+          change={change}
+          isDelivered={isDelivered}
+        />
+      ))}
+    </Column>
+  );
+}

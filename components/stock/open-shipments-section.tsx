@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, RecordRow, Section, Typography } from '@/components/design-system';
+import { ShipmentStateBadge } from '@/components/shipments/shipment-state';
+import { useFormatter } from '@/contexts/session-context';
+import { useLinks } from '@/hooks/use-app-navigation';
+import { useOpenStackShipments } from '@/hooks/use-shipments';
+import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
+
+/** The undelivered loads of a stack. It is not rendered when there are none. */
+export function OpenShipmentsSection({ stackId }: { stackId: string }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const getLink = useLinks();
+
+  function renderShipment(shipment: ShipmentItem): ReactElement {
+    const { id, destId, sourceName, destName, plate, qty, product } = shipment;
+    const isIncoming = destId === stackId;
+    return (
+      <RecordRow
+        key={id}
+        icon="truck-outline"
+        tone="info"
+        title={
+          isIncoming ? t('stock.from', { name: sourceName }) : t('stock.to', { name: destName })
+        }
+        details={[plate, t(isIncoming ? 'stock.incoming' : 'stock.outgoing')]}
+        trailing={
+          <>
+            <Typography variant="bodyStrong">
+              {formatter.formatQuantity(qty, product.unit)}
+            </Typography>
+            <ShipmentStateBadge shipment={shipment} />
+          </>
+        }
+        onPress={getLink('ShipmentDetail', { id })}
+      />
+    );
+  }
+
+  return (
+    <QueryView result={useOpenStackShipments(stackId)}>
+      {(shipments) =>
+        shipments.length > 0 && (
+          <Section title={t('stock.onTheRoad')}>{shipments.map(renderShipment)}</Section>
+        )
+      }
+    </QueryView>
+  );
+}
