@@ -55,13 +55,16 @@ test('takes a field from drawing to payment, partly offline, with the same figur
 
   await test.step('delivers to a new customer offline', async () => {
     await app.pressControls('New shipment');
-    await app.chooseOption('Customer', 'Add customer');
+    await app.chooseOption('To', 'Add customer');
     await app.typeText('Name', 'Ova Süt');
     await app.pressControls('Save');
     await app.typeText('Quantity', '100');
     await app.typeText('Price per bale', '20');
     await app.typeText('Plate', '42 ABC 123');
-    await app.pressControls('Save', 'Start trip', 'Mark delivered', 'Yes, delivered', /Ova Süt/);
+    await app.pressControls('Save', 'Start trip');
+    await app.slideControl('Mark delivered');
+    await expect(app.getText('History')).toBeVisible();
+    await app.pressControls(/Ova Süt/);
     await expect(app.getLabel('Owes you ₺2,000.00')).toBeVisible();
     expect(await owner.listRecords('jobs')).toEqual([]);
   });
