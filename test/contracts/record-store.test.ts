@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { groupVersions } from '@/server/src/database/schema';
+import { BufferedRecordStore } from '@/server/src/records/buffered-record-store';
 import { PostgresRecordStore } from '@/server/src/records/postgres-record-store';
 import { LocalDatabase } from '@/services/database/local-database';
 import { SqliteRecordStore } from '@/services/database/sqlite-record-store';
@@ -59,6 +60,11 @@ describe.each([
   { name: 'InMemoryRecordStore', createStore: () => new InMemoryRecordStore() },
   { name: 'SqliteRecordStore', createStore: createSqliteStore },
   { name: 'PostgresRecordStore', createStore: createPostgresStore },
+  {
+    name: 'BufferedRecordStore',
+    createStore: async (group) =>
+      new BufferedRecordStore(await createPostgresStore(group), new Set()),
+  },
 ])('$name', ({ createStore }) => {
   let group, store;
   beforeEach(async () => {

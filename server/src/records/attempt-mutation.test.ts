@@ -5,14 +5,16 @@ import { createCustomer, createFarmer, startAndDeliverShipment } from '@/test/su
 import { createDriverPhone, createOwnerPhone } from '@/test/support/phone-fixtures';
 import { queryServerDatabase } from '@/test/support/server-state';
 
-/** Makes the next insert of `group` into `table` raise the PostgreSQL error `conditionName`. */
+/** Makes the next inserts of `group` into `table` raise the PostgreSQL error `conditionName`. */
 function failNextInsert(group, table, conditionName) {
+  // A constraint refuses both the buffered batch and its repetition with savepoints.
+  const failureCount = conditionName === 'check_violation' ? 2 : 1;
   const name = `fail_insert_${randomBytes(6).toString('hex')}`;
   // A sequence counts the inserts, because a rollback does not reset it.
   return queryServerDatabase(`
     CREATE SEQUENCE ${name};
     CREATE FUNCTION ${name}() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
-      IF nextval('${name}') = 1 THEN RAISE ${conditionName}; END IF;
+      IF nextval('${name}') <= ${failureCount} THEN RAISE ${conditionName}; END IF;
       RETURN NEW;
     END $$;
     CREATE TRIGGER ${name} BEFORE INSERT ON ${table}

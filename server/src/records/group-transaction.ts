@@ -1,4 +1,9 @@
-import { DomainError, type MutationContext, type MutationOrigin } from '@windrow/domain';
+import {
+  DomainError,
+  type MutationContext,
+  type MutationOrigin,
+  type RecordStore,
+} from '@windrow/domain';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
@@ -9,7 +14,9 @@ import { PostgresRecordStore } from './postgres-record-store';
 
 /** A database transaction that holds the write lock of one group. */
 export class GroupTransaction {
-  readonly store: PostgresRecordStore;
+  readonly databaseStore: PostgresRecordStore;
+  /** The store that handlers use. */
+  readonly store: RecordStore;
   isGroupDeleted = false;
 
   constructor(
@@ -18,7 +25,8 @@ export class GroupTransaction {
     /** The last allocated version. */
     public version: number,
   ) {
-    this.store = new PostgresRecordStore(executor, groupId);
+    this.databaseStore = new PostgresRecordStore(executor, groupId);
+    this.store = this.databaseStore;
   }
 
   /**

@@ -1,10 +1,11 @@
-import type { Collection, RecordFilter, RecordOf, RecordStore } from '@windrow/domain';
-import { and, arrayContains, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import type { BaseRecord, Collection, RecordFilter, RecordOf, RecordStore } from '@windrow/domain';
+import { and, arrayContains, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { QueryExecutor } from '../database/database.service';
 import { tombstones } from '../database/schema';
 import { getRecordTable, selectRecords } from './record-tables';
+import { upsertRecords } from './record-upsert';
 
 function buildCondition(column: PgColumn, value: unknown): SQL {
   if (value === null) return isNull(column);
@@ -41,14 +42,20 @@ export class PostgresRecordStore implements RecordStore {
     });
   }
 
-  async saveRecord<C extends Collection>(collection: C, record: RecordOf<C>): Promise<void> {
+  /** Returns the records whose `field` is one of `ids`. */
+  findRecordsByIds(collection: Collection, field: string, ids: unknown[]): Promise<BaseRecord[]> {
+    const column = getTableColumns(getRecordTable(collection))[field];
+    const condition = sql`${column} = ANY(${sql.param(ids)}::uuid[])`;
+    return selectRecords(this.executor, this.groupId, collection, { condition });
+  }
+
+  saveRecord<C extends Collection>(collection: C, record: RecordOf<C>): Promise<void> {
+    return this.saveRecords(collection, [record]);
+  }
+
+  saveRecords(collection: Collection, records: BaseRecord[]): Promise<void> {
     this.savedCollections.add(collection);
-    const table = getRecordTable(collection);
-    const row = { ...record, groupId: this.groupId };
-    await this.executor
-      .insert(table)
-      .values(row)
-      .onConflictDoUpdate({ target: [table.groupId, table.id], set: row });
+    return upsertRecords(this.executor, this.groupId, collection, records);
   }
 
   async deleteRecord(collection: Collection, id: string, version: number): Promise<void> {

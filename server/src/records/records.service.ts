@@ -13,6 +13,7 @@ import {
   type Member,
   type RecordPage,
   type RecordPageQuery,
+  type RecordStore,
 } from '@windrow/domain';
 import { and, eq, gt } from 'drizzle-orm';
 
@@ -25,7 +26,7 @@ import { PostgresRecordStore } from './postgres-record-store';
 import { getRecordTable, selectRecords } from './record-tables';
 
 async function readRedactedRecord(
-  store: PostgresRecordStore,
+  store: RecordStore,
   member: Member,
   collection: Collection,
   id: unknown,

@@ -15,10 +15,10 @@ export interface WriteEvents {
 }
 
 async function selectChangedMembers(
-  { executor, groupId, store }: GroupTransaction,
+  { executor, groupId, databaseStore }: GroupTransaction,
   baseVersion: number,
 ): Promise<Member[]> {
-  if (!store.savedCollections.has('members')) return [];
+  if (!databaseStore.savedCollections.has('members')) return [];
   return selectRecords(executor, groupId, 'members', {
     condition: gt(members.version, baseVersion),
   });
@@ -37,10 +37,10 @@ async function erasePositions(
 
 /** A notification changes only when it is read, so an unread one above `baseVersion` is new. */
 async function selectNewNotifications(
-  { executor, groupId, store }: GroupTransaction,
+  { executor, groupId, databaseStore }: GroupTransaction,
   baseVersion: number,
 ): Promise<Notification[]> {
-  if (!store.savedCollections.has('notifications')) return [];
+  if (!databaseStore.savedCollections.has('notifications')) return [];
   return executor
     .select(getTableColumns(notifications))
     .from(notifications)

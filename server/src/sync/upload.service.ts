@@ -6,11 +6,45 @@ import {
   type MutationResult,
   type SyncRequest,
 } from '@windrow/domain';
-import { and, eq, inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { mutationResults } from '../database/schema';
 import { attemptMutation } from '../records/attempt-mutation';
+import { runBufferedBatch } from '../records/buffered-batch';
+import type { GroupTransaction } from '../records/group-transaction';
 import { GroupWriteService } from '../records/group-write.service';
+
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+function collectInputIds({ mutations }: SyncRequest): Set<string> {
+  return new Set(
+    mutations
+      .flatMap(({ input }) => (typeof input === 'object' ? Object.values(input ?? {}).flat() : []))
+      .filter((value) => typeof value === 'string' && UUID_PATTERN.test(value)),
+  );
+}
+
+async function loadStoredErrors(
+  { executor, groupId }: GroupTransaction,
+  { mutations }: SyncRequest,
+): Promise<Map<string, ErrorBody | null>> {
+  const mutationIds = sql.param(mutations.map(({ id }) => id));
+  const rows = await executor
+    .select()
+    .from(mutationResults)
+    .where(sql`group_id = ${groupId} AND id = ANY(${mutationIds}::uuid[])`);
+  return new Map(rows.map(({ id, error }) => [id, error]));
+}
+
+async function storeResults(
+  { executor, groupId }: GroupTransaction,
+  results: MutationResult[],
+): Promise<void> {
+  await executor.execute(sql`
+    INSERT INTO ${mutationResults} (group_id, id, error)
+    SELECT ${groupId}, id, error FROM json_to_recordset(${JSON.stringify(results)}) AS result(id uuid, error jsonb)
+    ON CONFLICT DO NOTHING`);
+}
 
 /** Applies the mutations of a sync request in one transaction, each at most once. */
 @Injectable()
@@ -20,22 +54,12 @@ export class UploadService {
   async applyMutations(member: Member, request: SyncRequest): Promise<MutationResult[]> {
     if (request.mutations.length === 0) return [];
     const receivedAt = new Date();
-    const mutationIds = request.mutations.map(({ id }) => id);
 
-    return this.groupWrites.runMemberWrite(member, async (transaction) => {
-      const { executor, groupId } = transaction;
-      const storedRows = await executor
-        .select()
-        .from(mutationResults)
-        .where(and(eq(mutationResults.groupId, groupId), inArray(mutationResults.id, mutationIds)));
-      const errorByMutationId = new Map<string, ErrorBody | null>(
-        storedRows.map(({ id, error }) => [id, error]),
-      );
-
+    async function applyBatch(transaction: GroupTransaction): Promise<MutationResult[]> {
       const results = await applyMutationBatch(request, {
         memberId: member.id,
         receivedAt,
-        errorByMutationId,
+        errorByMutationId: await loadStoredErrors(transaction, request),
         attemptMutation: async (origin, name, input) =>
           attemptMutation(
             transaction,
@@ -44,10 +68,12 @@ export class UploadService {
             input,
           ),
       });
-
-      const rows = [...errorByMutationId].map(([id, error]) => ({ groupId, id, error }));
-      await executor.insert(mutationResults).values(rows).onConflictDoNothing();
+      await storeResults(transaction, results);
       return results;
-    });
+    }
+
+    return this.groupWrites.runMemberWrite(member, (transaction) =>
+      runBufferedBatch(transaction, collectInputIds(request), applyBatch),
+    );
   }
 }

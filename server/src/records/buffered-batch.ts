@@ -1,0 +1,54 @@
+import { Logger } from '@nestjs/common';
+
+import { describeError } from '../common/describe-error';
+import { getSqlState, isDatabaseFailure } from '../database/database-errors';
+import { BufferedRecordStore } from './buffered-record-store';
+import { GroupTransaction } from './group-transaction';
+
+/** Follows a PostGIS error in a buffered mutation, which has no database savepoint. */
+const ABORTED_TRANSACTION_SQLSTATE = '25P02';
+
+const logger = new Logger('runBufferedBatch');
+
+class BufferedTransaction extends GroupTransaction {
+  override readonly store: BufferedRecordStore;
+
+  constructor(
+    { executor, groupId, version, databaseStore }: GroupTransaction,
+    expectedIds: ReadonlySet<string>,
+  ) {
+    super(executor, groupId, version);
+    this.store = new BufferedRecordStore(databaseStore, expectedIds);
+  }
+
+  override runInSavepoint(performWrites: () => Promise<void>): Promise<void> {
+    return this.store.runAtomically(performWrites);
+  }
+}
+
+/**
+ * Runs `performBatch` with its writes buffered, which saves most round trips. A constraint that
+ * refuses the combined writes does not identify the mutation, so in that case the batch runs again
+ * with a database savepoint per mutation. `expectedIds` are the ids that the batch will look up.
+ */
+export async function runBufferedBatch<Result>(
+  transaction: GroupTransaction,
+  expectedIds: ReadonlySet<string>,
+  performBatch: (transaction: GroupTransaction) => Promise<Result>,
+): Promise<Result> {
+  const bufferedTransaction = new BufferedTransaction(transaction, expectedIds);
+  try {
+    const result = await transaction.executor.transaction(async () => {
+      const batchResult = await performBatch(bufferedTransaction);
+      await bufferedTransaction.store.flushWrites();
+      return batchResult;
+    });
+    transaction.version = bufferedTransaction.version;
+    return result;
+  } catch (error) {
+    if (isDatabaseFailure(error) && getSqlState(error) !== ABORTED_TRANSACTION_SQLSTATE)
+      throw error;
+    logger.warn(`buffered batch failed: ${describeError(error)}`);
+    return performBatch(transaction);
+  }
+}
