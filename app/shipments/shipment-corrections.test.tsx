@@ -35,6 +35,17 @@ describe('a load that is not delivered', () => {
     expect(await owner.getRecord('stacks', stack.id)).toMatchObject({ qty: 150 });
   });
 
+  it('shows the reason of a reversal that undid no posting', async () => {
+    const { id } = await createShipment(owner);
+    await owner.submitMutation('startShipment', { id });
+    await owner.submitMutation('reverseShipment', { id, reason: 'Entered twice' });
+    await renderApp({ user: owner });
+
+    await openShipment();
+
+    expect(await screen.findByText('Entered twice')).toBeOnTheScreen();
+  });
+
   it('charges only the customer that it is redirected to', async () => {
     const { id } = await createShipment(owner, { source: stack });
     await owner.submitMutation('startShipment', { id });

@@ -14,6 +14,7 @@ export * from './rows';
 export * from './screen';
 export * from './section';
 export * from './segmented-tabs';
+export * from './slide-to-confirm';
 export * from './state-views';
 export * from './status-badge';
 export * from './text-box';

@@ -2,6 +2,8 @@ export * from './choice-field';
 export * from './date-field';
 export * from './field-frame';
 export * from './form-screen';
+export * from './fresh-query-view';
+export * from './from-to-pair';
 export * from './number-field';
 export * from './password-field';
 export * from './picker-field';

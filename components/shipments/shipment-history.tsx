@@ -1,3 +1,4 @@
+import type { ShipmentCorrection } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,7 @@ import { useShipmentHistory } from '@/hooks/use-shipments';
 import type { ShipmentPosting } from '@/services/database/queries/shipment-history-queries';
 import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
 
-/** Each posting of `shipment`, with its author, time and reason. */
+/** Each correction and posting of `shipment`, with its author, time and reason. */
 export function ShipmentHistory({ shipment }: { shipment: ShipmentItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -39,15 +40,40 @@ export function ShipmentHistory({ shipment }: { shipment: ShipmentItem }): React
     );
   }
 
+  function renderCorrection(
+    { at, memberId, reason }: ShipmentCorrection,
+    index: number,
+  ): ReactElement {
+    return (
+      <MenuRow
+        key={index}
+        icon="create-outline"
+        tone="warning"
+        title={reason}
+        details={[getMemberName(memberId), formatter.formatDateTime(at)]}
+      />
+    );
+  }
+
   return (
     <QueryView result={useShipmentHistory(shipment.id)}>
-      {(postings) =>
-        postings.length > 0 && (
-          <Section title={t('shipments.history.title')}>
-            <RowGroup>{postings.map(renderPosting)}</RowGroup>
-          </Section>
-        )
-      }
+      {(postings) => {
+        const unpostedCorrections = (shipment.corrections ?? []).filter(
+          ({ memberId, reason }) =>
+            !postings.some(({ createdBy, note }) => createdBy === memberId && note === reason),
+        );
+        const rows = [
+          ...unpostedCorrections.toReversed().map(renderCorrection),
+          ...postings.map(renderPosting),
+        ];
+        return (
+          rows.length > 0 && (
+            <Section title={t('shipments.history.title')}>
+              <RowGroup>{rows}</RowGroup>
+            </Section>
+          )
+        );
+      }}
     </QueryView>
   );
 }

@@ -27,6 +27,7 @@ const INPUT_FIELD_KINDS = {
   dueDate: 'date',
   note: 'text',
   notes: 'text',
+  reason: 'text',
 } as const;
 
 export interface InputField {
@@ -35,8 +36,10 @@ export interface InputField {
 }
 
 export function listInputFields(input: OutboxEntry['input']): InputField[] {
+  // The reason of a stock adjustment is an enum value instead of typed text.
+  const isStockAdjustment = 'qtyDelta' in input;
   return (Object.keys(INPUT_FIELD_KINDS) as InputField['name'][])
-    .filter((name) => name in input)
+    .filter((name) => name in input && !(name === 'reason' && isStockAdjustment))
     .map((name) => ({ name, kind: INPUT_FIELD_KINDS[name] }));
 }
 

@@ -3,6 +3,7 @@ export const fields = {
   displayName: 'Your name',
   phone: 'Phone',
   note: 'Note',
+  reason: 'Reason',
   notes: 'Notes',
   taxNo: 'Tax number',
   currency: 'Currency',

@@ -5,6 +5,7 @@ export const fields: typeof en.fields = {
   displayName: 'Adınız',
   phone: 'Telefon',
   note: 'Not',
+  reason: 'Neden',
   notes: 'Notlar',
   taxNo: 'Vergi / T.C. kimlik no',
   currency: 'Para birimi',

@@ -16,7 +16,7 @@ const FIELD_READ_RULES: { [C in Collection]?: { [F in keyof RecordOf<C>]?: Acces
   farmers: { phone: CONTACTS, notes: CONTACTS },
   customers: { phone: CONTACTS, taxNo: FINANCE },
   agreements: { pricePerM2: FINANCE, amount: FINANCE, notes: FINANCE },
-  shipments: { unitPrice: FINANCE },
+  shipments: { unitPrice: FINANCE, corrections: FINANCE },
 };
 
 function getFieldReadRules(collection: Collection): [string, AccessRule][] {

@@ -77,6 +77,7 @@ async function insertShipment(context: MutationContext, terms: ShipmentTerms): P
     grossKg: null,
     tareKg: null,
     ticketNo: null,
+    corrections: [],
   };
   await requireValidDestination(context, fields);
   await requireValidPricing(context, fields);

@@ -61,6 +61,15 @@ export async function saveShipmentChanges(
   reason: string | null = null,
 ): Promise<void> {
   await requireValidPricing(context, { ...shipment, ...changes });
-  const updatedShipment = await writeFields(context, 'shipments', shipment, changes);
+  const corrections = reason
+    ? [
+        ...(shipment.corrections ?? []),
+        { at: context.occurredAt, memberId: context.member.id, reason },
+      ]
+    : undefined;
+  const updatedShipment = await writeFields(context, 'shipments', shipment, {
+    ...changes,
+    corrections,
+  });
   await reconcileShipmentPostings(context, updatedShipment, reason);
 }

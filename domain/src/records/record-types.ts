@@ -187,6 +187,12 @@ export interface Customer extends ArchivableRecord {
   phone?: string | null;
 }
 
+export interface ShipmentCorrection {
+  at: Instant;
+  memberId: string;
+  reason: string;
+}
+
 export interface Shipment extends BaseRecord {
   plate: string;
   driverId: string | null;
@@ -207,6 +213,8 @@ export interface Shipment extends BaseRecord {
   grossKg: number | null;
   tareKg: number | null;
   ticketNo: string | null;
+  /** Redacted with the price, because a reason often states one. */
+  corrections?: ShipmentCorrection[];
 }
 
 export interface LedgerEntry extends BaseRecord {

@@ -9,6 +9,7 @@ import {
   STOCK_ADJUSTMENT_REASONS,
   type LatLng,
   type LedgerEntryKind,
+  type ShipmentCorrection,
 } from '@windrow/domain';
 import { sql } from 'drizzle-orm';
 import { check, date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
@@ -97,6 +98,7 @@ export const shipments = pgTable(
     grossKg: quantity(),
     tareKg: quantity(),
     ticketNo: text(),
+    corrections: jsonb().$type<ShipmentCorrection[]>().notNull().default([]),
   },
   (table) => [
     ...defineRecordKeys(table),

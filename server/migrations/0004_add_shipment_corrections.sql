@@ -1,0 +1,1 @@
+ALTER TABLE "shipments" ADD COLUMN "corrections" jsonb DEFAULT '[]'::jsonb NOT NULL;
