@@ -128,5 +128,8 @@ module.exports = defineConfig([
     files: ['dev/*.ts', 'server/**', 'bench/**', 'scripts/**', ...TEST_FILES],
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
-  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.config.js', 'plugins/**'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
 ]);
