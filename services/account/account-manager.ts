@@ -1,9 +1,11 @@
-import type {
-  CreateGroupInput,
-  Credentials,
-  JoinGroupInput,
-  Membership,
-  User,
+import {
+  DomainError,
+  type CreateGroupInput,
+  type Credentials,
+  type JoinGroupInput,
+  type Member,
+  type Membership,
+  type User,
 } from '@windrow/domain';
 import { Mutex } from 'async-mutex';
 
@@ -11,6 +13,7 @@ import { createAuthStore, type AuthState, type AuthStore } from '@/stores/auth-s
 
 import {
   createGroup,
+  deleteAccount,
   fetchAccount,
   joinGroup,
   requestTokens,
@@ -19,7 +22,9 @@ import {
 } from '../api/account-api';
 import { ApiClient } from '../api/api-client';
 import { hasErrorCode } from '../api/api-errors';
+import { deleteGroup, removeMember } from '../api/staff-api';
 import type { AppServices } from '../app-services';
+import { getLastMutationId } from '../database/queries/member-queries';
 import { countUnsavedMutations } from '../sync/outbox';
 import { AccountStorage } from './account-storage';
 import { MemberSession } from './member-session';
@@ -81,18 +86,47 @@ export class AccountManager {
       const { user, session } = this.store.getState();
       if (!user) return;
       const tokens = await this.api.loadTokens().catch(() => null);
-      await this.storage.saveUser(null);
-      session?.stopSync();
-      this.setState({ status: 'signed_out', reason });
-      // If the keychain is unavailable, the next start or sign-in discards the tokens.
-      await this.api.replaceTokens(null).catch(() => undefined);
+      await this.clearUser(reason);
       // Sign-out must work offline. An unrevoked token is stored nowhere and expires.
       if (tokens) void revokeTokens(this.api, tokens).catch(() => undefined);
 
       if (!session) return;
-      if ((await session.database.runRead(countUnsavedMutations)) > 0) await session.close();
+      const isAccountDeleted = reason === 'expired' && (await this.hasUnansweredDeletion(session));
+      const unsavedCount = await session.database.runRead(countUnsavedMutations);
+      if (unsavedCount > 0 && !isAccountDeleted) await session.close();
       else await this.deleteMembershipData(user, session);
     });
+  }
+
+  /** Deletes the account on the server, then its tokens and database, unsent mutations included. */
+  deleteAccount(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const { user, session } = this.store.getState();
+      if (!user) throw new DomainError('invalid_token', 'no user is signed in');
+      const lastMutationId = await session?.database.runRead(getLastMutationId);
+      await this.storage.saveDeletionMutationId(lastMutationId ?? null);
+      await deleteAccount(this.api).catch(async (error: unknown) => {
+        if (hasErrorCode(error, 'ownership_transfer_required')) {
+          await this.storage.saveDeletionMutationId(null);
+        }
+        throw error;
+      });
+      await this.clearUser();
+      await this.storage.saveActiveMemberId(null);
+      if (session) await this.deleteMembershipData(user, session);
+    });
+  }
+
+  /** Ends in `removed` when unsent or rejected mutations remain, so that the user can share them. */
+  async leaveGroup(member: Member): Promise<void> {
+    const session = await this.endMembership(() => removeMember(this.api, member));
+    const unsavedCount = await session.database.runRead(countUnsavedMutations);
+    if (unsavedCount === 0) await this.dismissEndedMembership();
+  }
+
+  async deleteGroup(groupId: string): Promise<void> {
+    await this.endMembership(() => deleteGroup(this.api, groupId));
+    await this.dismissEndedMembership();
   }
 
   /** Deletes the database of an ended membership, after the user has seen its unsent entries. */
@@ -118,6 +152,43 @@ export class AccountManager {
     });
   }
 
+  private endMembership(sendRequest: () => Promise<unknown>): Promise<MemberSession> {
+    return this.mutex.runExclusive(async () => {
+      const { user, session } = this.store.getState();
+      if (!session) throw new DomainError('not_a_member', 'no membership is open');
+      // not_a_member means that an earlier request succeeded and its reply was lost.
+      await sendRequest().catch((error: unknown) => {
+        if (!hasErrorCode(error, 'not_a_member')) throw error;
+      });
+      this.markMembershipEnded(user, session);
+      return session;
+    });
+  }
+
+  private markMembershipEnded(user: User, session: MemberSession): void {
+    session.stopSync();
+    this.setState({ status: 'removed', user, session });
+    // If this write fails, the first sync after a restart reports the removal again.
+    void this.storage.saveActiveMemberId(null).catch(() => undefined);
+  }
+
+  private async clearUser(reason?: 'expired'): Promise<void> {
+    await this.storage.saveUser(null);
+    this.store.getState().session?.stopSync();
+    this.setState({ status: 'signed_out', reason });
+    // If the keychain is unavailable, the next start or sign-in discards the tokens.
+    await this.api.replaceTokens(null).catch(() => undefined);
+  }
+
+  /**
+   * When the reply to `DELETE /me` is lost, the deletion shows only as an expired session. A mutation
+   * made after the request is not covered by the user's consent, and keeps the database.
+   */
+  private async hasUnansweredDeletion({ database }: MemberSession): Promise<boolean> {
+    const mutationId = await this.storage.loadDeletionMutationId();
+    return mutationId !== null && mutationId === (await database.runRead(getLastMutationId));
+  }
+
   private async loadAccount(): Promise<void> {
     const { user, member } = await fetchAccount(this.api);
     const activeMemberId = member?.id ?? null;
@@ -137,12 +208,7 @@ export class AccountManager {
       services: this.services,
       api: this.api,
       memberId,
-      onMembershipEnded: () => {
-        session.stopSync();
-        this.setState({ status: 'removed', user, session });
-        // If this write fails, the first sync after a restart reports the removal again.
-        void this.storage.saveActiveMemberId(null).catch(() => undefined);
-      },
+      onMembershipEnded: () => this.markMembershipEnded(user, session),
     });
     this.setState({ status: memberId === activeMemberId ? 'active' : 'removed', user, session });
   }
@@ -150,6 +216,7 @@ export class AccountManager {
   private async deleteMembershipData(user: User, session: MemberSession): Promise<void> {
     await session.deleteDatabase();
     await this.storage.saveMemberId(user.id, null);
+    await this.storage.saveDeletionMutationId(null);
   }
 
   private setState(state: AuthState): void {

@@ -4,6 +4,7 @@ import type { DeviceStorage } from '../app-services';
 
 const USER_KEY = 'account.user';
 const ACTIVE_MEMBER_ID_KEY = 'account.active-member-id';
+const DELETION_MUTATION_ID_KEY = 'account.deletion-mutation-id';
 
 function getMemberIdKey(userId: string): string {
   return `account.member-id.${userId}`;
@@ -36,6 +37,15 @@ export class AccountStorage {
 
   saveActiveMemberId(memberId: string | null): Promise<void> {
     return this.saveItem(ACTIVE_MEMBER_ID_KEY, memberId);
+  }
+
+  /** Returns the id of the last outbox entry at the time of an unanswered `DELETE /me`. */
+  loadDeletionMutationId(): Promise<string | null> {
+    return this.storage.getItem(DELETION_MUTATION_ID_KEY);
+  }
+
+  saveDeletionMutationId(mutationId: string | null): Promise<void> {
+    return this.saveItem(DELETION_MUTATION_ID_KEY, mutationId);
   }
 
   private saveItem(key: string, value: string | null): Promise<void> {

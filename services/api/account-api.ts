@@ -1,9 +1,12 @@
 import type {
   Account,
+  ChangePasswordInput,
+  ConfirmPasswordResetInput,
   CreateGroupInput,
   Credentials,
   JoinGroupInput,
   Membership,
+  RequestPasswordResetInput,
   TokenPair,
 } from '@windrow/domain';
 
@@ -25,6 +28,32 @@ export function revokeTokens(api: ApiClient, { refreshToken }: TokenPair): Promi
 
 export function fetchAccount(api: ApiClient): Promise<Account> {
   return api.sendRequest({ url: '/me' });
+}
+
+export function deleteAccount(api: ApiClient): Promise<void> {
+  return api.sendRequest({ method: 'DELETE', url: '/me' });
+}
+
+export function changePassword(api: ApiClient, input: ChangePasswordInput): Promise<void> {
+  return api.sendRequest({ method: 'PUT', url: '/me/password', data: input });
+}
+
+export function requestPasswordReset(
+  api: ApiClient,
+  input: RequestPasswordResetInput,
+): Promise<void> {
+  return api.sendPublicRequest({ method: 'POST', url: '/auth/password-reset', data: input });
+}
+
+export function confirmPasswordReset(
+  api: ApiClient,
+  input: ConfirmPasswordResetInput,
+): Promise<void> {
+  return api.sendPublicRequest({
+    method: 'POST',
+    url: '/auth/password-reset/confirm',
+    data: input,
+  });
 }
 
 export function createGroup(api: ApiClient, input: CreateGroupInput): Promise<Membership> {
