@@ -6,9 +6,9 @@ import { AuthLayout } from '@/components/auth/auth-layout';
 import { CredentialsForm } from '@/components/auth/credentials-form';
 import { Notice } from '@/components/design-system';
 import { useRuntime } from '@/contexts/services-context';
-import { useLinks } from '@/hooks/use-app-navigation';
+import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const getLink = useLinks();
   const isExpired = useStore(
@@ -22,7 +22,10 @@ export function SignInScreen(): ReactElement {
       footerAction={{ label: t('auth.signin.footer'), onPress: getLink('SignUp') }}
     >
       {isExpired && <Notice tone="warning" text={t('auth.sessionExpired')} />}
-      <CredentialsForm mode="signin" />
+      <CredentialsForm
+        mode="signin"
+        onForgotPassword={(email) => navigation.navigate('PasswordReset', { email })}
+      />
     </AuthLayout>
   );
 }

@@ -11,6 +11,11 @@ import {
   Section,
 } from '@/components/design-system';
 import { TabHeader } from '@/components/navigation/tab-header';
+import {
+  AccountSection,
+  PersonalDetailsSection,
+  WorkGroupSection,
+} from '@/components/profile/profile-sections';
 import { useMembership } from '@/contexts/session-context';
 import { useSetting } from '@/hooks/use-settings';
 import { useSignOut } from '@/hooks/use-sign-out';
@@ -29,6 +34,7 @@ export function ProfileScreen(): ReactElement {
         title={member.displayName ?? ''}
         subtitle={joinDetails(t(`common.roles.${member.role}`), group.name)}
       />
+      <PersonalDetailsSection />
       <Section title={t('profile.language')}>
         <ChipGroup
           choices={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
@@ -46,6 +52,8 @@ export function ProfileScreen(): ReactElement {
           onChange={setAppearance}
         />
       </Section>
+      <WorkGroupSection />
+      <AccountSection />
       <Button
         kind="dangerTinted"
         icon="log-out-outline"

@@ -2,15 +2,21 @@ import { signInSchema, signUpSchema } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/design-system';
 import { PasswordField, SubmitButton, TextField } from '@/components/forms';
 import { useRuntime } from '@/contexts/services-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { AuthenticationMode } from '@/services/api/account-api';
 
-export function CredentialsForm({ mode }: { mode: AuthenticationMode }): ReactElement {
+interface CredentialsFormProps {
+  mode: AuthenticationMode;
+  onForgotPassword?(email: string): void;
+}
+
+export function CredentialsForm({ mode, onForgotPassword }: CredentialsFormProps): ReactElement {
   const { t } = useTranslation();
   const { account } = useRuntime();
-  const { control, setFocus, submission } = useSchemaForm({
+  const { control, getValues, setFocus, submission } = useSchemaForm({
     schema: mode === 'signup' ? signUpSchema : signInSchema,
     defaultValues: { email: '', password: '' },
     onSubmit: (credentials) => account.authenticateUser(mode, credentials),
@@ -43,6 +49,12 @@ export function CredentialsForm({ mode }: { mode: AuthenticationMode }): ReactEl
         }}
       />
       <SubmitButton submission={submission} label={t(`auth.${mode}.submit`)} />
+      <Button
+        kind="text"
+        size="small"
+        label={t('auth.reset.link')}
+        onPress={onForgotPassword && (() => onForgotPassword(getValues('email')))}
+      />
     </>
   );
 }

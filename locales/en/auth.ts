@@ -1,6 +1,7 @@
 export const auth = {
   email: 'E-mail',
   password: 'Password',
+  newPassword: 'New password',
   signOut: 'Sign out',
   sessionExpired: 'Please sign in again. Changes that were not sent are still on this phone.',
   signin: {
@@ -14,6 +15,23 @@ export const auth = {
     subtitle: 'Then start your own work group or join your crew.',
     submit: 'Create account',
     footer: 'Have an account? Sign in',
+  },
+  reset: {
+    link: 'Forgot your password?',
+    title: 'Reset your password',
+    subtitle: 'We will e-mail you a code to set a new one.',
+    sendCode: 'Send code',
+    unavailable:
+      'Password reset is unavailable, because this server cannot send e-mail. Ask whoever runs it.',
+    footer: 'Back to sign in',
+    codeTitle: 'Check your e-mail',
+    codeSubtitle:
+      'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
+    code: 'Code from the e-mail',
+    submit: 'Set new password',
+    resendCode: 'Send a new code',
+    codeResent: 'A new code is on its way',
+    done: 'Password changed. Sign in with the new one.',
   },
   group: {
     title: 'Your work group',

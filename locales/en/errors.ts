@@ -49,7 +49,22 @@ export const errors = {
     password: {
       too_short: 'Use at least 8 characters.',
     },
+    currentPassword: {
+      invalid_value: 'This is not your current password.',
+    },
+    code: {
+      too_short: 'The code has 8 digits.',
+      too_long: 'The code has 8 digits.',
+      invalid_value: 'This code is wrong or has expired. Use the latest one, or ask for a new one.',
+    },
+    emergencyNumber: {
+      invalid_value: 'Enter a phone number, such as 112.',
+    },
+    timeZone: {
+      invalid_value: 'This phone does not know this time zone. Choose a nearby city.',
+    },
     currency: {
+      locked: 'The currency cannot change after the first charge or payment.',
       invalid_value: 'Enter three letters, such as TRY or EUR.',
     },
     inviteCode: {

@@ -3,6 +3,7 @@ import type * as en from '../en';
 export const auth: typeof en.auth = {
   email: 'E-posta',
   password: 'Şifre',
+  newPassword: 'Yeni şifre',
   signOut: 'Çıkış yap',
   sessionExpired: 'Lütfen yeniden giriş yapın. Gönderilmemiş değişiklikler bu telefonda duruyor.',
   signin: {
@@ -16,6 +17,23 @@ export const auth: typeof en.auth = {
     subtitle: 'Sonra kendi ekibinizi kurun ya da bir ekibe katılın.',
     submit: 'Hesap oluştur',
     footer: 'Hesabınız var mı? Giriş yapın',
+  },
+  reset: {
+    link: 'Şifrenizi mi unuttunuz?',
+    title: 'Şifrenizi sıfırlayın',
+    subtitle: 'Yeni şifre belirlemeniz için e-postanıza bir kod göndereceğiz.',
+    sendCode: 'Kod gönder',
+    unavailable:
+      'Bu sunucu e-posta gönderemediği için şifre sıfırlanamıyor. Sunucuyu işleten kişiye başvurun.',
+    footer: 'Girişe dön',
+    codeTitle: 'E-postanıza bakın',
+    codeSubtitle:
+      '{{email}} adresiyle bir hesap varsa kod yolda. Kod {{minutes}} dakika geçerlidir.',
+    code: 'E-postadaki kod',
+    submit: 'Yeni şifreyi kaydet',
+    resendCode: 'Yeni kod gönder',
+    codeResent: 'Yeni kod yolda',
+    done: 'Şifre değişti. Yeni şifrenizle giriş yapın.',
   },
   group: {
     title: 'Ekibiniz',

@@ -51,7 +51,22 @@ export const errors: typeof en.errors = {
     password: {
       too_short: 'En az 8 karakter kullanın.',
     },
+    currentPassword: {
+      invalid_value: 'Mevcut şifreniz bu değil.',
+    },
+    code: {
+      too_short: 'Kod 8 rakamdan oluşur.',
+      too_long: 'Kod 8 rakamdan oluşur.',
+      invalid_value: 'Kod yanlış ya da süresi dolmuş. Son gelen kodu girin ya da yeni kod isteyin.',
+    },
+    emergencyNumber: {
+      invalid_value: '112 gibi bir telefon numarası girin.',
+    },
+    timeZone: {
+      invalid_value: 'Telefon bu saat dilimini tanımıyor. Yakın bir şehir seçin.',
+    },
     currency: {
+      locked: 'Para birimi ilk hesap hareketinden sonra değişmez.',
       invalid_value: 'TRY ya da EUR gibi üç harf girin.',
     },
     inviteCode: {
