@@ -14,7 +14,9 @@ export async function migrateLocalDatabase(
   await connection.executeScript(`
     BEGIN IMMEDIATE;
     ${pendingScripts.join(';\n')};
-    UPDATE sync_state SET cursor = json_set(cursor, '$.accessScope', ''), staged_cursor = NULL;
+    UPDATE sync_state SET
+      cursor = json_set(cursor, '$.accessScope', ''),
+      staged_cursor = json_set(staged_cursor, '$.accessScope', '');
     DELETE FROM staged_pages;
     PRAGMA user_version = ${scripts.length};
     COMMIT`);

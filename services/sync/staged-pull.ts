@@ -1,4 +1,4 @@
-import { COLLECTIONS, type SyncPage } from '@windrow/domain';
+import { COLLECTIONS, type Collection, type SyncPage } from '@windrow/domain';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { LocalTransaction } from '../database/local-database';
@@ -9,25 +9,41 @@ import { attemptLocalMutation } from './local-mutations';
 import { listPendingMutations, scheduleResend, settleMutations } from './outbox';
 import { getSyncState, updateSyncState } from './sync-state';
 
-/** Stores `page` without changing any record. Unknown collections are ignored. */
+/**
+ * Stores `page` without changing what screens show. Unknown collections are ignored. The first pull
+ * writes its records directly, because no screen opens until it is committed.
+ */
 export async function stagePage(transaction: LocalTransaction, page: SyncPage): Promise<void> {
   const { orm } = transaction;
-  if (page.isReset) {
+  const isFirstPull = (await getSyncState(orm)).cursor === null;
+  if (page.isReset && isFirstPull) {
+    await deleteAllRecords(transaction);
+  } else if (page.isReset) {
     await orm.delete(stagedPages);
     await updateSyncState(transaction, { isResetStaged: true });
     await scheduleResend(transaction);
   }
+
   for (const collection of COLLECTIONS) {
     const records = page.changes[collection] ?? [];
     const deletedIds = page.deletions[collection] ?? [];
     if (records.length + deletedIds.length === 0) continue;
-    await orm.insert(stagedPages).values({
-      collection,
-      rowsJson: serializeRows(collection, records),
-      deletedIdsJson: JSON.stringify(deletedIds),
-    });
+    const rowsJson = serializeRows(collection, records);
+    const deletedIdsJson = JSON.stringify(deletedIds);
+    if (isFirstPull) await applyChanges(transaction, collection, rowsJson, deletedIdsJson);
+    else await orm.insert(stagedPages).values({ collection, rowsJson, deletedIdsJson });
   }
   await updateSyncState(transaction, { stagedCursor: page.cursor });
+}
+
+async function applyChanges(
+  transaction: LocalTransaction,
+  collection: Collection,
+  rowsJson: string | SQL,
+  deletedIdsJson: string | SQL,
+): Promise<void> {
+  await deleteRows(transaction, collection, deletedIdsJson);
+  await upsertRows(transaction, collection, rowsJson);
 }
 
 async function deleteAllRecords({ orm, changedTables }: LocalTransaction): Promise<void> {
@@ -65,12 +81,12 @@ export async function commitStagedPages(
   await restoreSnapshots(transaction);
   if (isResetStaged) await deleteAllRecords(transaction);
   for (const { sequence, collection } of pages) {
-    await deleteRows(
+    await applyChanges(
       transaction,
       collection,
+      selectStagedColumn(stagedPages.rowsJson, sequence),
       selectStagedColumn(stagedPages.deletedIdsJson, sequence),
     );
-    await upsertRows(transaction, collection, selectStagedColumn(stagedPages.rowsJson, sequence));
   }
   await orm.delete(stagedPages);
 

@@ -4,7 +4,7 @@ import { createFieldError } from '../errors';
 import { LIMITS } from '../limits';
 import { deriveRecordId } from '../mutations/core/derived-id';
 import type { MutationContext } from '../mutations/core/mutation-definition';
-import { insertRecord } from '../mutations/core/record-operations';
+import { insertDerivedRecord, insertRecord } from '../mutations/core/record-operations';
 import type { FieldsOf } from '../records/collections';
 import type { Instant, LedgerEntry, Money } from '../records/record-types';
 import { getCalendarDate } from '../values/calendar-dates';
@@ -28,11 +28,11 @@ export function requireMoneyWithinLimit(amount: Money, inputField: string): void
   if (new Big(amount).abs().gte(LIMITS.money)) throw createFieldError(inputField, 'too_large');
 }
 
-export async function appendLedgerEntry(
+function buildEntryFields(
   context: MutationContext,
   input: LedgerEntryInput,
-): Promise<void> {
-  await insertRecord(context, 'ledgerEntries', {
+): FieldsOf<'ledgerEntries'> & { id: string } {
+  return {
     ...input,
     refId: input.refId ?? null,
     note: input.note ?? null,
@@ -42,7 +42,14 @@ export async function appendLedgerEntry(
     reversedEntryId: input.reversedEntryId ?? null,
     createdBy: context.member.id,
     createdAt: context.occurredAt,
-  });
+  };
+}
+
+export async function appendLedgerEntry(
+  context: MutationContext,
+  input: LedgerEntryInput,
+): Promise<void> {
+  await insertRecord(context, 'ledgerEntries', buildEntryFields(context, input));
 }
 
 /** Appends, for each party, the difference between `expectedCharge` and the entries of `refId`. */
@@ -67,6 +74,7 @@ export async function reconcileLedger(
     if (getMoneySign(difference.amount) === 0) continue;
     const id = deriveRecordId(context, 'ledgerEntries', difference.partyId);
     const date = getCalendarDate(postedAt, context.group.timeZone);
-    await appendLedgerEntry(context, { ...difference, id, kind, refId, date, note });
+    const fields = buildEntryFields(context, { ...difference, id, kind, refId, date, note });
+    await insertDerivedRecord(context, 'ledgerEntries', fields);
   }
 }

@@ -46,8 +46,9 @@ export async function runBufferedBatch<Result>(
     transaction.version = bufferedTransaction.version;
     return result;
   } catch (error) {
-    if (isDatabaseFailure(error) && getSqlState(error) !== ABORTED_TRANSACTION_SQLSTATE)
+    if (isDatabaseFailure(error) && getSqlState(error) !== ABORTED_TRANSACTION_SQLSTATE) {
       throw error;
+    }
     logger.warn(`buffered batch failed: ${describeError(error)}`);
     return performBatch(transaction);
   }

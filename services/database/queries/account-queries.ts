@@ -1,10 +1,17 @@
-import type { CalendarDate, LedgerEntry, Money } from '@windrow/domain';
-import { and, asc, desc, eq, gt, gte, lt, ne, not, sql, type SQL } from 'drizzle-orm';
+import type { CalendarDate, Customer, Farmer, LedgerEntry, Money } from '@windrow/domain';
+import { and, asc, desc, eq, gt, gte, isNotNull, lt, not, sql, type SQL } from 'drizzle-orm';
 
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
 import { customers, farmers, ledgerEntries } from '../schema';
-import { partyQuery, sumHundredths, type Party, type PartyKey } from './ledger-queries';
+import {
+  parseHundredths,
+  partyQuery,
+  sumHundredths,
+  ZERO_BALANCE,
+  type Party,
+  type PartyKey,
+} from './ledger-queries';
 
 export const CHEQUE_STATUSES = ['due', 'past', 'reversed'] as const;
 export type ChequeStatus = (typeof CHEQUE_STATUSES)[number];
@@ -28,13 +35,18 @@ export interface AccountSummary {
   largestBalances: (Party & PartyKey)[];
 }
 
+interface BalanceRow extends Pick<AccountSummary, 'receivable' | 'payable'> {
+  customer: Customer | null;
+  farmer: Farmer | null;
+  balance: Money;
+}
+
 const LARGEST_BALANCE_COUNT = 5;
 
-/** The API accepts a cheque without a `dueDate`, which is due on its payment date. */
-const DUE_DATE = sql<CalendarDate>`coalesce(${ledgerEntries.dueDate}, ${ledgerEntries.date})`;
+const DUE_DATE = sql<CalendarDate>`${ledgerEntries.chequeDueDate}`;
 
 function buildChequeCondition(status: ChequeStatus, today: CalendarDate): SQL | undefined {
-  const isCheque = sql`${ledgerEntries.data} ->> 'method' = 'cheque'`;
+  const isCheque = isNotNull(DUE_DATE);
   const isReversed = sql`EXISTS (SELECT 1 FROM ${ledgerEntries} AS reversal WHERE reversal.reversed_entry_id = ${ledgerEntries.id})`;
   if (status === 'reversed') return and(isCheque, isReversed);
   return and(
@@ -59,45 +71,50 @@ async function sumDueCheques(
   return total;
 }
 
+/** Computes every party's balance once. Each row also has the totals over all parties. */
+export async function selectLargestBalances(orm: LocalOrm): Promise<BalanceRow[]> {
+  const { partyId, amountHundredths } = ledgerEntries;
+  const rows = await orm.values<[string | null, string | null, string, string, string]>(sql`
+    WITH balances AS MATERIALIZED (
+      SELECT ${partyId}, sum(${amountHundredths}) AS hundredths FROM ${ledgerEntries}
+      GROUP BY ${partyId} HAVING hundredths <> 0)
+    SELECT ${customers.data}, ${farmers.data}, CAST(hundredths AS TEXT),
+      (SELECT CAST(sum(max(hundredths, 0)) AS TEXT) FROM balances),
+      (SELECT CAST(sum(max(-hundredths, 0)) AS TEXT) FROM balances)
+    FROM (SELECT * FROM balances ORDER BY abs(hundredths) DESC LIMIT ${LARGEST_BALANCE_COUNT})
+    LEFT JOIN ${customers} ON ${customers.id} = party_id
+    LEFT JOIN ${farmers} ON ${farmers.id} = party_id
+    ORDER BY abs(hundredths) DESC`);
+  return rows.map(([customerJson, farmerJson, ...amounts]) => {
+    const [balance, receivable, payable] = amounts.map(parseHundredths);
+    return {
+      customer: JSON.parse(customerJson ?? 'null'),
+      farmer: JSON.parse(farmerJson ?? 'null'),
+      balance,
+      receivable,
+      payable,
+    };
+  });
+}
+
 /** Its parameter is the current date. Archived parties count, because their debts remain. */
 export const accountSummaryQuery: LocalQuery<CalendarDate, AccountSummary> = {
   name: 'accountSummary',
   tables: partyQuery.tables,
   async readResult(orm, today) {
-    const { partyId, amountHundredths } = ledgerEntries;
-    const balances = orm
-      .select({ partyId, hundredths: sql<number>`sum(${amountHundredths})`.as('hundredths') })
-      .from(ledgerEntries)
-      .groupBy(partyId)
-      .as('balances');
-    const [totals] = await orm
-      .select({
-        receivable: sumHundredths(sql`max(${balances.hundredths}, 0)`),
-        payable: sumHundredths(sql`max(-${balances.hundredths}, 0)`),
-      })
-      .from(balances);
-    const largestRows = await orm
-      .select({ partyId: balances.partyId, farmerId: farmers.id })
-      .from(balances)
-      .leftJoin(farmers, eq(farmers.id, balances.partyId))
-      .where(ne(balances.hundredths, 0))
-      .orderBy(desc(sql`abs(${balances.hundredths})`))
-      .limit(LARGEST_BALANCE_COUNT);
-
-    const largestBalances: AccountSummary['largestBalances'] = [];
-    for (const row of largestRows) {
-      const key: PartyKey = {
-        partyType: row.farmerId ? 'farmer' : 'customer',
-        partyId: row.partyId,
-      };
-      const party = await partyQuery.readResult(orm, key);
-      if (party) largestBalances.push({ ...party, ...key });
-    }
+    const { amountHundredths } = ledgerEntries;
+    const rows = await selectLargestBalances(orm);
     return {
-      ...totals,
+      receivable: rows.at(0)?.receivable ?? ZERO_BALANCE,
+      payable: rows.at(0)?.payable ?? ZERO_BALANCE,
+      largestBalances: rows.flatMap(({ customer, farmer, balance }) => {
+        const party = customer ?? farmer;
+        return party
+          ? { ...party, balance, partyId: party.id, partyType: customer ? 'customer' : 'farmer' }
+          : [];
+      }),
       receivedCheques: await sumDueCheques(orm, today, lt(amountHundredths, 0)),
       givenCheques: await sumDueCheques(orm, today, gt(amountHundredths, 0)),
-      largestBalances,
     };
   },
 };

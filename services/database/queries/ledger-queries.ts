@@ -46,13 +46,15 @@ export interface LedgerEntryDetail extends AnnotatedEntry {
   oppositeEntry: LedgerEntry | null;
 }
 
-const ZERO_BALANCE: Money = '0.00';
+export const ZERO_BALANCE: Money = '0.00';
+
+export function parseHundredths(hundredths: string): Money {
+  return roundMoney(new Big(hundredths).times('0.01'));
+}
 
 /** Sums a column of hundredths. The sum is read as text, because it can exceed 2^53. */
 export function sumHundredths(column: SQLWrapper): SQL<Money> {
-  return sql`CAST(coalesce(sum(${column}), 0) AS TEXT)`.mapWith((hundredths: string) =>
-    roundMoney(new Big(hundredths).times('0.01')),
-  );
+  return sql`CAST(coalesce(sum(${column}), 0) AS TEXT)`.mapWith(parseHundredths);
 }
 
 async function addBalances(orm: LocalOrm, parties: (Customer | Farmer)[]): Promise<Party[]> {

@@ -7,6 +7,7 @@ import type {
 } from '@windrow/domain';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
+import { getSyncState } from '../../sync/sync-state';
 import type { LocalListQuery, LocalQuery } from '../local-query';
 import { buildFilterCondition, findRecords, getRecord } from '../record-rows';
 import * as schema from '../schema';
@@ -42,8 +43,9 @@ const OPTION_TEXTS: Partial<
 /** Its result is null until the first sync completes. */
 export const membershipQuery: LocalQuery<string, Membership | null> = {
   name: 'membership',
-  tables: ['members', 'groups'],
+  tables: ['members', 'groups', 'syncState'],
   async readResult(orm, memberId) {
+    if (!(await getSyncState(orm)).cursor) return null;
     const member = await getRecord(orm, 'members', memberId);
     const group = member && (await getRecord(orm, 'groups', member.groupId));
     return group && { member, group };

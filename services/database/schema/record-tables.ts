@@ -1,4 +1,5 @@
 import type * as Domain from '@windrow/domain';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -203,11 +204,18 @@ export const ledgerEntries = sqliteTable(
     reversedEntryId: text().generatedAlwaysAs(extractField('reversedEntryId'), STORED),
     date: text().notNull().generatedAlwaysAs(extractField('date'), STORED),
     dueDate: text().generatedAlwaysAs(extractField('dueDate'), STORED),
+    /** Null unless the entry is a cheque. A cheque without a `dueDate` is due on its `date`. */
+    chequeDueDate: text().generatedAlwaysAs(
+      sql`iif(${extractField('method')} = 'cheque', coalesce(due_date, date), NULL)`,
+    ),
     createdAt: text().notNull().generatedAlwaysAs(extractField('createdAt'), STORED),
     amountHundredths: integer().notNull().generatedAlwaysAs(extractHundredths('amount'), STORED),
   },
   (table) => [
     index('ledger_entries_by_party_id').on(table.partyId, table.date, table.amountHundredths),
+    index('ledger_entries_by_cheque_due_date')
+      .on(table.chequeDueDate, table.createdAt)
+      .where(sql`cheque_due_date IS NOT NULL`),
     index('ledger_entries_by_ref_id').on(table.refId),
     index('ledger_entries_by_reversed_entry_id').on(table.reversedEntryId),
   ],

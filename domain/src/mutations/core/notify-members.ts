@@ -3,7 +3,7 @@ import type { NotificationType, Permission } from '../../records/enums';
 import type { Member } from '../../records/record-types';
 import { deriveRecordId } from './derived-id';
 import type { MutationContext } from './mutation-definition';
-import { insertRecord } from './record-operations';
+import { insertDerivedRecord } from './record-operations';
 
 /** Notifies each active member that `isRecipient` accepts, except the author of the mutation. */
 export async function notifyMembers(
@@ -15,7 +15,7 @@ export async function notifyMembers(
   const members = await context.store.findRecords('members', { status: 'active' });
   for (const member of members) {
     if (member.id === context.member.id || !isRecipient(member)) continue;
-    await insertRecord(context, 'notifications', {
+    await insertDerivedRecord(context, 'notifications', {
       id: deriveRecordId(context, 'notifications', `${member.id}:${type}`),
       memberId: member.id,
       type,

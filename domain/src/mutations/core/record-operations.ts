@@ -45,6 +45,15 @@ export async function insertRecord<C extends Collection>(
   if (await context.store.getRecord(collection, fields.id)) {
     throw new DomainError('already_exists', `id ${fields.id} already exists in ${collection}`);
   }
+  return insertDerivedRecord(context, collection, fields);
+}
+
+/** Skips the existence check, which an id from `deriveRecordId` always passes. */
+export async function insertDerivedRecord<C extends Collection>(
+  context: MutationContext,
+  collection: C,
+  fields: FieldsOf<C> & { id: string },
+): Promise<RecordOf<C>> {
   const metadata = { groupId: context.group.id, version: context.version, fieldEdits: {} };
   const record = { ...fields, ...metadata } as RecordOf<C>;
   await context.store.saveRecord(collection, record);

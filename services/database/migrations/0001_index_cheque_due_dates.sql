@@ -1,0 +1,2 @@
+ALTER TABLE `ledger_entries` ADD `cheque_due_date` text GENERATED ALWAYS AS (iif(json_extract(data, '$.method') = 'cheque', coalesce(due_date, date), NULL)) VIRTUAL;--> statement-breakpoint
+CREATE INDEX `ledger_entries_by_cheque_due_date` ON `ledger_entries` (`cheque_due_date`,`created_at`) WHERE cheque_due_date IS NOT NULL;
