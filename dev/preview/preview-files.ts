@@ -9,6 +9,8 @@ function convertFile(file: File): PickedFile {
 }
 
 export const previewFiles: FileService = {
+  deleteSharedFiles: () => undefined,
+
   pickFiles: () =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), {

@@ -217,6 +217,7 @@ export class AccountManager {
     await session.deleteDatabase();
     await this.storage.saveMemberId(user.id, null);
     await this.storage.saveDeletionMutationId(null);
+    this.services.files.deleteSharedFiles();
   }
 
   private setState(state: AuthState): void {

@@ -27,4 +27,6 @@ export interface FileService {
   shareFile(file: SharedFile): Promise<void>;
   /** Prints `html` to an A4 PDF and shares it. */
   sharePdf(document: PdfDocument): Promise<void>;
+  /** Deletes the copy of the last shared file. */
+  deleteSharedFiles(): void;
 }

@@ -14,15 +14,24 @@ const PDF_MARGINS = {
   left: PDF_MARGIN_POINTS,
 };
 
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+function deleteSharedFiles(): void {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
 /** Returns a path in an emptied directory, so that earlier exports do not stay on the phone. */
 function prepareExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) directory.delete();
+  deleteSharedFiles();
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create();
   return new File(directory, fileName);
 }
 
 export const nativeFiles: FileService = {
+  deleteSharedFiles,
+
   async pickFiles() {
     // A MIME filter would hide valid KML and GeoJSON files.
     const { assets } = await getDocumentAsync({

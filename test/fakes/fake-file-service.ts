@@ -18,6 +18,11 @@ export class FakeFileService implements FileService {
     this.sharedFiles.push(file);
   }
 
+  deleteSharedFiles() {
+    this.sharedFiles.length = 0;
+    this.sharedPdfs.length = 0;
+  }
+
   async sharePdf(document: PdfDocument) {
     this.sharedPdfs.push(document);
   }
