@@ -8,7 +8,12 @@ export const PARCEL_COLORS: Record<ParcelJobState, string> = {
   done: '#4ADE80',
 };
 
-export const MAP_COLORS = { draft: '#FB923C', vertex: '#FFFFFF', label: '#0F172A' } as const;
+export const MAP_COLORS = {
+  draft: '#FB923C',
+  vertex: '#FFFFFF',
+  label: '#0F172A',
+  ownPosition: '#2563EB',
+} as const;
 
 /** The alpha suffix of a polygon's fill colour. */
 export const FILL_ALPHA_HEX = '66';

@@ -3,7 +3,9 @@ import type { AxiosInstance } from 'axios';
 import type { TokenStorage } from './api/api-client';
 import type { SqliteConnectionFactory } from './database/sqlite-connection';
 import type { FileService } from './files/file-service';
+import type { LocationProvider } from './location/location-provider';
 import type { MapComponent } from './map/map-component';
+import type { LocalNotifier } from './notifications/local-notifier';
 import type { SocketFactory } from './sync/realtime-connection';
 
 export interface Clock {
@@ -43,6 +45,8 @@ export interface AppServices {
   /** Null on an Android build without a Google Maps key, where mounting a map crashes. */
   MapComponent: MapComponent | null;
   files: FileService;
+  location: LocationProvider;
+  notifier: LocalNotifier;
   clock: Clock;
   generateId(): string;
   triggerHaptic(kind: HapticKind): void;
@@ -50,4 +54,8 @@ export interface AppServices {
   shareText(text: string): Promise<void>;
   /** Opens a `tel:`, `sms:`, `geo:` or `https:` URL, and rejects when no app handles it. */
   openUrl(url: string): Promise<void>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
+  /** Asks the system to call `BackgroundTasks.runPeriodicTask`, at times of its choosing. */
+  setPeriodicTaskEnabled(isEnabled: boolean): Promise<void>;
 }

@@ -1,15 +1,22 @@
 import { containsPoint, type LatLng } from '@windrow/domain';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, QueryView, RoundButton } from '@/components/design-system';
-import { FieldMap } from '@/components/map/field-map';
+import { CrewList } from '@/components/crew/crew-list';
+import { SharingControl } from '@/components/crew/sharing-control';
+import { SharingProblemRow } from '@/components/crew/sharing-problem-row';
+import { Column, QueryView, RoundButton, Row } from '@/components/design-system';
+import { LiveMap } from '@/components/map/live-map';
 import { MapPanel } from '@/components/map/map-panel';
 import { buildParcelPolygon } from '@/components/map/parcel-shapes';
 import { ParcelSheet } from '@/components/map/parcel-sheet';
+import { getViewportAroundPoint } from '@/components/map/point-viewport';
 import { StatusButtons } from '@/components/navigation/status-buttons';
+import { NotificationPermissionRow } from '@/components/notifications/notification-permission-row';
+import { PanicButton } from '@/components/panic/panic-button';
+import { SPACING } from '@/constants/design-tokens';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { useMapParcels } from '@/hooks/use-parcels';
 import { getViewportForPolygons } from '@/lib/map-bounds';
@@ -47,20 +54,28 @@ function ParcelMap({ parcels }: { parcels: ParcelItem[] }): ReactElement {
 
   return (
     <Column isFlexible>
-      <FieldMap ref={map} initialBounds={bounds} polygons={polygons} onPress={openParcelAt}>
-        <View style={{ marginTop: top }}>
+      <LiveMap ref={map} initialBounds={bounds} polygons={polygons} onPress={openParcelAt}>
+        <Row isSpread style={[styles.overlayRow, { marginTop: top }]}>
+          <SharingControl />
           <StatusButtons kind="floating" />
-        </View>
-        {hasParcels && (
-          <RoundButton
-            kind="floating"
-            icon="scan-outline"
-            label={t('map.showAllParcels')}
-            onPress={showAllParcels}
-          />
-        )}
-      </FieldMap>
-      <MapPanel parcels={parcels} />
+        </Row>
+        <Row isSpread style={[styles.overlayRow, styles.bottomRow]}>
+          <PanicButton />
+          {hasParcels && (
+            <RoundButton
+              kind="floating"
+              icon="scan-outline"
+              label={t('map.showAllParcels')}
+              onPress={showAllParcels}
+            />
+          )}
+        </Row>
+      </LiveMap>
+      <MapPanel parcels={parcels}>
+        <CrewList onSelect={(point) => map.current?.showBounds(getViewportAroundPoint(point))} />
+        <SharingProblemRow />
+        <NotificationPermissionRow isHiddenAfterDenial />
+      </MapPanel>
       {sheetParcel && (
         <ParcelSheet parcel={sheetParcel} onClose={() => setSheetParcel(undefined)} />
       )}
@@ -73,3 +88,9 @@ export function MapScreen(): ReactElement {
     <QueryView result={useMapParcels()}>{(parcels) => <ParcelMap parcels={parcels} />}</QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  overlayRow: { alignSelf: 'stretch', pointerEvents: 'box-none' },
+  // The margin keeps the map provider's logo visible.
+  bottomRow: { marginBottom: SPACING.lg },
+});

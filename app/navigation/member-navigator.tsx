@@ -1,9 +1,9 @@
 import { hasAccess } from '@windrow/domain';
 import { useMemo, type ReactElement } from 'react';
 
-import { OfflineBanner } from '@/components/sync/offline-banner';
 import { useMembership } from '@/contexts/session-context';
 
+import { MemberFrame } from './member-frame';
 import { MEMBER_ROUTES } from './member-routes';
 import { RouteStack } from './route-stack';
 
@@ -13,5 +13,5 @@ export function MemberNavigator(): ReactElement {
     () => MEMBER_ROUTES.filter(({ access = 'member' }) => hasAccess(member, access)),
     [member],
   );
-  return <RouteStack routes={routes} Frame={OfflineBanner} />;
+  return <RouteStack routes={routes} Frame={MemberFrame} />;
 }

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import { accountRoutes, type AccountRouteParams } from '../accounts/account-routes';
 import type { AuthRouteParams } from '../auth/auth-routes';
+import { crewRoutes, type CrewRouteParams } from '../crew/crew-routes';
 import { jobRoutes, type JobRouteParams } from '../jobs/job-routes';
 import { machineRoutes, type MachineRouteParams } from '../machines/machine-routes';
 import { parcelRoutes, type ParcelRouteParams } from '../parcels/parcel-routes';
@@ -20,6 +21,7 @@ declare global {
       extends
         AccountRouteParams,
         AuthRouteParams,
+        CrewRouteParams,
         JobRouteParams,
         MachineRouteParams,
         ParcelRouteParams,
@@ -37,6 +39,7 @@ declare global {
 export const MEMBER_ROUTES: RouteDefinition[] = [
   { name: 'Tabs', component: TabNavigator },
   ...accountRoutes,
+  ...crewRoutes,
   ...jobRoutes,
   ...machineRoutes,
   ...parcelRoutes,

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { Button, Column, Typography } from '@/components/design-system';
 import { RADII, SHADOWS, SPACING } from '@/constants/design-tokens';
@@ -12,7 +13,14 @@ import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 
 import { ParcelLegend } from './parcel-legend';
 
-export function MapPanel({ parcels }: { parcels: ParcelItem[] }): ReactElement {
+/** `children` are shown above the summary of `parcels`. */
+export function MapPanel({
+  parcels,
+  children,
+}: {
+  parcels: ParcelItem[];
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
@@ -30,7 +38,12 @@ export function MapPanel({ parcels }: { parcels: ParcelItem[] }): ReactElement {
         ];
 
   return (
-    <Column gap="md" style={styles.panel}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.panel}
+      contentContainerStyle={styles.content}
+    >
+      {children}
       <Column>
         <Typography role="heading" variant="sheetTitle">
           {title}
@@ -53,16 +66,18 @@ export function MapPanel({ parcels }: { parcels: ParcelItem[] }): ReactElement {
         label={t('records.add.parcels')}
         onPress={addParcel}
       />
-    </Column>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   panel: {
     ...SHADOWS.floating,
-    padding: SPACING.lg,
+    flexGrow: 0,
+    maxHeight: '55%',
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
+  content: { gap: SPACING.md, padding: SPACING.lg },
 }));

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createApiTransport } from '@/services/api/api-transport';
+import { getAppRuntime } from '@/services/app-runtime';
 import type { AppServices, NetworkMonitor } from '@/services/app-services';
+import type { LocalNotifier } from '@/services/notifications/local-notifier';
 
 import { LeafletMap } from './leaflet-map';
 import { previewFiles } from './preview-files';
+import { createPreviewLocation } from './preview-location';
 import { previewSqlite } from './preview-sqlite';
 
 const TOKENS_KEY = 'tokens';
@@ -20,8 +23,17 @@ const networkMonitor: NetworkMonitor = {
   },
 };
 
+const consoleNotifier: LocalNotifier = {
+  configureChannels: async () => undefined,
+  getPermission: async () => 'granted',
+  requestPermission: async () => 'granted',
+  showNotification: async ({ title, body }) => console.info(`Notification: ${title} (${body})`),
+  dismissNotifications: async () => undefined,
+  subscribeToTaps: () => () => undefined,
+};
+
 export function createPreviewServices(apiUrl: string): AppServices {
-  return {
+  const services: AppServices = {
     ...createApiTransport(apiUrl),
     sqlite: previewSqlite,
     tokenStorage: {
@@ -38,10 +50,17 @@ export function createPreviewServices(apiUrl: string): AppServices {
     },
     MapComponent: LeafletMap,
     files: previewFiles,
+    location: createPreviewLocation(
+      (fix) => void getAppRuntime(services).backgroundTasks.runLocationTask([fix]),
+    ),
+    notifier: consoleNotifier,
     clock: { getCurrentTime: () => new Date() },
     generateId: () => crypto.randomUUID(),
     triggerHaptic: () => undefined,
     shareText: (text) => navigator.clipboard.writeText(text),
     openUrl: async (url) => void open(url),
+    openSettings: async () => undefined,
+    setPeriodicTaskEnabled: async () => undefined,
   };
+  return services;
 }

@@ -1,6 +1,7 @@
 export { agreements } from './agreements';
 export { auth } from './auth';
 export { common } from './common';
+export { crew } from './crew';
 export { errors } from './errors';
 export { fields } from './fields';
 export { jobs } from './jobs';

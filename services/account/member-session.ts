@@ -5,6 +5,7 @@ import { createSyncStatusStore, type SyncStatusStore } from '@/stores/sync-statu
 import type { ApiClient } from '../api/api-client';
 import type { AppServices } from '../app-services';
 import { LocalDatabase, type TableName } from '../database/local-database';
+import { CrewPositions } from '../location/crew-positions';
 import { MutationQueue } from '../sync/mutation-queue';
 import { RealtimeConnection } from '../sync/realtime-connection';
 import { SyncEngine } from '../sync/sync-engine';
@@ -37,6 +38,7 @@ export class MemberSession {
   readonly syncEngine: SyncEngine;
   readonly mutationQueue: MutationQueue;
   readonly realtime: RealtimeConnection;
+  readonly crewPositions: CrewPositions;
   private stopNetworkMonitor: (() => void) | null = null;
 
   private constructor(
@@ -63,9 +65,12 @@ export class MemberSession {
       onQueued: requestSync,
     });
     this.realtime = new RealtimeConnection(services.createSocket, api, requestSync);
-    this.realtime.socket.on('group_changed', ({ version }) => {
+    const pullVersion = ({ version }: { version: number }): void => {
       if (version !== this.statusStore.getState().receivedVersion) requestSync();
-    });
+    };
+    // A push starts a sync, so that its record is on the phone before the user can tap it.
+    this.realtime.socket.on('group_changed', pullVersion).on('notification_created', pullVersion);
+    this.crewPositions = new CrewPositions(api, this.realtime.socket);
     database.subscribe((changedTables) => this.invalidateQueries(changedTables));
   }
 

@@ -32,6 +32,7 @@ export async function renderApp({
     ...serviceOverrides,
   };
   const runtime = getAppRuntime(services);
+  device.location.runLocationTask = (fixes) => runtime.backgroundTasks.runLocationTask(fixes);
   const getSession = () => runtime.account.store.getState().session;
   if (user) {
     await runtime.account.authenticateUser('signin', user.credentials);

@@ -6,6 +6,8 @@ import { join } from 'node:path';
 import type { AppServices } from '@/services/app-services';
 
 import { FakeFileService } from '../fakes/fake-file-service';
+import { FakeLocalNotifier } from '../fakes/fake-local-notifier';
+import { FakeLocationProvider } from '../fakes/fake-location-provider';
 import { registerCleanup } from './cleanup';
 import { createNodeSqlite } from './node-sqlite';
 import { TestNetwork } from './test-network';
@@ -16,9 +18,13 @@ export class TestDevice {
   readonly network: TestNetwork;
   readonly services: AppServices;
   readonly files = new FakeFileService();
+  readonly location = new FakeLocationProvider(() => this.services.clock.getCurrentTime());
+  readonly notifier = new FakeLocalNotifier();
   readonly storedItems = new Map<string, string>();
   readonly sharedTexts: string[] = [];
   readonly openedUrls: string[] = [];
+  settingsOpenCount = 0;
+  isPeriodicTaskEnabled = false;
   tokens = null;
   clockOffsetMs = 0;
 
@@ -43,11 +49,15 @@ export class TestDevice {
       deviceLocale: { languageCode: 'en', currencyCode: 'TRY', timeZone: 'Europe/Istanbul' },
       MapComponent: null,
       files: this.files,
+      location: this.location,
+      notifier: this.notifier,
       clock: { getCurrentTime: () => new Date(Date.now() + this.clockOffsetMs) },
       generateId: randomUUID,
       triggerHaptic: () => undefined,
       shareText: async (text) => void this.sharedTexts.push(text),
       openUrl: async (url) => void this.openedUrls.push(url),
+      openSettings: async () => void (this.settingsOpenCount += 1),
+      setPeriodicTaskEnabled: async (isEnabled) => void (this.isPeriodicTaskEnabled = isEnabled),
     };
   }
 }

@@ -1,0 +1,69 @@
+import type { LatLng } from '@windrow/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Column, IconTile, Touchable, Typography } from '@/components/design-system';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
+import { useToast } from '@/contexts/feedback-context';
+import { createStyleHook } from '@/contexts/theme-context';
+
+import { useCrewLabels } from './use-crew-labels';
+
+/** The other members in one scrolling row, those with a position first. */
+export function CrewList({ onSelect }: { onSelect(position: LatLng): void }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const showToast = useToast();
+  const labels = useCrewLabels().sort(
+    (first, second) => Number(!first.position) - Number(!second.position),
+  );
+  if (labels.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
+      {labels.map(({ id, position, name, status, icon, tone, accessibilityLabel }) => (
+        <Touchable
+          key={id}
+          aria-label={t('crew.showOnMap', { label: accessibilityLabel })}
+          style={styles.item}
+          onPress={() =>
+            position ? onSelect(position) : showToast(t('crew.notOnMap', { name }), 'brand')
+          }
+        >
+          <IconTile name={icon} tone={tone} size={38} isRound />
+          <Column style={styles.text}>
+            <Typography variant="smallStrong" numberOfLines={1}>
+              {name}
+            </Typography>
+            <Typography variant="caption" tone="muted" numberOfLines={1}>
+              {status}
+            </Typography>
+          </Column>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  list: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: SPACING.xs,
+    paddingRight: SPACING.lg,
+    borderColor: colors.border,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+  },
+  text: { maxWidth: 200 },
+}));

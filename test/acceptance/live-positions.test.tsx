@@ -1,0 +1,79 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import MapView, { Marker, Polygon } from 'react-native-maps';
+
+import { createParcel } from '../support/builders';
+import { createCrew, createSharingCrew, listPositions } from '../support/crew-fixtures';
+import { renderApp } from '../support/render-app';
+import { findMap, pressControl, pressControls } from '../support/screen-actions';
+import { TestDevice } from '../support/test-device';
+
+function waitForMarker(label: RegExp, latitude: number) {
+  return waitFor(() => {
+    const marker = screen
+      .UNSAFE_queryAllByType(Marker)
+      .find(({ props }) => label.test(props.accessibilityLabel));
+    expect(marker?.props.coordinate.latitude).toBe(latitude);
+  });
+}
+
+it('acceptance check 9: moves the marker of a moving operator and renders no parcel', async () => {
+  const { owner, phone } = await createSharingCrew();
+  await createParcel(owner);
+  const app = await renderApp({ user: owner });
+  await pressControls('Share my location', 'Continue');
+  await screen.findByText('Sharing location');
+  await app.runSync();
+  await findMap();
+  await phone.emitNextFix({ lat: 41 });
+  await waitForMarker(/^Okan Operator · \d\d:\d\d$/, 41);
+  const polygonProps = screen.UNSAFE_getByType(Polygon).props;
+
+  await phone.emitNextFix({ lat: 41.001 });
+
+  await waitForMarker(/^Okan Operator/, 41.001);
+  expect(screen.UNSAFE_getByType(Polygon).props).toBe(polygonProps);
+});
+
+it('marks a fix as stale after 10 minutes and centres on it from the crew list', async () => {
+  const { owner, phone } = await createSharingCrew();
+  await phone.emitNextFix({ lat: 40, lng: 30 });
+  const device = new TestDevice();
+  device.clockOffsetMs = 660_000;
+  const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockReturnValue();
+  await renderApp({ user: owner, device });
+
+  await pressControl(/^Show on the map: Okan Operator · Stale/);
+
+  expect(animateToRegion.mock.lastCall[0]).toMatchObject({
+    latitude: expect.closeTo(40),
+    longitude: expect.closeTo(30),
+  });
+});
+
+it('explains before the system prompt and links to Settings after a denial', async () => {
+  const { operator } = await createCrew();
+  const { device } = await renderApp({ user: operator });
+  device.location.promptResult = 'denied';
+  await pressControl('Share my location');
+  await screen.findByText(/even when the app is not on screen/);
+  expect(device.location.promptCount).toBe(0);
+
+  await pressControls('Continue', 'Open Settings');
+
+  expect(await screen.findByText('You are hidden from the crew')).toBeOnTheScreen();
+  expect(device.settingsOpenCount).toBe(1);
+  expect(device.location.isTracking).toBe(false);
+});
+
+it('shows the own position with sharing off and does not send it', async () => {
+  const { owner } = await createCrew();
+  const device = new TestDevice();
+  device.location.access = 'precise';
+  await renderApp({ user: owner, device });
+  await findMap();
+
+  await act(() => device.location.emitFix({ lat: 39 }));
+
+  await waitForMarker(/^Your position$/, 39);
+  expect(await listPositions(owner)).toEqual([]);
+});
