@@ -19,6 +19,7 @@ function LeafletMarker({ map, marker }: { map: Leaflet.Map; marker: MapMarker })
     width,
     height,
     content,
+    zIndex = 0,
     accessibilityLabel,
     onPress,
   } = marker;
@@ -26,11 +27,15 @@ function LeafletMarker({ map, marker }: { map: Leaflet.Map; marker: MapMarker })
   useEffect(() => {
     const icon = Leaflet.divIcon({ html: container, className: '', iconSize: [width, height] });
     // A layer with a click listener keeps its clicks from the map.
-    const layer = Leaflet.marker([lat, lng], { icon, keyboard: false })
+    const layer = Leaflet.marker([lat, lng], {
+      icon,
+      keyboard: false,
+      zIndexOffset: zIndex * 1_000,
+    })
       .on('click', () => undefined)
       .addTo(map);
     return () => void layer.remove();
-  }, [map, container, lat, lng, width, height]);
+  }, [map, container, lat, lng, width, height, zIndex]);
   return createPortal(
     <div
       role={onPress && 'button'}

@@ -62,9 +62,10 @@ export class LocationSharing {
 
   private async applySharingState(): Promise<void> {
     const { deviceLocation, i18n, services } = this.runtime;
-    const access = await deviceLocation.refreshAccess();
     const session = this.runtime.getActiveSession();
-    if (!session || !(await isSharingOn(session))) return this.stopTracking(session);
+    if (!session) return this.stopTracking(null);
+    const access = await deviceLocation.refreshAccess();
+    if (!(await isSharingOn(session))) return this.stopTracking(session);
 
     if (access === 'denied') {
       // The server erases the position when sharing ends, which hides the member.

@@ -1,4 +1,4 @@
-import { createLocalProjection } from '@windrow/domain';
+import { createLocalProjection, type LatLng } from '@windrow/domain';
 
 import type { LocationFix } from './location-provider';
 
@@ -7,7 +7,7 @@ export const TRACKING_INTERVAL_MS = 15_000;
 export const JITTER_TOLERANCE_MS = 3_000;
 export const MIN_REPORT_INTERVAL_MS = TRACKING_INTERVAL_MS - JITTER_TOLERANCE_MS;
 const STILL_REPORT_INTERVAL_MS = 120_000 - JITTER_TOLERANCE_MS;
-const MIN_MOVEMENT_M = 10;
+export const MIN_MOVEMENT_M = 10;
 const STALE_AGE_MS = 600_000;
 
 export interface SentReport {
@@ -15,11 +15,15 @@ export interface SentReport {
   sentAtMs: number;
 }
 
+/** Accurate within a few kilometres. */
+export function measureDistanceM(start: LatLng, end: LatLng): number {
+  const { x, y } = createLocalProjection([start.lng, start.lat]).projectVertex([end.lng, end.lat]);
+  return Math.hypot(x, y);
+}
+
 /** Compares distance with accuracy, because the platforms disagree on how to report unknown speed. */
 function hasMoved(previous: LocationFix, current: LocationFix): boolean {
-  const projection = createLocalProjection([previous.lng, previous.lat]);
-  const { x, y } = projection.projectVertex([current.lng, current.lat]);
-  return Math.hypot(x, y) > Math.max(MIN_MOVEMENT_M, current.accuracyM ?? 0);
+  return measureDistanceM(previous, current) > Math.max(MIN_MOVEMENT_M, current.accuracyM ?? 0);
 }
 
 export function isReportDue(lastReport: SentReport | null, fix: LocationFix, now: Date): boolean {

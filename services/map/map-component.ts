@@ -24,6 +24,8 @@ export interface MapMarker {
   content: ReactNode;
   /** Must change whenever `content` does, because Android draws the marker into a bitmap. */
   contentKey: string;
+  /** Must stay constant for an `id`, because Android mishandles reordered children. */
+  zIndex?: number;
   accessibilityLabel?: string;
   onPress?: () => void;
 }

@@ -81,6 +81,7 @@ function NativeMarker({
   height,
   content,
   contentKey,
+  zIndex,
   accessibilityLabel,
   onPress,
 }: MapMarker): ReactElement {
@@ -93,6 +94,7 @@ function NativeMarker({
       ref={marker}
       coordinate={convertPoint(coordinate)}
       anchor={CENTER_ANCHOR}
+      zIndex={zIndex}
       accessibilityLabel={accessibilityLabel}
       stopPropagation
       onPress={onPress}
