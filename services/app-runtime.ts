@@ -69,8 +69,9 @@ export class AppRuntime {
     const session = this.getActiveSession();
     this.unsubscribeFromDatabase?.();
     this.unsubscribeFromDatabase = session?.database.subscribe((changedTables) => {
-      if (changedTables.has('members') || changedTables.has('notifications'))
+      if (changedTables.has('members') || changedTables.has('notifications')) {
         void this.applyLocalChanges();
+      }
     });
     // A failed call is repeated at the next start.
     void Promise.allSettled([

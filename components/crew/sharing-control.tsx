@@ -31,7 +31,7 @@ export function SharingControl(): ReactElement {
       aria-label={t('crew.sharing.title')}
       aria-checked={isOn}
       accessibilityHint={detail}
-      style={[styles.control, { backgroundColor }]}
+      style={[styles.control, { backgroundColor, borderColor: colors.surface }]}
       onPress={() => setSharing(!isOn)}
     >
       <Icon name={isOn ? 'stop-circle' : 'navigate-circle-outline'} size={28} color={color} />
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,
     borderRadius: RADII.pill,
+    borderWidth: 2,
   },
   text: { flexShrink: 1 },
 });

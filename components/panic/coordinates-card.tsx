@@ -21,8 +21,9 @@ export function CoordinatesCard({
   const { t } = useTranslation();
   // GPS jitter must not change the digits while a caller reads them out.
   const [shownCoordinate, setShownCoordinate] = useState(coordinate);
-  if (measureDistanceM(shownCoordinate, coordinate) > MIN_MOVEMENT_M)
+  if (measureDistanceM(shownCoordinate, coordinate) > MIN_MOVEMENT_M) {
     setShownCoordinate(coordinate);
+  }
   const accuracy = accuracyM ? t('crew.panic.accuracy', { metres: Math.ceil(accuracyM) }) : null;
   return (
     <Card>

@@ -49,8 +49,9 @@ export function createNativeNotifier(): LocalNotifier {
       const isPanic = channel === 'panic';
       if (isPanic) {
         const presented = await Notifications.getPresentedNotificationsAsync();
-        if (presented.length >= MAX_PRESENTED_COUNT)
+        if (presented.length >= MAX_PRESENTED_COUNT) {
           await Notifications.dismissAllNotificationsAsync();
+        }
       }
       await Notifications.scheduleNotificationAsync({
         identifier: id,

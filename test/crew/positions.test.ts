@@ -32,8 +32,9 @@ it('sends a fix every 2 minutes while still for 12 minutes', async () => {
   const { phone } = await createSharingCrew();
   const times = recordRequestTimes(phone, '/positions');
 
-  for (let index = 0; index < 48; index += 1)
+  for (let index = 0; index < 48; index += 1) {
     await phone.emitNextFix({ lat: 41 + (index % 2) * 0.00003 });
+  }
 
   expect(times).toEqual([15, 135, 255, 375, 495, 615]);
 });
