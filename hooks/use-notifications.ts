@@ -23,10 +23,10 @@ const ROUTE_NAMES = {
   shipment_assigned: 'ShipmentDetail',
   shipment_delivered: 'ShipmentDetail',
   shipment_conflict_detected: 'ShipmentDetail',
-  member_joined: null,
+  member_joined: 'MemberDetail',
   panic_raised: 'PanicDetail',
   panic_resolved: 'PanicDetail',
-} as const satisfies Record<NotificationType, string | null>;
+} as const satisfies Record<NotificationType, string>;
 
 export function useNotificationList(): LocalList<NotificationItem> {
   return useLocalList(notificationListQuery, { memberId: useSession().memberId });
@@ -45,8 +45,7 @@ export function useOpenNotification(): (notification: Notification) => void {
   const getLink = useLinks();
   const runMutation = useMutationAction();
   return ({ id, type, refId, readAt }) => {
-    const routeName = ROUTE_NAMES[type];
-    const openRecord = routeName && getLink(routeName, { id: refId });
+    const openRecord = getLink(ROUTE_NAMES[type], { id: refId });
     (openRecord ?? getLink('Notifications'))?.();
     if (!readAt) void runMutation('markNotificationsRead', { ids: [id] });
   };
