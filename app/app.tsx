@@ -9,6 +9,7 @@ import { getAppRuntime } from '@/services/app-runtime';
 import type { AppServices } from '@/services/app-services';
 
 import { AppFrame } from './app-frame';
+import { ErrorBoundary } from './error-boundary';
 import { AuthGate } from './navigation/auth-gate';
 
 export function App({ services }: { services: AppServices }): ReactElement {
@@ -23,7 +24,9 @@ export function App({ services }: { services: AppServices }): ReactElement {
             <AppFrame>
               <ToastProvider>
                 <ConfirmationProvider>
-                  <AuthGate />
+                  <ErrorBoundary crashReporter={services.crashReporter}>
+                    <AuthGate />
+                  </ErrorBoundary>
                 </ConfirmationProvider>
               </ToastProvider>
             </AppFrame>

@@ -1,6 +1,8 @@
 import { useRef } from 'react';
 
 import { useConfirmation, useToast, type ConfirmationRequest } from '@/contexts/feedback-context';
+import { useServices } from '@/contexts/services-context';
+import { reportUnexpectedError } from '@/services/crash/crash-reporter';
 
 import { useErrorText } from './use-error-text';
 
@@ -22,6 +24,7 @@ export function useAction(): RunAction {
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const { getErrorText } = useErrorText();
+  const { crashReporter } = useServices();
   const isRunning = useRef(false);
 
   return async (performAction, { confirmation, successMessage } = {}) => {
@@ -33,6 +36,7 @@ export function useAction(): RunAction {
       if (successMessage) showToast(successMessage);
       return true;
     } catch (error) {
+      reportUnexpectedError(crashReporter, error);
       showToast(getErrorText(error), 'danger');
       return false;
     } finally {

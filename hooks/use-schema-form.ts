@@ -11,6 +11,9 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import { useServices } from '@/contexts/services-context';
+import { reportUnexpectedError } from '@/services/crash/crash-reporter';
+
 import { useErrorText } from './use-error-text';
 
 interface SchemaFormOptions<Input extends FieldValues, Output extends FieldValues> {
@@ -53,6 +56,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   const { dirtyFields, isSubmitting } = form.formState;
   const [errorText, setErrorText] = useState<string | null>(null);
   const [isSaved, setIsSaved] = useState(false);
+  const { crashReporter } = useServices();
   const isRunning = useRef(false);
 
   async function saveValues(values: Output): Promise<void> {
@@ -63,6 +67,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
       await onSubmit(values, Object.fromEntries(changedEntries) as Partial<Output>);
       setIsSaved(true);
     } catch (error) {
+      reportUnexpectedError(crashReporter, error);
       const fieldErrors =
         error instanceof DomainError ? Object.entries(error.fieldErrors ?? {}) : [];
       const visibleErrors = fieldErrors.filter(

@@ -67,6 +67,7 @@ export class AppRuntime {
 
   private handleAccountChange(): void {
     const session = this.getActiveSession();
+    this.services.crashReporter.setMemberId(session?.memberId ?? null);
     this.unsubscribeFromDatabase?.();
     this.unsubscribeFromDatabase = session?.database.subscribe((changedTables) => {
       if (changedTables.has('members') || changedTables.has('notifications')) {

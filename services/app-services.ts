@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { TokenStorage } from './api/api-client';
+import type { CrashReporter } from './crash/crash-reporter';
 import type { SqliteConnectionFactory } from './database/sqlite-connection';
 import type { FileService } from './files/file-service';
 import type { LocationProvider } from './location/location-provider';
@@ -47,6 +48,7 @@ export interface AppServices {
   files: FileService;
   location: LocationProvider;
   notifier: LocalNotifier;
+  crashReporter: CrashReporter;
   clock: Clock;
   generateId(): string;
   triggerHaptic(kind: HapticKind): void;

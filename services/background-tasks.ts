@@ -2,6 +2,7 @@ import { waitWithTimeout } from '@/lib/timeouts';
 
 import type { MemberSession } from './account/member-session';
 import type { AppRuntime } from './app-runtime';
+import { reportUnexpectedError } from './crash/crash-reporter';
 import type { LocationFix } from './location/location-provider';
 import {
   hasIntervalElapsed,
@@ -66,7 +67,8 @@ export class BackgroundTasks {
     let groupVersion: number | null;
     try {
       groupVersion = fix && (await locationSharing.reportFix(session, fix));
-    } catch {
+    } catch (error) {
+      reportUnexpectedError(this.runtime.services.crashReporter, error);
       // A refusal means that sharing or the membership has ended, which a sync applies.
       return session.syncEngine.runSync();
     }

@@ -1,3 +1,4 @@
+import { SharingSwitchRow } from '@/components/crew/sharing-switch-row';
 import { LANGUAGES } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import {
   ChipGroup,
   Column,
   DetailHeading,
+  RowGroup,
   ScrollScreen,
   Section,
 } from '@/components/design-system';
@@ -35,6 +37,9 @@ export function ProfileScreen(): ReactElement {
         subtitle={joinDetails(t(`common.roles.${member.role}`), group.name)}
       />
       <PersonalDetailsSection />
+      <RowGroup>
+        <SharingSwitchRow />
+      </RowGroup>
       <Section title={t('profile.language')}>
         <ChipGroup
           choices={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}

@@ -54,6 +54,7 @@ export function createPreviewServices(apiUrl: string): AppServices {
       (fix) => void getAppRuntime(services).backgroundTasks.runLocationTask([fix]),
     ),
     notifier: consoleNotifier,
+    crashReporter: { setMemberId: () => undefined, recordError: console.error },
     clock: { getCurrentTime: () => new Date() },
     generateId: () => crypto.randomUUID(),
     triggerHaptic: () => undefined,

@@ -1,6 +1,11 @@
 export const errors = {
   connection: 'No connection. Try again when you have signal.',
   unexpected: 'That did not work. Check that the phone has free space and try again.',
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Everything you saved is still on this phone.',
+    action: 'Back to the start',
+  },
   checkFields: 'Check the marked fields.',
   availableQty: 'The stack holds {{qty}}.',
   byCode: {

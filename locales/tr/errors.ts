@@ -3,6 +3,11 @@ import type * as en from '../en';
 export const errors: typeof en.errors = {
   connection: 'Bağlantı yok. Telefon çekince yeniden deneyin.',
   unexpected: 'İşlem yapılamadı. Telefonda boş yer olduğunu kontrol edip yeniden deneyin.',
+  crash: {
+    title: 'Bu ekran çalışmayı durdurdu',
+    message: 'Kaydettiğiniz her şey bu telefonda duruyor.',
+    action: 'Başa dön',
+  },
   checkFields: 'İşaretli alanları kontrol edin.',
   availableQty: 'İstifteki miktar: {{qty}}.',
   byCode: {

@@ -1,9 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { createSyncStatusStore, type SyncStatusStore } from '@/stores/sync-status-store';
 
 import type { ApiClient } from '../api/api-client';
 import type { AppServices } from '../app-services';
+import { reportUnexpectedError } from '../crash/crash-reporter';
 import { LocalDatabase, type TableName } from '../database/local-database';
 import { CrewPositions } from '../location/crew-positions';
 import { MutationQueue } from '../sync/mutation-queue';
@@ -29,6 +30,9 @@ export class MemberSession {
   readonly statusStore: SyncStatusStore = createSyncStatusStore();
   /** Caches local reads, which stay fresh until a table in their `meta.tables` changes. */
   readonly queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error) => reportUnexpectedError(this.options.services.crashReporter, error),
+    }),
     defaultOptions: {
       // A garbage collection timer can start after `clear`, and would retain a closed session.
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },

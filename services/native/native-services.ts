@@ -7,6 +7,7 @@ import { Platform, Share } from 'react-native';
 
 import { createApiTransport } from '../api/api-transport';
 import type { AppServices } from '../app-services';
+import { createNativeCrashReporter } from './native-crash-reporter';
 import { nativeFiles } from './native-files';
 import { triggerNativeHaptic } from './native-haptics';
 import { nativeLocation } from './native-location';
@@ -22,6 +23,7 @@ export function createNativeServices(apiUrl: string): AppServices {
   const [{ timeZone }] = getCalendars();
   const isMapAvailable = Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey;
   return {
+    crashReporter: createNativeCrashReporter(Boolean(Constants.expoConfig?.extra?.hasFirebase)),
     ...createApiTransport(apiUrl),
     sqlite: nativeSqlite,
     tokenStorage: nativeTokenStorage,

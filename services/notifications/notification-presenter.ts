@@ -5,6 +5,7 @@ import { Formatter } from '@/lib/formatter';
 
 import type { MemberSession } from '../account/member-session';
 import type { AppRuntime } from '../app-runtime';
+import { reportUnexpectedError } from '../crash/crash-reporter';
 import { getLocalValue, setLocalValue } from '../database/local-values';
 import { listUnreadAfterVersion } from '../database/queries/notification-queries';
 import { membershipQuery } from '../database/queries/record-queries';
@@ -45,7 +46,10 @@ export class NotificationPresenter {
   presentNewNotifications(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const session = this.runtime.getActiveSession();
-      if (session) await this.presentForSession(session).catch(() => undefined);
+      if (!session) return;
+      await this.presentForSession(session).catch((error: unknown) =>
+        reportUnexpectedError(this.runtime.services.crashReporter, error),
+      );
     });
   }
 

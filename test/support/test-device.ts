@@ -52,6 +52,7 @@ export class TestDevice {
       location: this.location,
       notifier: this.notifier,
       clock: { getCurrentTime: () => new Date(Date.now() + this.clockOffsetMs) },
+      crashReporter: { setMemberId: () => undefined, recordError: () => undefined },
       generateId: randomUUID,
       triggerHaptic: () => undefined,
       shareText: async (text) => void this.sharedTexts.push(text),

@@ -1,0 +1,48 @@
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { MessageView } from '@/components/design-system';
+import { redactError, type CrashReporter } from '@/services/crash/crash-reporter';
+
+interface ErrorBoundaryProps {
+  crashReporter: CrashReporter;
+  children: ReactNode;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+function CrashScreen({ onReset }: { onReset(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SafeAreaView>
+      <MessageView
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('errors.crash.title')}
+        message={t('errors.crash.message')}
+        action={{ label: t('errors.crash.action'), onPress: onReset }}
+      />
+    </SafeAreaView>
+  );
+}
+
+/** Reports a rendering error and lets the user remount the app at its first screen. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    this.props.crashReporter.recordError(redactError(error));
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashScreen onReset={() => this.setState({ hasError: false })} />;
+  }
+}
