@@ -1,48 +1,37 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { RADII } from '@/constants/design-tokens';
+import { FARM_ICON_PATHS } from '@/constants/farm-icon-paths';
 import type { Tone } from '@/constants/palettes';
 import { useTheme } from '@/contexts/theme-context';
 
-/** Farm symbols that Ionicons lacks. */
-const FARM_ICON_NAMES = [
-  'tractor',
-  'tractor-variant',
-  'truck',
-  'truck-outline',
-  'barley',
-  'paper-roll',
-  'warehouse',
-  'vector-polygon',
-  'weight-kilogram',
-] as const;
-
-type FarmIconName = (typeof FARM_ICON_NAMES)[number];
+type FarmIconName = keyof typeof FARM_ICON_PATHS;
 export type IconName = keyof typeof Ionicons.glyphMap | FarmIconName;
 
-function isFarmIconName(name: IconName): name is FarmIconName {
-  return FARM_ICON_NAMES.some((farmName) => farmName === name);
-}
-
-/** A decorative icon, hidden from screen readers. */
-export function Icon({
-  name,
-  size = 20,
-  color,
-}: {
+interface IconProps {
   name: IconName;
   size?: number;
   color?: string;
-}): ReactElement {
+}
+
+function isFarmIconName(name: IconName): name is FarmIconName {
+  return name in FARM_ICON_PATHS;
+}
+
+/** A decorative icon, hidden from screen readers. */
+export function Icon({ name, size = 20, color }: IconProps): ReactElement {
   const { colors } = useTheme();
-  const props = { size, color: color ?? colors.softText, 'aria-hidden': true };
-  return isFarmIconName(name) ? (
-    <MaterialCommunityIcons name={name} {...props} />
-  ) : (
-    <Ionicons name={name} {...props} />
+  const fill = color ?? colors.softText;
+  if (!isFarmIconName(name)) return <Ionicons aria-hidden name={name} size={size} color={fill} />;
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={FARM_ICON_PATHS[name]} fill={fill} />
+      </Svg>
+    </View>
   );
 }
 
