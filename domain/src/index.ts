@@ -48,6 +48,7 @@ export * from './validation/field-schemas';
 export * from './validation/parse-input';
 export * from './validation/position-schemas';
 export * from './values/calendar-dates';
+export * from './values/csv';
 export * from './values/decimal-input';
 export * from './values/decimals';
 export * from './values/search-text';
