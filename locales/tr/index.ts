@@ -12,6 +12,7 @@ export { mutations } from './mutations';
 export { parcels } from './parcels';
 export { profile } from './profile';
 export { records } from './records';
+export { reports } from './reports';
 export { seasons } from './seasons';
 export { shipments } from './shipments';
 export { stock } from './stock';
