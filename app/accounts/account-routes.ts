@@ -1,8 +1,13 @@
 import type { RecordFormParams } from '@/hooks/use-app-navigation';
 import type { ExpenseFilter } from '@/services/database/queries/expense-queries';
 import type { PartyKey } from '@/services/database/queries/ledger-queries';
+import type { ReportName } from '@/services/reports/report-definitions';
+import type { ReportFilter } from '@/services/reports/report-types';
 
 import type { RouteDefinition } from '../navigation/route-definition';
+import { ReportListScreen } from '../reports/report-list-screen';
+import { ReportScreen } from '../reports/report-screen';
+import { StatementScreen } from '../reports/statement-screen';
 import { AdjustmentFormScreen } from './adjustment-form-screen';
 import { ChequeListScreen } from './cheque-list-screen';
 import { ExpenseFormScreen } from './expense-form-screen';
@@ -19,6 +24,9 @@ export interface AccountRouteParams {
   Cheques: undefined;
   Expenses: undefined;
   ExpenseForm: (RecordFormParams & ExpenseFilter) | undefined;
+  Reports: undefined;
+  Report: { name: ReportName; filter: ReportFilter };
+  Statement: PartyKey;
 }
 
 export const accountRoutes: RouteDefinition[] = [
@@ -64,5 +72,18 @@ export const accountRoutes: RouteDefinition[] = [
     titleKey: 'ledger.expenses.add',
     editTitleKey: 'ledger.expenses.edit',
     access: ['manage_finance'],
+  },
+  {
+    name: 'Reports',
+    component: ReportListScreen,
+    titleKey: 'reports.title',
+    access: ['view_finance'],
+  },
+  { name: 'Report', component: ReportScreen, titleKey: 'reports.title', access: ['view_finance'] },
+  {
+    name: 'Statement',
+    component: StatementScreen,
+    titleKey: 'reports.statement.title',
+    access: ['view_finance'],
   },
 ];

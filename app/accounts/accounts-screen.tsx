@@ -41,6 +41,12 @@ export function AccountsScreen(): ReactElement {
             details={[t('ledger.expenses.hint')]}
             onPress={getLink('Expenses')}
           />
+          <MenuRow
+            icon="bar-chart-outline"
+            title={t('reports.title')}
+            details={[t('reports.hint')]}
+            onPress={getLink('Reports')}
+          />
         </RowGroup>
         {result.isSuccess && <LargestBalances summary={result.data} />}
       </ScrollScreen>

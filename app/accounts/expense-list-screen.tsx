@@ -1,33 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, FilterStrip, RecordList, ScreenFooter } from '@/components/design-system';
+import { Button, Column, RecordList, ScreenFooter } from '@/components/design-system';
 import { EXPENSE_ICONS } from '@/components/expenses/expense-icons';
 import { ExpenseSummaryView } from '@/components/expenses/expense-summary-view';
 import { MoneyRow } from '@/components/ledger/money-row';
+import { RecordFilterStrip } from '@/components/ledger/record-filter-strip';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { useExpenseList, useExpenseSummary } from '@/hooks/use-expenses';
-import { useRecordOptions } from '@/hooks/use-records';
 import { joinDetails } from '@/lib/formatter';
-
-interface RecordFilterStripProps {
-  collection: 'seasons' | 'machines';
-  allLabel: string;
-  value: string | undefined;
-  onChange(id: string | undefined): void;
-}
-
-function RecordFilterStrip({
-  collection,
-  allLabel,
-  ...props
-}: RecordFilterStripProps): ReactElement | null {
-  const { data: options = [] } = useRecordOptions(collection, {});
-  if (options.length === 0) return null;
-  const choices = options.map(({ id, label }) => ({ value: id, label }));
-  return <FilterStrip {...props} choices={[{ value: undefined, label: allLabel }, ...choices]} />;
-}
 
 export function ExpenseListScreen(): ReactElement {
   const { t } = useTranslation();

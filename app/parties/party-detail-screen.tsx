@@ -8,6 +8,7 @@ import {
   Button,
   Column,
   DetailHeading,
+  MenuRow,
   QueryView,
   RecordList,
   RowGroup,
@@ -44,6 +45,14 @@ function PartyDetail({ partyType, party }: { partyType: PartyType; party: Party 
       <DetailHeading title={party.name} badge={<ArchivedBadge record={party} />} />
       {canViewFinance && <BalanceCard balance={party.balance} />}
       <RowGroup>
+        {canViewFinance && (
+          <MenuRow
+            icon="document-text-outline"
+            title={t('reports.statement.open')}
+            details={[t('reports.statement.hint')]}
+            onPress={getLink('Statement', partyKey)}
+          />
+        )}
         {party.phone && <CallRow phone={party.phone} />}
         {'taxNo' in party && party.taxNo && (
           <ValueRow label={t('fields.taxNo')} value={party.taxNo} />

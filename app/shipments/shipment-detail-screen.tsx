@@ -10,6 +10,7 @@ import {
   ScrollScreen,
   ValueRow,
 } from '@/components/design-system';
+import { DeliverySlipButton } from '@/components/reports/export-actions';
 import { getNextAction, NextShipmentAction } from '@/components/shipments/next-shipment-action';
 import { ShipmentActions } from '@/components/shipments/shipment-actions';
 import { ShipmentHistory } from '@/components/shipments/shipment-history';
@@ -83,6 +84,7 @@ function ShipmentDetail({ shipment }: { shipment: ShipmentItem }): ReactElement 
           )}
         </RowGroup>
       )}
+      <DeliverySlipButton shipment={shipment} />
       <ShipmentActions shipment={shipment} />
       <ShipmentHistory shipment={shipment} />
     </ScrollScreen>

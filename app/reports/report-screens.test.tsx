@@ -1,0 +1,87 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createDeliveredShipment, createFarmer, createShipment } from '@/test/support/builders';
+import { renderApp } from '@/test/support/render-app';
+import { pressControl, pressControls } from '@/test/support/screen-actions';
+import { createTestGroup } from '@/test/support/test-group';
+
+async function findSharedFile(sharedFiles) {
+  await waitFor(() => expect(sharedFiles).toHaveLength(1));
+  return sharedFiles[0];
+}
+
+it('shares a report offline and opens the record of a row', async () => {
+  const { owner } = await createTestGroup();
+  await createDeliveredShipment(owner);
+  const { device, setConnected } = await renderApp({ user: owner });
+  await setConnected(false);
+
+  await pressControls('Accounts', 'Reports', 'Shipments by customer', 'Share CSV');
+  const { content } = await findSharedFile(device.files.sharedFiles);
+  await pressControl('Valley Dairy');
+
+  expect(content).toContain('Valley Dairy,Round bale,bales,100.00,1,2000.00');
+  expect(await screen.findByLabelText('Owes you ₺2,000.00')).toBeOnTheScreen();
+});
+
+it('shares the statement of a customer as a PDF', async () => {
+  const { owner } = await createTestGroup();
+  await createDeliveredShipment(owner);
+  const { device } = await renderApp({ user: owner });
+
+  await pressControls('Accounts', 'Customers', 'Valley Dairy', 'Statement', 'Share PDF');
+
+  expect(await findSharedFile(device.files.sharedPdfs)).toMatchObject({
+    fileName: expect.stringMatching(/^account-statement-valley-dairy-[\d-]+\.pdf$/),
+    html: expect.stringContaining('2,000.00 (Dr)'),
+  });
+});
+
+it('shares all data as a zip for the owner', async () => {
+  const { owner } = await createTestGroup();
+  const { device } = await renderApp({ user: owner });
+
+  await pressControls('Accounts', 'Reports', 'Export all data');
+
+  expect((await findSharedFile(device.files.sharedFiles)).fileName).toMatch(
+    /^test-baling-all-data-.*\.zip$/,
+  );
+});
+
+it('hides Export all data from a manager', async () => {
+  const { addMember } = await createTestGroup();
+  await renderApp({ user: await addMember('manager') });
+
+  await pressControls('Accounts', 'Reports');
+
+  expect(await screen.findByText('Season summary')).toBeOnTheScreen();
+  expect(screen.queryByText('Export all data')).toBeNull();
+});
+
+describe('an operator without view_finance', () => {
+  it('has no Accounts tab and shares a delivery slip without prices', async () => {
+    const { owner, addMember } = await createTestGroup();
+    const operator = await addMember('operator');
+    await createShipment(owner, { driverId: operator.member.id });
+    const { device } = await renderApp({ user: operator });
+    await pressControl('My Loads');
+    expect(screen.queryByText('Accounts')).toBeNull();
+
+    await pressControls(/Valley Dairy/, 'Delivery slip');
+
+    const { html } = await findSharedFile(device.files.sharedPdfs);
+    expect(html).toMatch(/not a legal waybill.*Okan Operator.*100 bales/s);
+    expect(html).not.toMatch(/₺|20\.00/);
+  });
+
+  it('has no statement on the page of a farmer', async () => {
+    const { owner, addMember } = await createTestGroup();
+    await createFarmer(owner);
+    await renderApp({ user: await addMember('operator', { permissions: ['manage_parcels'] }) });
+
+    await pressControls('More', 'Farmers', 'Ali Farmer');
+
+    expect(await screen.findByRole('heading', { name: 'Ali Farmer' })).toBeOnTheScreen();
+    expect(screen.queryByText('Statement')).toBeNull();
+  });
+});

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, Icon, Row, Touchable, Typography } from '@/components/design-system';
+import { useTheme } from '@/contexts/theme-context';
+import { useLinks, type RouteName } from '@/hooks/use-app-navigation';
+import { joinDetails } from '@/lib/formatter';
+import type {
+  RecordLink,
+  ReportColumn,
+  ReportContext,
+  ReportRow,
+} from '@/services/reports/report-types';
+import { formatScreenValue } from '@/services/reports/report-values';
+
+const ROUTE_NAMES = {
+  parcel: 'ParcelDetail',
+  customer: 'CustomerDetail',
+  farmer: 'FarmerDetail',
+  stack: 'StackDetail',
+  agreement: 'AgreementDetail',
+  machine: 'MachineForm',
+  shipment: 'ShipmentDetail',
+  ledgerEntry: 'LedgerEntry',
+} as const satisfies Record<RecordLink['recordType'], RouteName>;
+
+interface ReportRowCardProps {
+  row: ReportRow;
+  columns: ReportColumn[];
+  isTotal: boolean;
+  context: ReportContext;
+}
+
+export function ReportRowCard({
+  row,
+  columns,
+  isTotal,
+  context,
+}: ReportRowCardProps): ReactElement {
+  const { colors } = useTheme();
+  const getLink = useLinks();
+  const onPress = row.link && getLink(ROUTE_NAMES[row.link.recordType], { id: row.link.id });
+  const cells = columns
+    .map((column) => ({ ...column, text: formatScreenValue(column, row, context) }))
+    .filter(({ text }) => text);
+  const getSlotText = (slot: ReportColumn['slot']): string =>
+    joinDetails(...cells.filter((cell) => cell.slot === slot).map(({ text }) => text));
+  const subtitle = getSlotText('subtitle');
+  const labelledCells = cells.filter(({ slot }) => !slot);
+
+  const card = (
+    <Card tone={isTotal ? 'brand' : undefined}>
+      <Column gap="xs">
+        <Row>
+          <Row isFlexible isSpread isWrapping gap="xs">
+            <Typography variant="bodyStrong">{getSlotText('title')}</Typography>
+            <Typography variant="bodyStrong" tone={row.isWarning ? 'warning' : undefined}>
+              {getSlotText('headline')}
+            </Typography>
+          </Row>
+          {onPress && <Icon name="chevron-forward" size={16} color={colors.faintIcon} />}
+        </Row>
+        {subtitle ? (
+          <Typography variant="small" tone="muted">
+            {subtitle}
+          </Typography>
+        ) : null}
+        {labelledCells.length > 0 && (
+          <Row isWrapping>
+            {labelledCells.map(({ title, text }) => (
+              <Column key={title} style={styles.cell}>
+                <Typography variant="caption" tone="muted">
+                  {title}
+                </Typography>
+                <Typography variant="smallStrong">{text}</Typography>
+              </Column>
+            ))}
+          </Row>
+        )}
+      </Column>
+    </Card>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress}>{card}</Touchable>
+  ) : (
+    <Column accessible>{card}</Column>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { minWidth: '30%' } });
