@@ -61,12 +61,16 @@ async function buildParcelGeoJson(
 ): Promise<string> {
   const farmers = farmerRows.map(({ json }): Farmer => JSON.parse(json));
   const farmerNames = Object.fromEntries(farmers.map(({ id, name }) => [id, name]));
-  const parcels = await mapChunks(parcelRows, (chunk) =>
-    chunk.map(({ json }): Parcel => JSON.parse(json)),
-  );
-  return serializeGeoJson(
-    parcels.flat().map((parcel) => ({ ...parcel, farmerName: farmerNames[parcel.farmerId] })),
-  );
+  function serializeFeature({ json }: JsonRows[number]): string {
+    const parcel: Parcel = JSON.parse(json);
+    const geoJson = serializeGeoJson([{ ...parcel, farmerName: farmerNames[parcel.farmerId] }]);
+    const [feature] = JSON.parse(geoJson).features;
+    // `id` links the feature to parcels.csv, and `status` tells merge sources from current parcels.
+    const properties = { ...feature.properties, status: parcel.status };
+    return JSON.stringify({ ...feature, id: parcel.id, properties });
+  }
+  const features = await mapChunks(parcelRows, (chunk) => chunk.map(serializeFeature));
+  return `{"type":"FeatureCollection","features":[${features.flat().join(',')}]}`;
 }
 
 function concatenateBytes(chunks: Uint8Array[]): Uint8Array {

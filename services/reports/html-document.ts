@@ -45,7 +45,7 @@ const STYLES = buildMarkup`
     vertical-align: top; }
   th { background: ${colors.mutedSurface}; }
   td.date, td.numeric { white-space: nowrap; }
-  .issuer { max-width: 45%; }
+  .issuer { flex-shrink: 0; max-width: 45%; }
   .numeric, .issuer { text-align: right; font-variant-numeric: tabular-nums; }
   .total td { background: ${tones.brand.background}; font-weight: bold; }
   .warning { background: ${tones.warning.background}; color: ${tones.warning.text}; }

@@ -121,7 +121,10 @@ describe('the data archive', () => {
       'parcels.geojson',
     ]);
     expect(JSON.parse(textByFileName['parcels.geojson']).features).toMatchObject([
-      { properties: { name: 'North field', farmer: 'Ali Farmer' }, geometry: { type: 'Polygon' } },
+      {
+        properties: { name: 'North field', farmer: 'Ali Farmer', status: 'active' },
+        geometry: { type: 'Polygon' },
+      },
     ]);
   });
 

@@ -6,7 +6,8 @@ const SHORT_SIDE = 595 - 2 * PDF_MARGIN_POINTS;
 const LONG_SIDE = 842 - 2 * PDF_MARGIN_POINTS;
 /** Leaves room for differences between the platforms' fonts and print scales. */
 const PAGE_FILL_FRACTION = 0.92;
-const CHARACTER_WIDTH = 5.4;
+const DIGIT_WIDTH = 5.4;
+const AVERAGE_CHARACTER_WIDTH = 4.7;
 const LINE_HEIGHT = 12.2;
 const CELL_PADDING = { horizontal: 10, vertical: 8 };
 const TEXT_CHARACTER_COUNTS = { min: 11, max: 50 };
@@ -37,7 +38,7 @@ export function calculateLayout(columns: LayoutColumn[], rows: { cells: string[]
     );
     const overflowLength = Math.min(cellLength, TEXT_CHARACTER_COUNTS.max) - minLength;
     return {
-      minWidth: minLength * CHARACTER_WIDTH + CELL_PADDING.horizontal,
+      minWidth: minLength * DIGIT_WIDTH + CELL_PADDING.horizontal,
       weight: Math.max(overflowLength, 1),
     };
   });
@@ -54,7 +55,7 @@ export function calculateLayout(columns: LayoutColumn[], rows: { cells: string[]
 }
 
 function countLines(text: string, columnWidth: number): number {
-  const maxLength = Math.round((columnWidth - CELL_PADDING.horizontal) / CHARACTER_WIDTH);
+  const maxLength = Math.round((columnWidth - CELL_PADDING.horizontal) / AVERAGE_CHARACTER_WIDTH);
   let lineCount = 0;
   let lineLength = maxLength;
   for (const { length } of text.split(' ')) {
