@@ -91,7 +91,16 @@ function VerticalBars({ chart }: ChartProps): ReactElement {
           </Touchable>
         ))}
       </ScrollView>
-      <Typography variant="small">{describeCategory(selected, chart)}</Typography>
+      <Column gap="xs">
+        {selected.bars.map(({ text }, index) => (
+          <Row key={index} isSpread>
+            <Typography variant="small">
+              {joinDetails(selected.label, chart.seriesNames?.[index])}
+            </Typography>
+            <Typography variant="smallStrong">{text}</Typography>
+          </Row>
+        ))}
+      </Column>
     </>
   );
 }

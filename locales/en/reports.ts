@@ -22,7 +22,7 @@ export const reports = {
   preparing: 'Preparing the file…',
   summary: {
     title: 'Season summary',
-    hint: 'Margin and unit cost, beside the previous season',
+    hint: 'Margin and unit cost',
     emptyHint: 'Deliver a load, add an agreement or an expense, or choose another season.',
     explanation:
       'Everything recorded for the season, paid or not, as last corrected. Margin is sales and fees less crop purchases and expenses. Unit cost is crop purchases and expenses divided by production. Unit cost and the previous season show when one season is chosen. Cancelled and reversed records and balance adjustments do not count. The chart shows a correction in the month it was made.',
@@ -43,7 +43,7 @@ export const reports = {
   },
   stock: {
     title: 'Stock',
-    hint: 'Opening, in, out and closing of each stack',
+    hint: 'Opening, in, out and closing',
     emptyHint: 'Deliver a load to a stack, or choose another season or other dates.',
     explanation:
       'A load leaves a stack when it is loaded and enters one when it is delivered, with its quantity as last corrected. In and out include opening counts, recounts and losses. Cancelled and reversed loads do not count. Choosing a season shows all stock of its product, from any season.',
@@ -57,7 +57,7 @@ export const reports = {
   },
   variance: {
     title: 'Agreement variance',
-    hint: 'Contracted area against marked area',
+    hint: 'Contracted and marked area',
     emptyHint: 'Add an agreement with a farmer, or choose another season or other dates.',
     explanation:
       'Agreements made on these dates, against the area marked on the map now. Agreements of one season that share a parcel are compared together, with each parcel counted once. Cancelled agreements do not count.',

@@ -24,7 +24,7 @@ export const reports: typeof en.reports = {
   preparing: 'Dosya hazırlanıyor…',
   summary: {
     title: 'Sezon özeti',
-    hint: 'Kâr ve birim maliyet, önceki sezonla birlikte',
+    hint: 'Kâr ve birim maliyet',
     emptyHint: 'Yük teslim edin, anlaşma ya da gider ekleyin veya başka sezon seçin.',
     explanation:
       'Sezonun bütün kayıtları, ödenmiş olsun olmasın, son düzeltilmiş haliyle sayılır. Kâr, satış ve hizmet gelirinden ürün alımı ve giderler düşülerek bulunur. Birim maliyet, ürün alımı ve giderlerin üretime bölümüdür. Birim maliyet ve önceki sezon, tek sezon seçilince görünür. İptal edilen ve geri alınan kayıtlar ile bakiye düzeltmeleri sayılmaz. Grafikte fark kaydı, yapıldığı ayda görünür.',
@@ -45,14 +45,14 @@ export const reports: typeof en.reports = {
   },
   stock: {
     title: 'Stok',
-    hint: 'Her istifin devri, girişi, çıkışı ve kalanı',
+    hint: 'Devir, giriş, çıkış ve kalan',
     emptyHint: 'İstife yük teslim edin veya başka sezon ya da tarih seçin.',
     explanation:
       'Yük, yüklendiğinde istiften çıkar ve teslim edildiğinde istife girer; son düzeltilmiş miktarıyla sayılır. Giriş ve çıkışa açılış stoku, sayım farkı ve fire dahildir. İptal edilen ve geri alınan yükler sayılmaz. Sezon seçilince, hangi sezondan kalmış olursa olsun o ürünün bütün stoku gösterilir.',
   },
   balances: {
     title: 'Alacaklar ve borçlar',
-    hint: 'Kim size borçlu, siz kime borçlusunuz',
+    hint: 'Müşteri ve çiftçi bakiyeleri',
     emptyHint: 'Bu tarihlerde borç ya da alacak yok. Eski bakiyeler için başka tarih seçin.',
     explanation:
       'Son günün sonundaki bakiyelerdir; bütün sezonları kapsar ve ekstrelerle aynıdır. Fark kaydı ve ters kayıt, yapıldığı gün işler. Çek, alındığı ya da verildiği gün sayılır. Eksi tutar karşı tarafın lehinedir.',
@@ -84,7 +84,7 @@ export const reports: typeof en.reports = {
   statement: {
     title: 'Cari hesap ekstresi',
     open: 'Ekstre',
-    hint: 'İstediğiniz tarihler için, PDF ya da CSV',
+    hint: 'PDF ya da CSV olarak',
     emptyHint: 'Bu tarihlerde hesap hareketi yok. Tahsilat ekleyin ya da başka tarih seçin.',
     partyOwes: 'Dönem sonu bakiyesi, bize borcu',
     groupOwes: 'Dönem sonu bakiyesi, bizim borcumuz',

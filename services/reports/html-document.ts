@@ -68,6 +68,7 @@ const STYLES = buildMarkup`
 interface DocumentContent {
   title: string;
   subject: string | null;
+  subjectDetail?: string;
   period?: string;
   isLandscape: boolean;
   body: Markup;
@@ -75,7 +76,7 @@ interface DocumentContent {
 
 /** Returns a complete A4 document under the group's letterhead. */
 export function buildHtmlDocument(
-  { title, subject, period, isLandscape, body }: DocumentContent,
+  { title, subject, subjectDetail, period, isLandscape, body }: DocumentContent,
   { t, formatter, groupName, today }: ReportContext,
 ): string {
   return buildMarkup`<!DOCTYPE html>
@@ -91,7 +92,7 @@ export function buildHtmlDocument(
 </head>
 <body>
   <header>
-    <div><h1>${title}</h1><h2>${subject}</h2><p>${period}</p></div>
+    <div><h1>${title}</h1><h2>${subject}</h2><p>${subjectDetail}</p><p>${period}</p></div>
     <div class="issuer">
       <h2>${groupName}</h2>
       <p class="muted">${t('reports.issuedOn', { date: formatter.formatDate(today) })}</p>

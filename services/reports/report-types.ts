@@ -92,6 +92,8 @@ export interface Report extends ReportContent {
   title: string;
   /** The season or party that the report is about. */
   subject: string | null;
+  /** Printed under `subject` in the PDF. */
+  subjectDetail?: string;
   period: string;
   /** What the figures include. */
   explanation: string;

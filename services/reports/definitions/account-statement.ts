@@ -168,10 +168,9 @@ export async function readStatement(
 
   return {
     title,
-    subject: joinDetails(
-      party.name,
-      'taxNo' in party && party.taxNo && `${t('fields.taxNo')} ${party.taxNo}`,
-    ),
+    subject: party.name,
+    subjectDetail:
+      'taxNo' in party && party.taxNo ? `${t('fields.taxNo')}: ${party.taxNo}` : undefined,
     period: describePeriod(filter, context),
     explanation: t('reports.statement.explanation'),
     fileNameParts: [title, party.name, ...getFileNameDates(filter, context)],
