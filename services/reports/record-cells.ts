@@ -21,8 +21,9 @@ function addCell(cells: RecordCells, field: string, value: unknown): void {
   if (Array.isArray(value)) {
     cells.set(field, { type: 'text', value: value.join(' ') });
   } else if (typeof value === 'object') {
-    for (const [key, nestedValue] of Object.entries(value))
+    for (const [key, nestedValue] of Object.entries(value)) {
       addCell(cells, `${field}.${key}`, nestedValue);
+    }
   } else if (typeof value === 'number') {
     cells.set(field, { type: 'decimal', value: new Big(value).toFixed() });
   } else if (MONEY_FIELDS.has(field)) {
