@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuRow, RowGroup } from '@/components/design-system';
 import { DeletionLayout } from '@/components/profile/deletion-layout';
+import { DataExportCard } from '@/components/reports/export-actions';
 import { useRuntime } from '@/contexts/services-context';
 import { useMembership } from '@/contexts/session-context';
 import { usePendingAction } from '@/hooks/use-pending-action';
@@ -37,6 +38,7 @@ export function DeleteGroupScreen(): ReactElement {
           details={[t('profile.groupDeletion.members')]}
         />
       </RowGroup>
+      <DataExportCard />
     </DeletionLayout>
   );
 }

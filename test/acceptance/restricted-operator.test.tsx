@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createShipment, startAndDeliverShipment } from '../support/builders';
 import { readDatabaseFiles } from '../support/device-files';
 import { renderApp } from '../support/render-app';
-import { pressControls, typeText } from '../support/screen-actions';
+import { pressBackButton, pressControls, typeText } from '../support/screen-actions';
 import { createTestGroup } from '../support/test-group';
 
 const UNIT_PRICE = '987.65';
@@ -23,6 +23,7 @@ async function renderShipment(permissions?) {
   await screen.findByText('Driver');
 
   return {
+    sharedPdfs: app.device.files.sharedPdfs,
     listStoredPrices: () =>
       [UNIT_PRICE, TOTAL].filter((price) => readDatabaseFiles(app.device).includes(price)),
     async revokePermissions() {
@@ -54,6 +55,33 @@ describe('check 11: restricted operator', () => {
 
     await waitFor(() => expect(screen.queryAllByText(/₺/).length).toBe(0));
     expect(listStoredPrices()).toEqual([]);
+  });
+
+  it('shares a delivery slip without prices', async () => {
+    const { sharedPdfs } = await renderShipment();
+
+    await pressControls('Delivery slip');
+
+    await waitFor(() => expect(sharedPdfs).toHaveLength(1));
+    expect(sharedPdfs[0].html).toMatch(/not a legal waybill.*Okan Operator.*100 bales/s);
+    expect(sharedPdfs[0].html).not.toMatch(/₺|987\.65/);
+  });
+
+  it.each([
+    ['report', ['Reports', 'Shipments by customer']],
+    ['statement', ['Customers', 'Valley Dairy', 'Statement']],
+  ])('closes an open %s when view_finance is revoked', async (_, controlNames) => {
+    const { revokePermissions } = await renderShipment(['view_finance']);
+    pressBackButton();
+    await pressControls('Accounts', ...controlNames);
+    await screen.findByText('Share PDF');
+
+    await revokePermissions();
+
+    const options = { includeHiddenElements: true };
+    await waitFor(() =>
+      expect(screen.queryAllByText(/₺|Share PDF|Reports/, options).length).toBe(0),
+    );
   });
 
   it('closes a payment form with unsaved input when manage_finance is revoked', async () => {
