@@ -10,6 +10,7 @@ import {
   ScrollScreen,
 } from '@/components/design-system';
 import { DeletionLayout } from '@/components/profile/deletion-layout';
+import { DataExportCard } from '@/components/reports/export-actions';
 import { useMembership } from '@/contexts/session-context';
 import { useDeleteAccount } from '@/hooks/use-account-removal';
 import { useLinks } from '@/hooks/use-app-navigation';
@@ -78,6 +79,7 @@ function AccountDeletion({ ownedGroupName }: { ownedGroupName?: string }): React
           />
         )}
       </RowGroup>
+      {ownedGroupName ? <DataExportCard /> : null}
     </DeletionLayout>
   );
 }

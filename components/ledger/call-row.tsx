@@ -2,21 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '@/components/design-system';
-import { useToast } from '@/contexts/feedback-context';
-import { useServices } from '@/contexts/services-context';
+import { useExternalApps } from '@/hooks/use-external-apps';
 
 export function CallRow({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation();
-  const { openUrl } = useServices();
-  const showToast = useToast();
-
-  function openDialer(): void {
-    openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
-      showToast(t('ledger.callFailed'), 'danger'),
-    );
-  }
-
+  const { callNumber } = useExternalApps();
   return (
-    <MenuRow icon="call-outline" title={t('ledger.call')} details={[phone]} onPress={openDialer} />
+    <MenuRow
+      icon="call-outline"
+      title={t('ledger.call')}
+      details={[phone]}
+      onPress={() => callNumber(phone)}
+    />
   );
 }

@@ -32,7 +32,6 @@ export const ledger = {
   newBalance: 'New balance',
   reason: 'Reason',
   call: 'Call',
-  callFailed: 'This device cannot make calls.',
   taxNoWarning:
     'This is not a valid 10-digit tax number or 11-digit identity number. Check it; you can still save.',
   amendmentStatuses: {

@@ -34,7 +34,6 @@ export const ledger: typeof en.ledger = {
   newBalance: 'Yeni bakiye',
   reason: 'Neden',
   call: 'Telefon et',
-  callFailed: 'Bu cihazdan arama yapılamıyor.',
   taxNoWarning:
     'Bu, geçerli bir vergi no (10 hane) ya da T.C. kimlik no (11 hane) değil. Kontrol edin; yine de kaydedebilirsiniz.',
   amendmentStatuses: {
