@@ -1,10 +1,11 @@
+import { randomBytes } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { parseSettings } from './settings';
 
 const REQUIRED_SETTINGS = {
   DATABASE_URL: 'postgres://localhost/windrow',
-  JWT_SECRET: 's'.repeat(32),
+  JWT_SECRET: randomBytes(16).toString('hex'),
 };
 
 describe('parseSettings', () => {
@@ -28,7 +29,10 @@ describe('parseSettings', () => {
   });
 
   it.each([
-    ['JWT_SECRET', 's'.repeat(31)],
+    ['JWT_SECRET', REQUIRED_SETTINGS.JWT_SECRET.slice(1)],
+    ['JWT_SECRET', 's'.repeat(32)],
+    ['JWT_SECRET', `${'s'.repeat(32)}123`],
+    ['JWT_SECRET', '0123456789'.repeat(4)],
     ['DATABASE_URL', 'mysql://user:password@localhost'],
     ['PORT', '65536'],
     ['TRUST_PROXY', 'true'],

@@ -1,13 +1,22 @@
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
+/** 32 random hexadecimal digits have fewer distinct characters once in 30 million. */
+const MIN_DISTINCT_CHARACTER_COUNT = 8;
+
+/** Refuses a small alphabet and a repeated short text. No check can prove that a value is random. */
+function isVariedSecret(secret: string): boolean {
+  const period = secret.repeat(2).indexOf(secret, 1);
+  return new Set(secret).size >= MIN_DISTINCT_CHARACTER_COUNT && period >= MIN_SECRET_LENGTH;
+}
 
 const settingsSchema = z
   .object({
     DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
     JWT_SECRET: z
       .string('is required')
-      .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+      .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`)
+      .refine(isVariedSecret, 'must be random; generate one with `openssl rand -hex 32`'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     /** The number of reverse proxies in front of the server. */
