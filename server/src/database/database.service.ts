@@ -10,9 +10,28 @@ import type { Settings } from '../config/settings';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const SHUTDOWN_TIMEOUT_MS = 5_000;
+/** Frees a group's lock when the process that holds it freezes or loses its network. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** The connection pool or an open transaction. */
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
+
+/**
+ * Drizzle does not release a client whose BEGIN fails, so database restarts would exhaust the pool.
+ * This releases a client when its connection ends, and makes its holder's own release a no-op.
+ */
+function releaseDisconnectedClients(pool: pg.Pool): void {
+  const acquiredClients = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) =>
+    client.once('end', () => {
+      if (!acquiredClients.has(client)) return;
+      client.release(true);
+      client.release = (): void => undefined;
+    }),
+  );
+}
 
 @Injectable()
 export class DatabaseService implements OnApplicationShutdown {
@@ -24,12 +43,14 @@ export class DatabaseService implements OnApplicationShutdown {
     this.pool = new pg.Pool({
       connectionString: config.get('DATABASE_URL'),
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     });
     // A dropped connection emits 'error' on the client, and on the pool too when the client is idle.
     // Without listeners, either event would end the process.
     const logError = (error: Error): void => this.logger.warn(describeError(error));
     this.pool.on('error', logError);
     this.pool.on('connect', (client) => client.on('error', logError));
+    releaseDisconnectedClients(this.pool);
     this.orm = drizzle({ client: this.pool, casing: 'snake_case' });
   }
 

@@ -1,21 +1,19 @@
 import { describe, expect, it } from 'vitest';
 
-import { dropDatabase, runQuery } from '@/dev/database';
+import { runQuery } from '@/dev/database';
 import { createFarmer } from '@/test/support/builders';
-import { registerCleanup } from '@/test/support/cleanup';
 import { createTestHttpClient } from '@/test/support/http-client';
 import { startAdditionalServer } from '@/test/support/server-state';
+import { createTemporaryDatabase } from '@/test/support/temporary-database';
 import { TestDevice } from '@/test/support/test-device';
 import { createTestGroup } from '@/test/support/test-group';
 import { createTestPhone } from '@/test/support/test-phone';
-import { createTestDatabase } from '@/test/support/test-server';
 
 import { markDatabaseRestored } from './mark-database-restored';
 
 describe('markDatabaseRestored', () => {
   it('makes a phone resend lost mutations, which get versions above the Unix time', async () => {
-    const databaseUrl = await createTestDatabase();
-    registerCleanup(() => dropDatabase(databaseUrl));
+    const databaseUrl = await createTemporaryDatabase();
     const apiUrl = await startAdditionalServer({ DATABASE_URL: databaseUrl });
     const { owner } = await createTestGroup({}, createTestHttpClient(apiUrl));
     const phone = await createTestPhone(owner, new TestDevice(apiUrl));

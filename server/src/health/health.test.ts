@@ -1,34 +1,9 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
 import { describe, expect, it } from 'vitest';
 
 import { buildErrorResponse, sendPublicRequest } from '@/test/support/api-requests';
-import { registerCleanup } from '@/test/support/cleanup';
+import { startDatabaseProxy } from '@/test/support/database-proxy';
 import { startAdditionalServer } from '@/test/support/server-state';
 import { buildCredentials } from '@/test/support/test-group';
-
-/** Forwards connections to the test database, so that a test can cut one server off from it. */
-async function startDatabaseProxy() {
-  const url = new URL(process.env.TEST_DATABASE_URL);
-  const target = { host: url.hostname, port: Number(url.port || 5432) };
-  const sockets = new Set();
-  let isAvailable = true;
-  const proxy = createServer((socket) => {
-    if (!isAvailable) return socket.destroy();
-    sockets.add(socket);
-    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
-  }).listen(0, '127.0.0.1');
-  await once(proxy, 'listening');
-  registerCleanup(() => proxy.close());
-  url.host = `127.0.0.1:${proxy.address().port}`;
-
-  function setAvailable(value) {
-    isAvailable = value;
-    for (const socket of sockets) socket.destroy();
-  }
-  return { databaseUrl: url.href, setAvailable };
-}
 
 describe('/health', () => {
   it.each(['GET', 'HEAD'])('answers %s without a token', async (method) => {
