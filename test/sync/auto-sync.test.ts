@@ -5,15 +5,7 @@ import { createFarmer } from '../support/builders';
 import { createOperatorPhone, createOwnerPhone } from '../support/phone-fixtures';
 import { expireAccessToken } from '../support/server-state';
 import { buildProxyResponse, interceptSync } from '../support/sync-interception';
-
-/** Starts automatic sync and waits for the syncs that its start and its socket trigger. */
-async function startAutoSync(phone) {
-  const { realtime, statusStore } = phone.session;
-  phone.session.startAutoSync();
-  await expect.poll(() => realtime.socket.connected).toBe(true);
-  await phone.runSync();
-  await expect.poll(() => statusStore.getState().isSyncing).toBe(false);
-}
+import { startAutoSync } from '../support/sync-status';
 
 function failFirstSync(phone) {
   return interceptSync(phone, ({ index, sendRequest }) =>
