@@ -25,7 +25,7 @@ import { hasErrorCode } from '../api/api-errors';
 import { deleteGroup, removeMember } from '../api/staff-api';
 import type { AppServices } from '../app-services';
 import { getLastMutationId } from '../database/queries/member-queries';
-import { countUnsavedMutations } from '../sync/outbox';
+import { countRetainedMutations, countUnsavedMutations } from '../sync/outbox';
 import { AccountStorage } from './account-storage';
 import { MemberSession } from './member-session';
 
@@ -92,8 +92,10 @@ export class AccountManager {
 
       if (!session) return;
       const isAccountDeleted = reason === 'expired' && (await this.hasUnansweredDeletion(session));
-      const unsavedCount = await session.database.runRead(countUnsavedMutations);
-      if (unsavedCount > 0 && !isAccountDeleted) await session.close();
+      // A restored server refuses tokens that are newer than its backup, and lacks applied mutations.
+      const countMutations = reason === 'expired' ? countRetainedMutations : countUnsavedMutations;
+      const mutationCount = await session.database.runRead(countMutations);
+      if (mutationCount > 0 && !isAccountDeleted) await session.close();
       else await this.deleteMembershipData(user, session);
     });
   }

@@ -52,6 +52,11 @@ export function countUnsavedMutations(orm: LocalOrm): Promise<number> {
   return orm.$count(outbox, sql`${NEEDS_UPLOAD} OR ${outbox.error} IS NOT NULL`);
 }
 
+/** Also counts the applied mutations, which a restored server may need again. */
+export function countRetainedMutations(orm: LocalOrm): Promise<number> {
+  return orm.$count(outbox);
+}
+
 export async function recordResults(
   { orm, changedTables }: LocalTransaction,
   results: MutationResult[],

@@ -1,5 +1,5 @@
 import { COLLECTIONS, type Instant, type ProductUnit } from '@windrow/domain';
-import { eq, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull, or } from 'drizzle-orm';
 
 import { getSyncState } from '../../sync/sync-state';
 import type { LocalOrm } from '../local-database';
@@ -24,7 +24,12 @@ export interface OutboxItem extends OutboxEntry {
 }
 
 const OUTBOX_CONDITIONS = {
-  pending: inArray(outbox.status, ['pending', 'acknowledged']),
+  // An applied mutation leaves the count at once, so that a long upload shows its progress. A
+  // rejected one stays until the pull that moves it to Needs attention.
+  pending: or(
+    eq(outbox.status, 'pending'),
+    and(eq(outbox.status, 'acknowledged'), isNotNull(outbox.error)),
+  ),
   rejected: eq(outbox.status, 'rejected'),
   unsaved: or(eq(outbox.status, 'pending'), isNotNull(outbox.error)),
 };
