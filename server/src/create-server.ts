@@ -6,13 +6,13 @@ import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { LIMITS } from '@windrow/domain';
 import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
-import helmet from 'helmet';
 import type { IncomingMessage } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 
 import { AppModule, type ServerOptions } from './app.module';
 import { createNestLogger, createRequestLogger } from './common/logging';
+import { setSecurityHeaders } from './common/security-headers';
 import { migrateDatabase } from './database/migrate-database';
 import { DELETION_PAGE_PATH } from './pages/render-pages';
 
@@ -47,7 +47,8 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   });
   app.set('trust proxy', settings.TRUST_PROXY);
   app.set('etag', false);
-  app.use(createRequestLogger(logger), helmet(), compression(), disableCaching);
+  app.set('x-powered-by', false);
+  app.use(createRequestLogger(logger), setSecurityHeaders, compression(), disableCaching);
   app.useBodyParser('json', { limit: LIMITS.requestBodyBytes });
   app.useBodyParser('urlencoded', {
     type: ({ url }: IncomingMessage) => url?.startsWith(DELETION_PAGE_PATH),

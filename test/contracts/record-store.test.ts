@@ -128,7 +128,7 @@ describe.each([
     expect(await store.findRecords('farmers', {})).toEqual([replacement]);
   });
 
-  it('shares no object with its caller', async () => {
+  it('is unaffected when its caller reassigns a field of a record', async () => {
     const farmer = await saveFarmer();
 
     farmer.name = 'Changed input';

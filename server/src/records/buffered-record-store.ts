@@ -37,7 +37,7 @@ export class BufferedRecordStore implements RecordStore {
     const record = write
       ? write.record
       : (await this.storedRecords.findRecords(collection, { id })).at(0);
-    return (record ?? null) as RecordOf<C> | null;
+    return record ? ({ ...record } as RecordOf<C>) : null;
   }
 
   async findRecords<C extends Collection>(
@@ -56,11 +56,11 @@ export class BufferedRecordStore implements RecordStore {
     for (const { record } of writes.values()) {
       if (record && matchesFilter(record, filter)) matches.push(record);
     }
-    return matches.slice(0, limit) as RecordOf<C>[];
+    return matches.slice(0, limit).map((record) => ({ ...record }) as RecordOf<C>);
   }
 
   async saveRecord<C extends Collection>(collection: C, record: RecordOf<C>): Promise<void> {
-    this.bufferWrite(collection, record.id, { record, version: record.version });
+    this.bufferWrite(collection, record.id, { record: { ...record }, version: record.version });
   }
 
   async deleteRecord(collection: Collection, id: string, version: number): Promise<void> {
