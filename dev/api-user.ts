@@ -27,6 +27,14 @@ export class ApiUser {
     return new ApiUser(httpClient, credentials, tokens);
   }
 
+  /** Also sets `member`, if the user is in a group. */
+  static async signIn(httpClient: AxiosInstance, credentials: Credentials): Promise<ApiUser> {
+    const { data: tokens } = await httpClient.post<TokenPair>('/auth/signin', credentials);
+    const user = new ApiUser(httpClient, credentials, tokens);
+    user.member = (await user.requestBody<Membership>('GET', '/me')).member;
+    return user;
+  }
+
   get groupPath(): string {
     return `/groups/${this.member.groupId}`;
   }

@@ -2,8 +2,9 @@ import { createServer, parseSettings, SocketPushGateway } from '@windrow/server'
 import { create as createHttpClient } from 'axios';
 
 import { FakeRegistryGateway } from '../test/fakes/gateways/fake-registry-gateway';
-import { getDatabaseUrl, runQuery } from './database';
-import { seedDemoGroup } from './demo/seed-demo-group';
+import { getDatabaseUrl } from './database';
+import { simulateCrew } from './demo/crew-simulation';
+import { ensureDemoGroup } from './demo/seed-demo-group';
 import { ConsoleMailGateway } from './fakes/console-mail-gateway';
 import { RecordingPushGateway } from './fakes/recording-push-gateway';
 
@@ -28,6 +29,10 @@ app.enableShutdownHooks();
 await app.listen(settings.PORT, settings.HOST);
 
 const apiUrl = `http://127.0.0.1:${settings.PORT}`;
-const { rowCount: userCount } = await runQuery(settings.DATABASE_URL, 'SELECT FROM users LIMIT 1');
-if (userCount === 0) await seedDemoGroup(createHttpClient({ baseURL: apiUrl, proxy: false }));
+const httpClient = createHttpClient({ baseURL: apiUrl, proxy: false });
+await ensureDemoGroup(httpClient, settings.DATABASE_URL);
+
+const simulation = new AbortController();
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => simulation.abort());
+void simulateCrew(httpClient, simulation.signal);
 console.log(`Windrow API listening on ${apiUrl}`);
