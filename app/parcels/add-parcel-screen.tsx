@@ -1,42 +1,80 @@
-import { measurePolygonArea, parcelFieldsSchema, type Polygon } from '@windrow/domain';
+import { parcelFieldsSchema, type Parcel, type Polygon, type RegistryRef } from '@windrow/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ComputedValue, QueryView, ScrollScreen } from '@/components/design-system';
+import { Button, Column, QueryView, ScrollScreen, SegmentedTabs } from '@/components/design-system';
 import { RecordPickerField, SubmitButton, TextField, useFormNavigation } from '@/components/forms';
-import { buildMapPolygon } from '@/components/map/parcel-shapes';
 import { BoundaryEditor } from '@/components/parcels/boundary-editor';
-import { OverlapNotice } from '@/components/parcels/overlap-notice';
-import { ShapePreview } from '@/components/parcels/shape-preview';
-import { MAP_COLORS } from '@/constants/map-tokens';
-import { useFormatter } from '@/contexts/session-context';
+import { BoundarySummary } from '@/components/parcels/boundary-summary';
+import { RegistryTab } from '@/components/parcels/registry-tab';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useMutationQueue } from '@/hooks/use-mutations';
 import { useMapParcels } from '@/hooks/use-parcels';
 import { useRecordId } from '@/hooks/use-record-id';
+import { useAllRecords } from '@/hooks/use-records';
+import { useRegistryForm } from '@/hooks/use-registry-form';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSetting } from '@/hooks/use-settings';
 import { useShapeDraft, useStoredShapeDraft } from '@/hooks/use-shape-draft';
+import { getRegistryParcelName } from '@/lib/registry-refs';
+import { getOpenRings } from '@/lib/shape-editing';
+import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 import type { StoredShapeDraft } from '@/services/database/queries/shape-draft-queries';
+import { ADD_PARCEL_TABS } from '@/stores/settings-store';
 
-/** Two steps: the boundary, then the farmer and name. */
+interface BoundaryOrigin {
+  source: 'registry' | 'drawn';
+  registryRef: RegistryRef | null;
+}
+
+type Boundary = BoundaryOrigin & { geometry: Polygon };
+
+type AddParcelFormProps = ScreenProps<'ParcelForm'> & {
+  storedDraft: StoredShapeDraft | null;
+  parcels: Parcel[];
+};
+
+const DRAWN_ORIGIN: BoundaryOrigin = { source: 'drawn', registryRef: null };
+const schema = parcelFieldsSchema.pick({ name: true, farmerId: true });
+
+/** Two steps: the boundary from either tab, then the farmer and name. */
 function AddParcelForm({
   navigation,
   route: { params },
   storedDraft,
-}: ScreenProps<'ParcelForm'> & { storedDraft: StoredShapeDraft | null }): ReactElement {
+  parcels,
+}: AddParcelFormProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const queue = useMutationQueue();
-  const neighbours = useMapParcels();
+  const mapParcels = useMapParcels();
   const id = useRecordId(params?.newId);
+  const [tab, setTab] = useSetting('addParcelTab');
   const draft = useShapeDraft(storedDraft);
-  const [boundary, setBoundary] = useState<Polygon | null>(null);
-  const { control, setValue, submission } = useSchemaForm({
-    schema: parcelFieldsSchema,
-    defaultValues: { name: '', farmerId: params?.farmerId, source: 'drawn' },
+  const [draftOrigin, setDraftOrigin] = useState(DRAWN_ORIGIN);
+  const [boundary, setBoundary] = useState<Boundary | null>(null);
+  const [defaultName, setDefaultName] = useState('');
+  const { control, getValues, setValue, submission } = useSchemaForm({
+    schema,
+    defaultValues: { name: '', farmerId: params?.farmerId },
     async onSubmit(values) {
-      await queue.submitMutation('createParcel', { id, ...values });
-      await draft.deleteStoredDraft();
+      if (!boundary) throw new Error('boundary is null on submit');
+      await queue.submitMutation('createParcel', { id, ...boundary, ...values });
+      // A boundary that is saved from the Registry tab is unrelated to the draft.
+      if (tab === 'draw') await draft.deleteStoredDraft();
+    },
+  });
+  const registryForm = useRegistryForm({
+    parcels,
+    onFound(registryRef, geometry) {
+      // This reference supersedes that of an earlier failed lookup.
+      if (draftOrigin.source === 'drawn') setDraftOrigin(DRAWN_ORIGIN);
+      acceptBoundary({ source: 'registry', registryRef, geometry });
+    },
+    onNotFound(registryRef) {
+      // The draft holds the boundary of another reference.
+      if (draftOrigin.source === 'registry') draft.resetShape();
+      setDraftOrigin({ source: 'drawn', registryRef });
+      openTab('draw');
     },
   });
   useFormNavigation(
@@ -44,55 +82,96 @@ function AddParcelForm({
     params?.newId ? undefined : () => navigation.replace('ParcelDetail', { id }),
   );
 
-  function acceptBoundary(polygon: Polygon): void {
-    setValue('geometry', polygon);
-    setBoundary(polygon);
+  function openTab(nextTab: typeof tab): void {
+    setBoundary(null);
+    setTab(nextTab);
   }
 
-  if (!boundary) {
-    return (
-      <QueryView result={neighbours}>
-        {(parcels) => (
-          <BoundaryEditor
-            neighbours={parcels}
-            mode="draw"
-            draft={draft}
-            onComplete={acceptBoundary}
+  function acceptBoundary(nextBoundary: Boundary): void {
+    const name = nextBoundary.registryRef ? getRegistryParcelName(nextBoundary.registryRef) : '';
+    if (getValues('name') === defaultName) setValue('name', name);
+    setDefaultName(name);
+    setBoundary(nextBoundary);
+  }
+
+  function editBoundary({ geometry, ...origin }: Boundary): void {
+    if (tab === 'registry') {
+      draft.dispatchAction({ type: 'replaceRings', rings: getOpenRings(geometry) });
+      setDraftOrigin(origin);
+    }
+    openTab('draw');
+  }
+
+  function removeRegistryRef({ geometry }: Boundary): void {
+    setDraftOrigin(DRAWN_ORIGIN);
+    acceptBoundary({ ...DRAWN_ORIGIN, geometry });
+  }
+
+  function renderStep(neighbours: ParcelItem[]): ReactElement {
+    if (boundary) {
+      return (
+        <ScrollScreen footer={<SubmitButton submission={submission} />}>
+          <BoundarySummary
+            boundary={boundary}
+            neighbours={neighbours.filter((parcel) => parcel.id !== id)}
+            onRemoveRegistryRef={() => removeRegistryRef(boundary)}
           />
-        )}
-      </QueryView>
+          <RecordPickerField
+            control={control}
+            name="farmerId"
+            collection="farmers"
+            label={t('fields.farmerId')}
+            isRequired
+          />
+          <TextField control={control} name="name" label={t('parcels.name')} isRequired />
+          <Button
+            kind="outline"
+            icon="vector-polygon"
+            label={t('parcels.editShape')}
+            onPress={() => editBoundary(boundary)}
+          />
+          <Button
+            kind="text"
+            label={t('parcels.registry.searchAgain')}
+            onPress={tab === 'registry' ? () => openTab('registry') : undefined}
+          />
+        </ScrollScreen>
+      );
+    }
+    if (tab === 'registry') return <RegistryTab form={registryForm} />;
+    const hasLookupFailed = draftOrigin.source === 'drawn' && draftOrigin.registryRef !== null;
+    return (
+      <BoundaryEditor
+        neighbours={neighbours}
+        mode="draw"
+        draft={draft}
+        warningText={hasLookupFailed ? t('parcels.registry.notFound') : undefined}
+        onComplete={(geometry) => acceptBoundary({ ...draftOrigin, geometry })}
+      />
     );
   }
+
   return (
-    <ScrollScreen footer={<SubmitButton submission={submission} />}>
-      <ShapePreview polygons={[buildMapPolygon(id, boundary, MAP_COLORS.draft)]} />
-      <ComputedValue
-        label={t('parcels.area')}
-        value={formatter.formatArea(measurePolygonArea(boundary))}
+    <Column isFlexible>
+      <SegmentedTabs<typeof tab>
+        choices={ADD_PARCEL_TABS.map((value) => ({ value, label: t(`parcels.tabs.${value}`) }))}
+        value={tab}
+        onChange={openTab}
       />
-      {neighbours.data && <OverlapNotice polygon={boundary} neighbours={neighbours.data} />}
-      <RecordPickerField
-        control={control}
-        name="farmerId"
-        collection="farmers"
-        label={t('fields.farmerId')}
-        isRequired
-      />
-      <TextField control={control} name="name" label={t('parcels.name')} isRequired />
-      <Button
-        kind="outline"
-        icon="vector-polygon"
-        label={t('parcels.editShape')}
-        onPress={() => setBoundary(null)}
-      />
-    </ScrollScreen>
+      <QueryView result={mapParcels}>{renderStep}</QueryView>
+    </Column>
   );
 }
 
 export function AddParcelScreen(props: ScreenProps<'ParcelForm'>): ReactElement {
+  const parcelsResult = useAllRecords('parcels');
   return (
     <QueryView result={useStoredShapeDraft()}>
-      {({ draft }) => <AddParcelForm {...props} storedDraft={draft} />}
+      {({ draft }) => (
+        <QueryView result={parcelsResult}>
+          {(parcels) => <AddParcelForm {...props} storedDraft={draft} parcels={parcels} />}
+        </QueryView>
+      )}
     </QueryView>
   );
 }

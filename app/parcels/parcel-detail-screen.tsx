@@ -1,3 +1,4 @@
+import { getBoundsCenter, getPolygonBounds } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,7 @@ import { ArchivedBadge } from '@/components/records/archived-badge';
 import { RemoveRecordButton } from '@/components/records/remove-record-button';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
+import { useExternalApps } from '@/hooks/use-external-apps';
 import { useParcelDetail } from '@/hooks/use-parcels';
 import { formatRegistryRef } from '@/lib/registry-refs';
 import type { ParcelDetail } from '@/services/database/queries/parcel-queries';
@@ -29,6 +31,7 @@ function ParcelDetailView({ parcel }: { parcel: ParcelDetail }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getLink = useLinks();
+  const { openDirections } = useExternalApps();
   const { id, farmerId, registryRef, successor } = parcel;
   const isActive = parcel.status === 'active';
   const createJob = isActive && getLink('JobForm', { parcelId: id });
@@ -58,6 +61,13 @@ function ParcelDetailView({ parcel }: { parcel: ParcelDetail }): ReactElement {
           <ValueRow label={t('parcels.registryRef')} value={formatRegistryRef(registryRef)} />
         )}
       </RowGroup>
+      <Button
+        size="small"
+        kind="tinted"
+        icon="navigate-outline"
+        label={t('crew.panic.directions')}
+        onPress={() => openDirections(getBoundsCenter(getPolygonBounds(parcel.geometry)))}
+      />
       {isActive && (
         <Row>
           <Button

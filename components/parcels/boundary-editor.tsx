@@ -1,17 +1,23 @@
 import { checkPolygonShape, getBoundsCenter, type LatLng, type Polygon } from '@windrow/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Icon, Notice, RoundButton } from '@/components/design-system';
+import { Button, Column, Icon, Notice, RoundButton } from '@/components/design-system';
 import { FieldMap } from '@/components/map/field-map';
 import { buildMapPolygon, buildParcelPolygon, cullShapes } from '@/components/map/parcel-shapes';
+import { getViewportAroundPoint } from '@/components/map/point-viewport';
+import { useOwnPositionMarkers } from '@/components/map/use-own-position-markers';
 import { HeaderAction } from '@/components/navigation/header-action';
 import { MAP_COLORS } from '@/constants/map-tokens';
+import { useOwnPositionRequest } from '@/hooks/use-own-position';
+import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ShapeDraft } from '@/hooks/use-shape-draft';
+import { useVertexFixRequest } from '@/hooks/use-vertex-fix';
 import { convertVertexToLatLng, getViewportForPolygons, MAX_MAP_SHAPES } from '@/lib/map-bounds';
 import { snapVertex } from '@/lib/shape-editing';
 import type { ParcelItem } from '@/services/database/queries/parcel-queries';
+import type { MapController } from '@/services/map/map-component';
 
 import { BoundaryEditorPanel } from './boundary-editor-panel';
 import { OverlapNotice } from './overlap-notice';
@@ -22,6 +28,7 @@ interface BoundaryEditorProps {
   mode: 'draw' | 'edit';
   neighbours: ParcelItem[];
   draft: ShapeDraft;
+  warningText?: string;
   onComplete(polygon: Polygon): void;
 }
 
@@ -29,9 +36,15 @@ export function BoundaryEditor({
   mode,
   neighbours,
   draft,
+  warningText,
   onComplete,
 }: BoundaryEditorProps): ReactElement {
   const { t } = useTranslation();
+  const mapRef = useRef<MapController>(null);
+  const ownPositionMarkers = useOwnPositionMarkers();
+  const requestPosition = useOwnPositionRequest();
+  const requestVertexFix = useVertexFixRequest();
+  const { isPending: isLocating, runAction } = usePendingAction();
   const { rings, selection, history, dispatchAction } = draft;
   const [outerRing] = rings;
   const outline = useMemo<Polygon>(() => ({ type: 'Polygon', coordinates: rings }), [rings]);
@@ -51,12 +64,25 @@ export function BoundaryEditor({
     [neighbours, viewport],
   );
 
-  function placeVertex({ lat, lng }: LatLng): void {
+  function placeVertex({ lat, lng }: LatLng, snapTargets: { geometry: Polygon }[]): void {
     const additionType = mode === 'draw' ? 'appendVertex' : 'insertOnNearestEdge';
     dispatchAction({
       type: selection ? 'moveSelection' : additionType,
-      vertex: snapVertex([lng, lat], visibleNeighbours, viewport),
+      vertex: snapVertex([lng, lat], snapTargets, viewport),
     });
+  }
+
+  async function showOwnPosition(): Promise<void> {
+    const fix = await requestPosition();
+    if (fix) mapRef.current?.showBounds(getViewportAroundPoint(fix));
+  }
+
+  async function placeVertexAtOwnPosition(): Promise<void> {
+    const fix = await requestVertexFix();
+    if (!fix) return;
+    // The fix may lie outside of the viewport.
+    placeVertex(fix, neighbours);
+    mapRef.current?.showBounds(getViewportAroundPoint(fix));
   }
 
   return (
@@ -66,6 +92,7 @@ export function BoundaryEditor({
         onPress={draft.isDirty ? draft.resetShape : undefined}
       />
       <FieldMap
+        ref={mapRef}
         initialBounds={initialBounds}
         polygons={
           outerRing.length >= 3
@@ -83,41 +110,62 @@ export function BoundaryEditor({
               ]
             : []
         }
-        markers={buildVertexMarkers(draft, viewport, t)}
-        onPress={placeVertex}
+        markers={[...ownPositionMarkers, ...buildVertexMarkers(draft, viewport, t)]}
+        onPress={(point) => placeVertex(point, visibleNeighbours)}
         onViewportChange={setViewport}
       >
         <View style={styles.crosshair}>
           <Icon name="add" size={40} color={MAP_COLORS.vertex} />
         </View>
 
-        <RoundButton
-          kind="floating"
-          icon="arrow-undo"
-          label={t('common.undo')}
-          isDisabled={history.length === 0}
-          onPress={() => dispatchAction({ type: 'undoEdit' })}
-        />
-        <View style={styles.notices}>
-          {shape?.polygon && <OverlapNotice polygon={shape.polygon} neighbours={neighbours} />}
-          <Notice
-            tone="danger"
-            text={shape?.errorCode && t(`errors.byField.geometry.${shape.errorCode}`)}
+        <Column gap="sm">
+          <RoundButton
+            kind="floating"
+            icon="arrow-undo"
+            label={t('common.undo')}
+            isDisabled={history.length === 0}
+            onPress={() => dispatchAction({ type: 'undoEdit' })}
           />
-        </View>
+          <RoundButton
+            kind="floating"
+            icon="locate"
+            label={t('crew.ownPosition.find')}
+            isDisabled={isLocating}
+            onPress={() => runAction(showOwnPosition)}
+          />
+        </Column>
+        <Column gap="sm" style={styles.bottomOverlay}>
+          <Column gap="sm" style={styles.notices}>
+            <Notice tone="warning" text={warningText} />
+            {shape?.polygon && <OverlapNotice polygon={shape.polygon} neighbours={neighbours} />}
+            <Notice
+              tone="danger"
+              text={shape?.errorCode && t(`errors.byField.geometry.${shape.errorCode}`)}
+            />
+          </Column>
+          <Button
+            size="small"
+            kind="outline"
+            icon="location-outline"
+            label={t('parcels.editor.vertexAtPosition')}
+            isBusy={isLocating}
+            onPress={() => runAction(placeVertexAtOwnPosition)}
+          />
+        </Column>
       </FieldMap>
       <BoundaryEditorPanel
         draft={draft}
         polygon={shape?.polygon}
         submitLabel={t(mode === 'draw' ? 'common.next' : 'common.save')}
         onComplete={onComplete}
-        onPlaceAtCrosshair={() => placeVertex(getBoundsCenter(viewport))}
+        onPlaceAtCrosshair={() => placeVertex(getBoundsCenter(viewport), visibleNeighbours)}
       />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  bottomOverlay: { alignSelf: 'stretch', alignItems: 'flex-end', pointerEvents: 'box-none' },
   notices: { alignSelf: 'stretch', pointerEvents: 'none' },
   crosshair: {
     position: 'absolute',

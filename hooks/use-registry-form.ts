@@ -1,0 +1,50 @@
+import type { Parcel, Polygon, RegistryRef } from '@windrow/domain';
+import { useEffect, useState } from 'react';
+
+import { useRuntime } from '@/contexts/services-context';
+import { lookUpParcel, registryFormSchema } from '@/services/registry/registry-lookup';
+
+import { useSchemaForm, type SchemaForm } from './use-schema-form';
+import { useSetting } from './use-settings';
+
+export type RegistryForm = SchemaForm<RegistryRef, RegistryRef> & {
+  /** The parcel that the last lookup matched, until a field is edited. */
+  duplicate: Parcel | null;
+};
+
+interface RegistryFormOptions {
+  /** Every parcel of the group, archived ones included. */
+  parcels: Parcel[];
+  onFound(registryRef: RegistryRef, geometry: Polygon): void;
+  onNotFound(registryRef: RegistryRef): void;
+}
+
+export function useRegistryForm({
+  parcels,
+  onFound,
+  onNotFound,
+}: RegistryFormOptions): RegistryForm {
+  const { account, settingsStore } = useRuntime();
+  const [lastLocality, setLastLocality] = useSetting('lastRegistryLocality');
+  const [duplicate, setDuplicate] = useState<Parcel | null>(null);
+  const form = useSchemaForm({
+    schema: registryFormSchema,
+    defaultValues: { ...lastLocality, block: '', parcelNo: '' },
+    async onSubmit(registryRef) {
+      const { province, district, neighbourhood } = registryRef;
+      setLastLocality({ province, district, neighbourhood });
+      const lookup = await lookUpParcel(account.api, registryRef, parcels);
+      // A late reply must not interrupt a user who has switched to drawing.
+      if (settingsStore.getState().addParcelTab !== 'registry') return;
+      if (lookup.status === 'duplicate') setDuplicate(lookup.parcel);
+      else if (lookup.status === 'found') onFound(registryRef, lookup.geometry);
+      else onNotFound(registryRef);
+    },
+  });
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: () => setDuplicate(null) }),
+    [subscribe],
+  );
+  return { ...form, duplicate };
+}
