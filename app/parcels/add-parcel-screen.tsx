@@ -114,7 +114,7 @@ function AddParcelForm({
           <BoundarySummary
             boundary={boundary}
             neighbours={neighbours.filter((parcel) => parcel.id !== id)}
-            onRemoveRegistryRef={() => removeRegistryRef(boundary)}
+            onRemoveRegistryRef={tab === 'draw' ? () => removeRegistryRef(boundary) : undefined}
           />
           <RecordPickerField
             control={control}

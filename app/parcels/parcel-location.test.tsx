@@ -40,5 +40,7 @@ it('opens directions to the centre of a parcel', async () => {
 
   await pressControls('More', 'Parcels', /^North field/, 'Directions');
 
-  expect(device.openedUrls).toEqual([expect.stringMatching(/41\.001.*29\.001/)]);
+  const [lat, lng] = device.openedUrls[0].match(/\d+\.\d+/g).map(Number);
+  expect(lat).toBeCloseTo(41.001, 6);
+  expect(lng).toBeCloseTo(29.001, 6);
 });

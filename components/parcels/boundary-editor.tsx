@@ -28,6 +28,7 @@ interface BoundaryEditorProps {
   mode: 'draw' | 'edit';
   neighbours: ParcelItem[];
   draft: ShapeDraft;
+  /** Shown until the next edit, because it covers part of the map. */
   warningText?: string;
   onComplete(polygon: Polygon): void;
 }
@@ -46,6 +47,7 @@ export function BoundaryEditor({
   const requestVertexFix = useVertexFixRequest();
   const { isPending: isLocating, runAction } = usePendingAction();
   const { rings, selection, history, dispatchAction } = draft;
+  const [initialRings] = useState(rings);
   const [outerRing] = rings;
   const outline = useMemo<Polygon>(() => ({ type: 'Polygon', coordinates: rings }), [rings]);
   const shape = useMemo(
@@ -136,7 +138,7 @@ export function BoundaryEditor({
         </Column>
         <Column gap="sm" style={styles.bottomOverlay}>
           <Column gap="sm" style={styles.notices}>
-            <Notice tone="warning" text={warningText} />
+            {rings === initialRings && <Notice tone="warning" text={warningText} />}
             {shape?.polygon && <OverlapNotice polygon={shape.polygon} neighbours={neighbours} />}
             <Notice
               tone="danger"

@@ -12,15 +12,14 @@ import { OverlapNotice } from './overlap-notice';
 import { ShapePreview } from './shape-preview';
 
 interface BoundarySummaryProps {
-  boundary: Pick<Parcel, 'geometry' | 'source' | 'registryRef'>;
+  boundary: Pick<Parcel, 'geometry' | 'registryRef'>;
   neighbours: Parcel[];
-  /** Offered for a drawn boundary, whose reference the registry has not confirmed. */
-  onRemoveRegistryRef(): void;
+  onRemoveRegistryRef?(): void;
 }
 
 /** The preview of a parcel that is not saved yet. */
 export function BoundarySummary({
-  boundary: { geometry, source, registryRef },
+  boundary: { geometry, registryRef },
   neighbours,
   onRemoveRegistryRef,
 }: BoundarySummaryProps): ReactElement {
@@ -46,7 +45,7 @@ export function BoundarySummary({
             kind="filled"
             icon="close"
             label={t('parcels.registry.removeRef')}
-            onPress={source === 'drawn' ? onRemoveRegistryRef : undefined}
+            onPress={onRemoveRegistryRef}
           />
         </Row>
       )}

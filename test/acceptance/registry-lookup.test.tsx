@@ -50,7 +50,7 @@ async function saveParcel(app, expectedName) {
   await app.runSync();
 }
 
-it('acceptance check 4: shows the not-found message and opens Draw for an invalid parcel', async () => {
+it('check 4: shows the not-found message and opens Draw for an invalid parcel', async () => {
   await openRegistryTab();
 
   await submitLookup('999');
