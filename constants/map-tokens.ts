@@ -13,6 +13,7 @@ export const MAP_COLORS = {
   vertex: '#FFFFFF',
   label: '#0F172A',
   ownPosition: '#2563EB',
+  backdrop: '#4F6B3F',
 } as const;
 
 /** The alpha suffix of a polygon's fill colour. */

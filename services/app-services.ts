@@ -6,6 +6,7 @@ import type { SqliteConnectionFactory } from './database/sqlite-connection';
 import type { FileService } from './files/file-service';
 import type { LocationProvider } from './location/location-provider';
 import type { MapComponent } from './map/map-component';
+import type { OfflineMap } from './map/offline-map';
 import type { LocalNotifier } from './notifications/local-notifier';
 import type { SocketFactory } from './sync/realtime-connection';
 
@@ -45,6 +46,8 @@ export interface AppServices {
   deviceLocale: DeviceLocale;
   /** Null on an Android build without a Google Maps key, where mounting a map crashes. */
   MapComponent: MapComponent | null;
+  /** Absent when no tile source is configured. */
+  offlineMap?: OfflineMap;
   files: FileService;
   location: LocationProvider;
   notifier: LocalNotifier;

@@ -5,9 +5,9 @@ import * as Leaflet from 'leaflet';
 import { useCallback, useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 
+import { MAP_COLORS } from '@/constants/map-tokens';
 import type { MapMarker, MapProps } from '@/services/map/map-component';
-
-const FIELD_GREEN = '#4F6B3F';
+import { MAX_TILE_ZOOM } from '@/services/map/tiles';
 
 function convertBounds({ west, south, east, north }: Bounds): Leaflet.LatLngBounds {
   return Leaflet.latLngBounds([south, west], [north, east]);
@@ -74,7 +74,10 @@ export function LeafletMap({
         maxZoom: 20,
       });
       if (process.env.EXPO_PUBLIC_TILE_URL) {
-        Leaflet.tileLayer(process.env.EXPO_PUBLIC_TILE_URL).addTo(instance);
+        Leaflet.tileLayer(process.env.EXPO_PUBLIC_TILE_URL, {
+          maxNativeZoom: MAX_TILE_ZOOM,
+          maxZoom: instance.getMaxZoom(),
+        }).addTo(instance);
       }
       setMap(instance.fitBounds(convertBounds(initialBounds)));
       return () => void instance.remove();
@@ -138,7 +141,7 @@ export function LeafletMap({
         position: 'absolute',
         inset: 0,
         zIndex: 0,
-        background: FIELD_GREEN,
+        background: MAP_COLORS.backdrop,
         pointerEvents: isInteractive ? 'auto' : 'none',
       }}
     >

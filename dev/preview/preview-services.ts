@@ -8,6 +8,7 @@ import type { LocalNotifier } from '@/services/notifications/local-notifier';
 import { LeafletMap } from './leaflet-map';
 import { previewFiles } from './preview-files';
 import { createPreviewLocation } from './preview-location';
+import { createPreviewOfflineMap } from './preview-offline-map';
 import { previewSqlite } from './preview-sqlite';
 
 const TOKENS_KEY = 'tokens';
@@ -49,6 +50,7 @@ export function createPreviewServices(apiUrl: string): AppServices {
       timeZone: null,
     },
     MapComponent: LeafletMap,
+    offlineMap: createPreviewOfflineMap(),
     files: previewFiles,
     location: createPreviewLocation(
       (fix) => void getAppRuntime(services).backgroundTasks.runLocationTask([fix]),

@@ -1,11 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import MapView, { Marker, Polygon } from 'react-native-maps';
+import MapView, { Marker, Polygon, UrlTile } from 'react-native-maps';
 
 import { buildPolygon } from '@/test/support/builders';
 import { findMap } from '@/test/support/screen-actions';
 
-import { NativeMap } from './native-map';
+import { createNativeMap, NativeMap } from './native-map';
 
 const BOUNDS = { west: 28, south: 40, east: 32, north: 42 };
 const REGION = { latitude: 41, longitude: 30, latitudeDelta: 2, longitudeDelta: 4 };
@@ -83,4 +83,29 @@ it('animates to the region of showBounds', async () => {
   ref.current.showBounds(BOUNDS);
 
   expect(animateToRegion).toHaveBeenCalledWith(REGION);
+});
+
+it('mounts no tile layer without a source', async () => {
+  await renderMap();
+
+  expect(screen.UNSAFE_queryByType(UrlTile)).toBeNull();
+});
+
+it('mounts a read-only tile layer as the first child', () => {
+  const tileLayer = {
+    urlTemplate: 'https://tiles.test/{z}/{x}/{y}',
+    tileCachePath: 'file:///tiles',
+  };
+  const ConfiguredMap = createNativeMap(tileLayer);
+
+  render(<ConfiguredMap initialBounds={BOUNDS} polygons={[]} />);
+
+  const [firstChild] = screen.UNSAFE_getByType(MapView).props.children;
+  expect(firstChild.type).toBe(UrlTile);
+  expect(firstChild.props).toEqual({
+    ...tileLayer,
+    offlineMode: true,
+    maximumNativeZ: 17,
+    zIndex: -1,
+  });
 });

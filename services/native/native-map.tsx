@@ -12,13 +12,21 @@ import MapView, {
   Marker,
   Polygon,
   Polyline,
+  UrlTile,
   type LatLng as NativeLatLng,
   type MapMarker as NativeMarkerHandle,
   type MapPressEvent,
   type Region,
 } from 'react-native-maps';
 
-import type { MapMarker, MapPolygon, MapProps } from '../map/map-component';
+import type { MapComponent, MapMarker, MapPolygon, MapProps } from '../map/map-component';
+import { MAX_TILE_ZOOM } from '../map/tiles';
+
+interface TileLayer {
+  urlTemplate: string;
+  /** A `file://` URL without a trailing slash. */
+  tileCachePath: string;
+}
 
 /** iOS reports a marker tap to the map as well, after its double-tap delay. */
 const MARKER_PRESS_SUPPRESSION_MS = 600;
@@ -75,36 +83,34 @@ const NativePolygon = memo(function NativePolygon({
   );
 });
 
-function NativeMarker({
-  coordinate,
-  width,
-  height,
-  content,
-  contentKey,
-  zIndex,
-  accessibilityLabel,
+const NativeMarker = memo(function NativeMarker({
+  marker,
   onPress,
-}: MapMarker): ReactElement {
-  const marker = useRef<NativeMarkerHandle>(null);
+}: {
+  marker: MapMarker;
+  onPress(marker: MapMarker): void;
+}): ReactElement {
+  const { coordinate, width, height, content, contentKey, zIndex, accessibilityLabel } = marker;
+  const handle = useRef<NativeMarkerHandle>(null);
   useEffect(() => {
-    if (Platform.OS === 'android') marker.current?.redraw();
+    if (Platform.OS === 'android') handle.current?.redraw();
   }, [contentKey]);
   return (
     <Marker
-      ref={marker}
+      ref={handle}
       coordinate={convertPoint(coordinate)}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
       accessibilityLabel={accessibilityLabel}
       stopPropagation
-      onPress={onPress}
+      onPress={() => onPress(marker)}
     >
       <View collapsable={false} style={{ width, height }}>
         {content}
       </View>
     </Marker>
   );
-}
+});
 
 export function NativeMap({
   ref,
@@ -115,7 +121,8 @@ export function NativeMap({
   isInteractive = true,
   onPress,
   onViewportChange,
-}: MapProps): ReactElement {
+  tileLayer,
+}: MapProps & { tileLayer?: TileLayer | null }): ReactElement {
   const map = useRef<MapView>(null);
   const markerPressedAtMs = useRef(0);
   useImperativeHandle(ref, () => ({
@@ -150,6 +157,10 @@ export function NativeMap({
       onPress={handleMapPress}
       onRegionChangeComplete={(region) => onViewportChange?.(convertRegionToBounds(region))}
     >
+      {/* It is first so that parcels lie above it, and only reads the tiles that the app saved. */}
+      {tileLayer && (
+        <UrlTile {...tileLayer} offlineMode maximumNativeZ={MAX_TILE_ZOOM} zIndex={-1} />
+      )}
       {polygons.map((polygon) => (
         <NativePolygon key={polygon.id} {...polygon} />
       ))}
@@ -162,8 +173,15 @@ export function NativeMap({
         />
       ))}
       {markers.map((marker) => (
-        <NativeMarker key={marker.id} {...marker} onPress={() => handleMarkerPress(marker)} />
+        <NativeMarker key={marker.id} marker={marker} onPress={handleMarkerPress} />
       ))}
     </MapView>
   );
+}
+
+/** Binds `tileLayer`, because Android cannot change the cache path of a mounted map. */
+export function createNativeMap(tileLayer: TileLayer | null): MapComponent {
+  return function ConfiguredNativeMap(props) {
+    return <NativeMap {...props} tileLayer={tileLayer} />;
+  };
 }
