@@ -1,16 +1,21 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { Parcel } from '@windrow/domain';
 
 import {
+  activeParcelsQuery,
   farmerLandQuery,
   mapParcelsQuery,
   parcelDetailQuery,
+  parcelJobStatesQuery,
   parcelKeysQuery,
   parcelListQuery,
   type FarmerLand,
   type ParcelDetail,
   type ParcelFilter,
   type ParcelItem,
+  type ParcelJobStates,
 } from '@/services/database/queries/parcel-queries';
+import type { MapFilter } from '@/stores/map-filter-store';
 
 import { useLocalList, useLocalQuery, type LocalList } from './use-local-query';
 
@@ -20,6 +25,14 @@ export function useParcelList(filter: ParcelFilter): LocalList<ParcelItem> {
 
 export function useMapParcels(): UseQueryResult<ParcelItem[]> {
   return useLocalQuery(mapParcelsQuery, null);
+}
+
+export function useActiveParcels(): UseQueryResult<Parcel[]> {
+  return useLocalQuery(activeParcelsQuery, null);
+}
+
+export function useParcelJobStates(filter: MapFilter): UseQueryResult<ParcelJobStates> {
+  return useLocalQuery(parcelJobStatesQuery, filter, { keepsPreviousResult: true });
 }
 
 export function useParcelDetail(id: string): UseQueryResult<ParcelDetail | null> {

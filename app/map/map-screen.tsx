@@ -1,81 +1,191 @@
-import { containsPoint, type LatLng } from '@windrow/domain';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import type { Parcel } from '@windrow/domain';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CrewList } from '@/components/crew/crew-list';
-import { SharingControl } from '@/components/crew/sharing-control';
-import { SharingProblemRow } from '@/components/crew/sharing-problem-row';
-import { Column, QueryView, RoundButton, Row } from '@/components/design-system';
-import { LiveMap } from '@/components/map/live-map';
+import { CrewSection } from '@/components/crew/crew-section';
+import {
+  Button,
+  Column,
+  Notice,
+  QueryView,
+  Row,
+  SearchBar,
+  Typography,
+} from '@/components/design-system';
+import { MapFilters } from '@/components/map/map-filters';
+import { MapHeader } from '@/components/map/map-header';
 import { MapPanel } from '@/components/map/map-panel';
-import { buildParcelPolygon } from '@/components/map/parcel-shapes';
+import { OfflineMapRow } from '@/components/map/offline-map-row';
+import { ParcelLegend } from '@/components/map/parcel-legend';
+import { ParcelMap } from '@/components/map/parcel-map';
+import { ParcelResults, ParcelSearch } from '@/components/map/parcel-search';
 import { ParcelSheet } from '@/components/map/parcel-sheet';
+import { ParcelSummary } from '@/components/map/parcel-summary';
 import { getViewportAroundPoint } from '@/components/map/point-viewport';
-import { StatusButtons } from '@/components/navigation/status-buttons';
-import { NotificationPermissionRow } from '@/components/notifications/notification-permission-row';
 import { PanicButton } from '@/components/panic/panic-button';
 import { SPACING } from '@/constants/design-tokens';
+import { useServices } from '@/contexts/services-context';
+import { createStyleHook } from '@/contexts/theme-context';
 import { useLinks } from '@/hooks/use-app-navigation';
-import { useMapParcels } from '@/hooks/use-parcels';
+import { useExternalApps } from '@/hooks/use-external-apps';
+import { useMapFilter, type MapFilterControl } from '@/hooks/use-map-filter';
+import { useOwnPosition } from '@/hooks/use-own-position';
+import { useActiveParcels, useParcelJobStates } from '@/hooks/use-parcels';
 import { getViewportForPolygons } from '@/lib/map-bounds';
-import type { ParcelItem } from '@/services/database/queries/parcel-queries';
+import type { MapParcel } from '@/services/database/queries/parcel-queries';
 import type { MapController } from '@/services/map/map-component';
 
-function ParcelMap({ parcels }: { parcels: ParcelItem[] }): ReactElement {
+interface LayoutProps {
+  parcels: MapParcel[];
+  filterControl: MapFilterControl;
+  onOpenParcel(parcel: Parcel): void;
+}
+
+function AddParcelButton(): ReactElement {
   const { t } = useTranslation();
   const getLink = useLinks();
-  const { top } = useSafeAreaInsets();
-  const map = useRef<MapController>(null);
-  const [sheetParcel, setSheetParcel] = useState<ParcelItem>();
-  const polygons = useMemo(() => parcels.map(buildParcelPolygon), [parcels]);
-  const bounds = useMemo(
-    () => getViewportForPolygons(parcels.map(({ geometry }) => geometry)),
-    [parcels],
+  return (
+    <Button
+      size="small"
+      icon="add"
+      label={t('records.add.parcels')}
+      onPress={getLink('ParcelForm')}
+    />
   );
+}
 
-  function showAllParcels(): void {
-    map.current?.showBounds(bounds);
+function MapLayout({ parcels, filterControl, onOpenParcel }: LayoutProps): ReactElement {
+  const { offlineMap } = useServices();
+  const getLink = useLinks();
+  const mapRef = useRef<MapController>(null);
+  const [highlightedId, setHighlightedId] = useState<string>();
+  const hasParcels = parcels.length > 0;
+
+  function showSearchResult(parcel: Parcel): void {
+    setHighlightedId(parcel.id);
+    mapRef.current?.showBounds(getViewportForPolygons([parcel.geometry]));
+    // A member without the Parcels list still reaches Directions when the map stays blank offline.
+    if (!getLink('Parcels')) onOpenParcel(parcel);
   }
 
-  const hasParcels = parcels.length > 0;
-  const showFirstParcel = useEffectEvent(showAllParcels);
-  useEffect(() => {
-    if (hasParcels) showFirstParcel();
-  }, [hasParcels]);
+  return (
+    <MapPanel
+      map={
+        <ParcelMap
+          mapRef={mapRef}
+          parcels={parcels}
+          highlightedId={highlightedId}
+          onOpenParcel={onOpenParcel}
+        />
+      }
+      toolbar={
+        <Row>
+          <ParcelSearch jobFilter={filterControl.filter} onSelect={showSearchResult} />
+          <AddParcelButton />
+        </Row>
+      }
+      summary={
+        <>
+          <Column gap="sm">
+            <ParcelSummary parcels={parcels} filterDescription={filterControl.description} />
+            {hasParcels && <ParcelLegend />}
+          </Column>
+          <CrewSection
+            onSelect={(point) => mapRef.current?.showBounds(getViewportAroundPoint(point))}
+          />
+        </>
+      }
+      details={
+        <>
+          <MapFilters {...filterControl} />
+          {offlineMap && hasParcels && <OfflineMapRow offlineMap={offlineMap} parcels={parcels} />}
+        </>
+      }
+    />
+  );
+}
 
-  function openParcelAt(point: LatLng): void {
-    const parcel = parcels.find(({ geometry }) => containsPoint(geometry, point));
-    const openDetail = parcel && getLink('ParcelDetail', { id: parcel.id });
+/** Replaces the map in a build that cannot mount one. */
+function ListLayout({ parcels, filterControl, onOpenParcel }: LayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { openDirections } = useExternalApps();
+  const [searchText, setSearchText] = useState('');
+  return (
+    <>
+      <Column style={styles.bar}>
+        <MapHeader
+          parcels={parcels}
+          ownFix={useOwnPosition()}
+          fallback={
+            <Typography role="heading" variant="pageTitle">
+              {t('map.title')}
+            </Typography>
+          }
+          onOpenParcel={onOpenParcel}
+        />
+      </Column>
+      <SearchBar label={t('map.search')} text={searchText} onChange={setSearchText} />
+      <ParcelResults
+        searchText={searchText}
+        jobFilter={filterControl.filter}
+        onSelect={onOpenParcel}
+        header={
+          searchText === '' && (
+            <>
+              <Notice tone="neutral" text={t('map.unavailable')} />
+              <CrewSection actionLabelKey="map.directionsTo" onSelect={openDirections} />
+              <ParcelSummary parcels={parcels} />
+            </>
+          )
+        }
+      />
+      <ActionBar />
+    </>
+  );
+}
+
+function ActionBar(): ReactElement {
+  return (
+    <Row isSpread style={useStyles().bar}>
+      <PanicButton />
+      <AddParcelButton />
+    </Row>
+  );
+}
+
+export function MapScreen(): ReactElement {
+  const getLink = useLinks();
+  const Layout = useServices().MapComponent ? MapLayout : ListLayout;
+  const filterControl = useMapFilter();
+  const parcelsResult = useActiveParcels();
+  const statesResult = useParcelJobStates(filterControl.filter);
+  const [sheetParcel, setSheetParcel] = useState<Parcel>();
+  const parcels = useMemo(
+    () =>
+      (parcelsResult.data ?? []).map((parcel): MapParcel => ({
+        ...parcel,
+        jobState: statesResult.data?.[parcel.id] ?? 'none',
+      })),
+    [parcelsResult.data, statesResult.data],
+  );
+
+  function openParcel(parcel: Parcel): void {
+    const openDetail = getLink('ParcelDetail', { id: parcel.id });
     if (openDetail) openDetail();
     else setSheetParcel(parcel);
   }
 
   return (
     <Column isFlexible>
-      <LiveMap ref={map} initialBounds={bounds} polygons={polygons} onPress={openParcelAt}>
-        <Row isSpread style={[styles.overlayRow, { marginTop: top }]}>
-          <SharingControl />
-          <StatusButtons kind="floating" />
-        </Row>
-        <Row isSpread style={[styles.overlayRow, styles.bottomRow]}>
-          <PanicButton />
-          {hasParcels && (
-            <RoundButton
-              kind="floating"
-              icon="scan-outline"
-              label={t('map.showAllParcels')}
-              onPress={showAllParcels}
-            />
+      <Column isFlexible>
+        <QueryView<unknown> result={parcelsResult.isSuccess ? statesResult : parcelsResult}>
+          {() => (
+            <Layout parcels={parcels} filterControl={filterControl} onOpenParcel={openParcel} />
           )}
-        </Row>
-      </LiveMap>
-      <MapPanel parcels={parcels}>
-        <CrewList onSelect={(point) => map.current?.showBounds(getViewportAroundPoint(point))} />
-        <SharingProblemRow />
-        <NotificationPermissionRow isHiddenAfterDenial />
-      </MapPanel>
+        </QueryView>
+      </Column>
+      {(parcelsResult.isError || statesResult.isError) && <ActionBar />}
       {sheetParcel && (
         <ParcelSheet parcel={sheetParcel} onClose={() => setSheetParcel(undefined)} />
       )}
@@ -83,14 +193,10 @@ function ParcelMap({ parcels }: { parcels: ParcelItem[] }): ReactElement {
   );
 }
 
-export function MapScreen(): ReactElement {
-  return (
-    <QueryView result={useMapParcels()}>{(parcels) => <ParcelMap parcels={parcels} />}</QueryView>
-  );
-}
-
-const styles = StyleSheet.create({
-  overlayRow: { alignSelf: 'stretch', pointerEvents: 'box-none' },
-  // The margin keeps the map provider's logo visible.
-  bottomRow: { marginBottom: SPACING.lg },
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  bar: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -8,17 +8,26 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
 import { useToast } from '@/contexts/feedback-context';
 import { createStyleHook } from '@/contexts/theme-context';
 
+import { SharingControl } from './sharing-control';
 import { useCrewLabels } from './use-crew-labels';
 
-/** The other members in one scrolling row, those with a position first. */
-export function CrewList({ onSelect }: { onSelect(position: LatLng): void }): ReactElement | null {
+interface CrewListProps {
+  /** Tells screen readers what `onSelect` does. */
+  actionLabelKey?: 'crew.showOnMap' | 'map.directionsTo';
+  onSelect(position: LatLng): void;
+}
+
+/** One scrolling row: this member's sharing control, then the others, those with a position first. */
+export function CrewList({
+  actionLabelKey = 'crew.showOnMap',
+  onSelect,
+}: CrewListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const showToast = useToast();
   const labels = useCrewLabels().sort(
     (first, second) => Number(!first.position) - Number(!second.position),
   );
-  if (labels.length === 0) return null;
 
   return (
     <ScrollView
@@ -27,10 +36,11 @@ export function CrewList({ onSelect }: { onSelect(position: LatLng): void }): Re
       style={styles.list}
       contentContainerStyle={styles.content}
     >
+      <SharingControl />
       {labels.map(({ id, position, name, status, icon, tone, accessibilityLabel }) => (
         <Touchable
           key={id}
-          aria-label={t('crew.showOnMap', { label: accessibilityLabel })}
+          aria-label={t(actionLabelKey, { label: accessibilityLabel })}
           style={styles.item}
           onPress={() =>
             position ? onSelect(position) : showToast(t('crew.notOnMap', { name }), 'brand')

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Touchable, Typography } from '@/components/design-system';
-import { RADII, SHADOWS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
 import { useSession } from '@/contexts/session-context';
 import { useTheme } from '@/contexts/theme-context';
 import { useSharedPosition } from '@/hooks/use-crew';
 import { useEventTimeFormat } from '@/hooks/use-event-time';
 import { useLocationSharing } from '@/hooks/use-location-sharing';
 
-/** A floating switch that also shows the time of the last fix that the server has. */
+/** A switch that also shows the time of the last fix that the server has. */
 export function SharingControl(): ReactElement {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
@@ -31,7 +31,10 @@ export function SharingControl(): ReactElement {
       aria-label={t('crew.sharing.title')}
       aria-checked={isOn}
       accessibilityHint={detail}
-      style={[styles.control, { backgroundColor, borderColor: colors.surface }]}
+      style={[
+        styles.control,
+        { backgroundColor, borderColor: isOn ? backgroundColor : colors.controlBorder },
+      ]}
       onPress={() => setSharing(!isOn)}
     >
       <Icon name={isOn ? 'stop-circle' : 'navigate-circle-outline'} size={28} color={color} />
@@ -49,16 +52,14 @@ export function SharingControl(): ReactElement {
 
 const styles = StyleSheet.create({
   control: {
-    ...SHADOWS.floating,
     flexDirection: 'row',
-    flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: TOUCH_TARGET_SIZE,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,
     borderRadius: RADII.pill,
-    borderWidth: 2,
+    borderWidth: 1,
   },
   text: { flexShrink: 1 },
 });

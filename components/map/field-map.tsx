@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MessageView } from '@/components/design-system';
+import { MessageView, Typography } from '@/components/design-system';
 import { SPACING } from '@/constants/design-tokens';
 import { useServices } from '@/contexts/services-context';
 import { createStyleHook } from '@/contexts/theme-context';
@@ -15,7 +15,8 @@ export function FieldMap({
 }: MapProps & { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { MapComponent } = useServices();
+  const { MapComponent, offlineMap } = useServices();
+  const attribution = MapComponent && offlineMap?.source.attribution;
   return (
     <View style={styles.frame}>
       {MapComponent ? (
@@ -23,6 +24,11 @@ export function FieldMap({
       ) : (
         <MessageView icon="map-outline" tone="neutral" title={t('map.unavailable')} />
       )}
+      {attribution ? (
+        <Typography variant="caption" allowFontScaling={false} style={styles.attribution}>
+          {attribution}
+        </Typography>
+      ) : null}
       <View style={styles.overlay}>{children}</View>
     </View>
   );
@@ -34,6 +40,17 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.mutedSurface,
+  },
+  // The map provider's logo and legal link take the bottom corners.
+  attribution: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    maxWidth: '60%',
+    paddingHorizontal: SPACING.xs,
+    backgroundColor: colors.surface,
+    opacity: 0.85,
+    pointerEvents: 'none',
   },
   overlay: {
     position: 'absolute',

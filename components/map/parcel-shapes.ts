@@ -2,7 +2,7 @@ import { getPolygonBounds, type Bounds, type Polygon } from '@windrow/domain';
 
 import { FILL_ALPHA_HEX, PARCEL_COLORS } from '@/constants/map-tokens';
 import { cullToViewport } from '@/lib/map-bounds';
-import type { ParcelItem } from '@/services/database/queries/parcel-queries';
+import type { MapParcel } from '@/services/database/queries/parcel-queries';
 import type { MapPolygon } from '@/services/map/map-component';
 
 export function buildMapPolygon(id: string, geometry: Polygon, color: string): MapPolygon {
@@ -15,7 +15,7 @@ export function buildMapPolygon(id: string, geometry: Polygon, color: string): M
   };
 }
 
-export function buildParcelPolygon({ id, geometry, jobState }: ParcelItem): MapPolygon {
+export function buildParcelPolygon({ id, geometry, jobState }: MapParcel): MapPolygon {
   return buildMapPolygon(id, geometry, PARCEL_COLORS[jobState]);
 }
 

@@ -1,3 +1,4 @@
+import type { LatLng } from '@windrow/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,9 +10,8 @@ import type { MapMarker } from '@/services/map/map-component';
 const DOT_SIZE = 20;
 
 /** Returns the dot at the phone's position, or no marker without a fix. */
-export function useOwnPositionMarkers(): MapMarker[] {
+export function useFixMarkers(fix: LatLng | null): MapMarker[] {
   const { t } = useTranslation();
-  const fix = useOwnPosition();
   if (!fix) return [];
   return [
     {
@@ -24,6 +24,11 @@ export function useOwnPositionMarkers(): MapMarker[] {
       accessibilityLabel: t('crew.ownPosition.title'),
     },
   ];
+}
+
+/** `useFixMarkers` for a screen that does not otherwise follow the position. */
+export function useOwnPositionMarkers(): MapMarker[] {
+  return useFixMarkers(useOwnPosition());
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,8 @@ import {
 } from '@windrow/domain';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
+import type { MapFilter } from '@/stores/map-filter-store';
+
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
 import { findRecords, getRecords, NO_LIMIT } from '../record-rows';
@@ -15,10 +17,16 @@ import { selectFarmerAgreements, type AgreementItem } from './agreement-queries'
 import { selectJobItems, type JobItem } from './job-queries';
 import type { DirectoryFilter } from './record-queries';
 
-export interface ParcelItem extends Parcel {
-  farmerName: string;
+export interface MapParcel extends Parcel {
   jobState: ParcelJobState;
 }
+
+export interface ParcelItem extends MapParcel {
+  farmerName: string;
+}
+
+/** By parcel id. A parcel without a matching job has no entry. */
+export type ParcelJobStates = Partial<Record<string, ParcelJobState>>;
 
 export interface ParcelDetail extends ParcelItem {
   agreements: AgreementItem[];
@@ -32,6 +40,8 @@ export interface ParcelDetail extends ParcelItem {
 
 export interface ParcelFilter extends DirectoryFilter {
   farmerId?: string;
+  /** Selects the jobs that determine `jobState`. */
+  jobFilter?: MapFilter;
 }
 
 export interface FarmerLand {
@@ -41,18 +51,31 @@ export interface FarmerLand {
 
 const LAND_TABLES = ['parcels', 'farmers', 'jobs', 'agreements', 'seasons', 'products'] as const;
 
+function buildJobCondition({ productId, seasonId }: MapFilter): SQL | undefined {
+  return and(
+    productId ? eq(jobs.productId, productId) : undefined,
+    seasonId ? eq(jobs.seasonId, seasonId) : undefined,
+  );
+}
+
+function parseJobStates(concatenatedStates: string | null): ParcelJobState {
+  return getParcelJobState((concatenatedStates?.split(',') ?? []) as JobState[]);
+}
+
 async function selectParcelItems(
   orm: LocalOrm,
   condition: SQL | undefined,
   limit = NO_LIMIT,
+  jobFilter: MapFilter = {},
 ): Promise<ParcelItem[]> {
+  const jobCondition = and(eq(jobs.parcelId, parcels.id), buildJobCondition(jobFilter));
   const rows = await orm
     .select({
       parcel: parcels.data,
       farmerName: farmers.name,
       jobStates: sql<
         string | null
-      >`(SELECT group_concat(${jobs.state}) FROM ${jobs} WHERE ${jobs.parcelId} = ${parcels.id})`,
+      >`(SELECT group_concat(${jobs.state}) FROM ${jobs} WHERE ${jobCondition})`,
     })
     .from(parcels)
     .innerJoin(farmers, eq(farmers.id, parcels.farmerId))
@@ -62,7 +85,7 @@ async function selectParcelItems(
   return rows.map(({ parcel, farmerName, jobStates }) => ({
     ...parcel,
     farmerName,
-    jobState: getParcelJobState((jobStates?.split(',') ?? []) as JobState[]),
+    jobState: parseJobStates(jobStates),
   }));
 }
 
@@ -85,7 +108,8 @@ function buildParcelCondition({ searchText, status, farmerId }: ParcelFilter): S
 export const parcelListQuery: LocalListQuery<ParcelFilter, ParcelItem> = {
   name: 'parcelList',
   tables: ['parcels', 'farmers', 'jobs'],
-  readResult: (orm, filter) => selectParcelItems(orm, buildParcelCondition(filter), filter.limit),
+  readResult: (orm, filter) =>
+    selectParcelItems(orm, buildParcelCondition(filter), filter.limit, filter.jobFilter),
 };
 
 /** The ids on all pages of `parcelListQuery`. */
@@ -104,6 +128,38 @@ export const mapParcelsQuery: LocalQuery<null, ParcelItem[]> = {
   name: 'mapParcels',
   tables: parcelListQuery.tables,
   readResult: (orm) => selectParcelItems(orm, eq(parcels.status, 'active')),
+};
+
+/**
+ * Reads no job, so that logging production parses no geometry. The order by id survives a rename,
+ * because Android's map mishandles reordered children.
+ */
+export const activeParcelsQuery: LocalQuery<null, Parcel[]> = {
+  name: 'activeParcels',
+  tables: ['parcels'],
+  async readResult(orm) {
+    const rows = await orm
+      .select({ parcel: parcels.data })
+      .from(parcels)
+      .where(eq(parcels.status, 'active'))
+      .orderBy(parcels.id);
+    return rows.map(({ parcel }) => parcel);
+  },
+};
+
+export const parcelJobStatesQuery: LocalQuery<MapFilter, ParcelJobStates> = {
+  name: 'parcelJobStates',
+  tables: ['jobs'],
+  async readResult(orm, filter) {
+    const rows = await orm
+      .select({ parcelId: jobs.parcelId, jobStates: sql<string>`group_concat(${jobs.state})` })
+      .from(jobs)
+      .where(buildJobCondition(filter))
+      .groupBy(jobs.parcelId);
+    return Object.fromEntries(
+      rows.map(({ parcelId, jobStates }) => [parcelId, parseJobStates(jobStates)]),
+    );
+  },
 };
 
 export const parcelDetailQuery: LocalQuery<string, ParcelDetail | null> = {

@@ -1,0 +1,158 @@
+import type { LatLng, Parcel } from '@windrow/domain';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { RoundButton, Row } from '@/components/design-system';
+import { PanicButton } from '@/components/panic/panic-button';
+import { SPACING } from '@/constants/design-tokens';
+import { MAP_COLORS } from '@/constants/map-tokens';
+import { useAction } from '@/hooks/use-action';
+import { useOwnPositionRequest } from '@/hooks/use-own-position';
+import { getInteriorPoint } from '@/lib/interior-point';
+import { getViewportForPolygons, getViewportForVertices } from '@/lib/map-bounds';
+import type { MapParcel } from '@/services/database/queries/parcel-queries';
+import type { MapController } from '@/services/map/map-component';
+import { findParcelAt } from '@/services/map/parcel-lookup';
+import { selectMapShapes } from '@/services/map/shape-selection';
+
+import { LiveMap } from './live-map';
+import { MapHeader } from './map-header';
+import { buildParcelMarker } from './parcel-markers';
+import { buildParcelPolygon } from './parcel-shapes';
+import { getViewportAroundPoint } from './point-viewport';
+import { useSettledViewport } from './use-settled-viewport';
+
+const HIGHLIGHT_STROKE = { strokeColor: MAP_COLORS.draft, strokeWidth: 5 };
+
+interface ParcelMapProps {
+  mapRef: RefObject<MapController | null>;
+  parcels: MapParcel[];
+  highlightedId: string | undefined;
+  onOpenParcel(parcel: Parcel): void;
+}
+
+function RecenterButton({
+  ownFix,
+  onLocate,
+}: {
+  ownFix: LatLng | null;
+  onLocate(position: LatLng): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const runAction = useAction();
+  const requestPosition = useOwnPositionRequest();
+  const [isLocating, setIsLocating] = useState(false);
+
+  async function locateDevice(): Promise<void> {
+    setIsLocating(true);
+    const fix = await requestPosition().finally(() => setIsLocating(false));
+    if (fix) onLocate(fix);
+  }
+
+  return (
+    <RoundButton
+      kind="floating"
+      icon="locate"
+      label={t('map.showOwnPosition')}
+      isDisabled={isLocating}
+      onPress={() => (ownFix ? onLocate(ownFix) : runAction(locateDevice))}
+    />
+  );
+}
+
+/** The group's parcels on a `LiveMap`, with the floating controls of the Map screen. */
+export function ParcelMap({
+  mapRef,
+  parcels,
+  highlightedId,
+  onOpenParcel,
+}: ParcelMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const bounds = useMemo(
+    () => getViewportForPolygons(parcels.map(({ geometry }) => geometry)),
+    [parcels],
+  );
+  const [viewport, reportViewport] = useSettledViewport(bounds);
+  const { outlinedParcels, clusters } = useMemo(
+    () => selectMapShapes(parcels, viewport, width),
+    [parcels, viewport, width],
+  );
+
+  function showAllParcels(): void {
+    mapRef.current?.showBounds(bounds);
+  }
+
+  const hasParcels = parcels.length > 0;
+  const showFirstParcel = useEffectEvent(showAllParcels);
+  useEffect(() => {
+    if (hasParcels) showFirstParcel();
+  }, [hasParcels]);
+
+  function openParcelAt(point: LatLng): void {
+    const parcel = findParcelAt(parcels, point);
+    if (parcel) onOpenParcel(parcel);
+  }
+
+  function openCluster(members: Parcel[]): void {
+    if (members.length === 1) return onOpenParcel(members[0]);
+    const points = members.map(({ geometry }) => getInteriorPoint(geometry));
+    mapRef.current?.showBounds(getViewportForVertices(points.map(({ lat, lng }) => [lng, lat])));
+  }
+
+  return (
+    <LiveMap
+      ref={mapRef}
+      initialBounds={bounds}
+      viewport={viewport}
+      polygons={outlinedParcels.map((parcel) => ({
+        ...buildParcelPolygon(parcel),
+        ...(parcel.id === highlightedId && HIGHLIGHT_STROKE),
+      }))}
+      markers={clusters.map((cluster) => ({
+        ...buildParcelMarker(cluster, t),
+        onPress: () => openCluster(cluster.parcels),
+      }))}
+      onPress={openParcelAt}
+      onViewportChange={reportViewport}
+      renderOverlay={(ownFix) => (
+        <>
+          <MapHeader parcels={parcels} ownFix={ownFix} onOpenParcel={onOpenParcel} />
+          <Row isSpread style={styles.bottomRow}>
+            <PanicButton />
+            <Row>
+              <RoundButton
+                kind="floating"
+                icon="scan-outline"
+                label={t('map.showAllParcels')}
+                onPress={hasParcels ? showAllParcels : undefined}
+              />
+              <RecenterButton
+                ownFix={ownFix}
+                onLocate={(point) => mapRef.current?.showBounds(getViewportAroundPoint(point))}
+              />
+            </Row>
+          </Row>
+        </>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomRow: {
+    alignSelf: 'stretch',
+    alignItems: 'flex-end',
+    // The margin keeps the map provider's logo visible.
+    marginBottom: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+});
