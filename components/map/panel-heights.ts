@@ -1,5 +1,5 @@
 const MIN_MAP_HEIGHT = 220;
-const MAX_COLLAPSED_RATIO = 0.45;
+const MAX_COLLAPSED_RATIO = 0.5;
 const MAX_EXPANDED_RATIO = 0.62;
 
 interface PanelMeasurements {
