@@ -2,7 +2,7 @@ import { feature, featureCollection } from '@turf/helpers';
 import { union } from '@turf/union';
 import { EndType, inflatePathsD, isPositiveD, JoinType, type PathsD } from 'clipper2-ts';
 
-import type { Polygon } from '../records/record-types';
+import type { Polygon, Vertex } from '../records/record-types';
 import {
   CORNER_CONTACT_OFFSET_M,
   createNotTouchingError,
@@ -31,13 +31,28 @@ function countOuterRings(paths: PathsD): number {
   return paths.filter(isPositiveD).length;
 }
 
-export function mergeTouchingPolygons(polygons: Polygon[]): Polygon {
-  const geometry = union(featureCollection(polygons.map((polygon) => feature(polygon))))?.geometry;
-  if (!geometry) throw createNotTouchingError();
+/** Returns the rings of each part of the union. */
+function unitePolygons(polygons: Polygon[]): Vertex[][][] {
+  try {
+    const geometry = union(
+      featureCollection(polygons.map((polygon) => feature(polygon))),
+    )?.geometry;
+    return geometry?.type === 'Polygon' ? [geometry.coordinates] : (geometry?.coordinates ?? []);
+  } catch {
+    // Turf throws on some edges that coincide within rounding error. Overlapping parts are valid
+    // input too, because the outward offset unites them in integer arithmetic.
+    return polygons.map(({ coordinates }) => coordinates);
+  }
+}
 
-  const rings = geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
-  const { projectVertex, unprojectPoint } = createLocalProjection(rings[0][0]);
-  const unionPaths = rings.map((ring) => ring.slice(0, -1).map(projectVertex));
+export function mergeTouchingPolygons(polygons: Polygon[]): Polygon {
+  const { projectVertex, unprojectPoint } = createLocalProjection(polygons[0].coordinates[0][0]);
+  const unionPaths = unitePolygons(polygons).flatMap((rings) =>
+    rings.map((ring, index) => {
+      const path = ring.slice(0, -1).map(projectVertex);
+      return isPositiveD(path) === (index === 0) ? path : path.reverse();
+    }),
+  );
   const mergedPaths = offsetPaths(offsetPaths(unionPaths, MERGE_OFFSET_M), -MERGE_INSET_M);
   const shrunkPaths = offsetPaths(mergedPaths, -CORNER_CONTACT_OFFSET_M);
   if (countOuterRings(mergedPaths) !== 1 || countOuterRings(shrunkPaths) !== 1) {
