@@ -1,4 +1,4 @@
-import { DomainError, turfGeometryEngine } from '@windrow/domain';
+import { createLocalProjection, DomainError, turfGeometryEngine } from '@windrow/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -39,6 +39,16 @@ function buildGridPolygon(vertices) {
   );
 }
 
+/** Each of `rings` lists metres east and north of `origin` as "x,y x,y …". */
+function buildMetricPolygons(origin, rings) {
+  const { unprojectPoint } = createLocalProjection(origin);
+  const parseVertex = (vertex) => {
+    const [x, y] = vertex.split(',').map(Number);
+    return unprojectPoint({ x, y });
+  };
+  return rings.map((ring) => buildPolygon(...ring.split(' ').map(parseVertex)));
+}
+
 function buildSquare(sideM, offsetM) {
   return buildRectangle({ widthM: sideM, heightM: sideM, eastM: offsetM, northM: offsetM });
 }
@@ -57,6 +67,7 @@ describe.each([
 ])('$name GeometryEngine', ({ createEngine }) => {
   it.each([
     ['ABCD', 9343, buildPolygon(A, B, C, D)],
+    ['ABCD with a first edge of 1 µm', 9343, buildPolygon(A, [29 + 1e-11, 41], B, C, D)],
     ['the clockwise DCBA', 9343, buildPolygon(D, C, B, A)],
     ['a box at 60° N', 12_433, buildBox([25, 60], [25.002, 60.001])],
     ['the triangle ABC', 4672, buildPolygon(A, B, C)],
@@ -136,6 +147,17 @@ describe.each([
         buildRectangle({ widthM: 2000, heightM: 2000, eastM, northM: -1000 }),
       ),
     ],
+    [
+      'a narrow gap that ends at a spike',
+      7482,
+      buildMetricPolygons(
+        [-71, 64],
+        [
+          '14.25,0 37,27 18.75,58 -12,37.25 -11,8 -28.5,0 -59.25,-43 -17.5,-53.5 6,-18.5 5.25,-3.75',
+          '106.75,0 44.25,7.5 53.25,45 28.5,28.25 -1.25,39 20.75,3.5 -19.25,-15.25 29,-4 28,-33 57.5,-54.75 69.75,-24',
+        ],
+      ),
+    ],
     ['an overlap', 15_000, [buildRectangle(), buildRectangle({ eastM: 50 })]],
     [
       'a connection through a third',
@@ -149,6 +171,16 @@ describe.each([
 
   it.each([
     ['only a corner is shared', [buildPolygon(A, B, C, D), buildBox(C, [29.002, 41.002])]],
+    [
+      'jagged polygons nearly touch at a corner',
+      buildMetricPolygons(
+        [-90, -15],
+        [
+          '21.5,0 110,70.5 57.5,126 -8.5,58.5 -33,38 -33,9.5 -67.5,-20 -72.5,-83.5 -2.5,-16 27,-59 52.5,-33.5',
+          '235,0 187.5,58 93,55 74.5,-68.5 188.5,-61.5',
+        ],
+      ),
+    ],
     ['the gap is 1.6 m', [buildRectangle(), buildRectangle({ eastM: 101.6 })]],
     ['one of three is disconnected', [0, 100, 300].map((eastM) => buildRectangle({ eastM }))],
     [

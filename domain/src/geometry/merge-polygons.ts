@@ -1,6 +1,14 @@
 import { feature, featureCollection } from '@turf/helpers';
 import { union } from '@turf/union';
-import { EndType, inflatePathsD, isPositiveD, JoinType, type PathsD } from 'clipper2-ts';
+import {
+  EndType,
+  FillRule,
+  inflatePathsD,
+  isPositiveD,
+  JoinType,
+  unionD,
+  type PathsD,
+} from 'clipper2-ts';
 
 import type { Polygon, Vertex } from '../records/record-types';
 import {
@@ -53,7 +61,9 @@ export function mergeTouchingPolygons(polygons: Polygon[]): Polygon {
       return isPositiveD(path) === (index === 0) ? path : path.reverse();
     }),
   );
-  const mergedPaths = offsetPaths(offsetPaths(unionPaths, MERGE_OFFSET_M), -MERGE_INSET_M);
+  const closedPaths = offsetPaths(offsetPaths(unionPaths, MERGE_OFFSET_M), -MERGE_INSET_M);
+  // At a sharp corner, the inward offset can cut into the sources, so their union is added back.
+  const mergedPaths = unionD(closedPaths, unionPaths, FillRule.NonZero, OFFSET_PRECISION);
   const shrunkPaths = offsetPaths(mergedPaths, -CORNER_CONTACT_OFFSET_M);
   if (countOuterRings(mergedPaths) !== 1 || countOuterRings(shrunkPaths) !== 1) {
     throw createNotTouchingError();

@@ -19,7 +19,11 @@ function isWithinRange(vertices: Vertex[]): boolean {
 }
 
 function isCollinear(vertices: Vertex[]): boolean {
-  const [, direction, ...points] = vertices.map(createLocalProjection(vertices[0]).projectVertex);
+  const points = vertices.map(createLocalProjection(vertices[0]).projectVertex);
+  // The farthest point gives the direction, because the first edge can be micrometres long.
+  const direction = points.reduce((farthest, point) =>
+    Math.hypot(point.x, point.y) > Math.hypot(farthest.x, farthest.y) ? point : farthest,
+  );
   return points.every(
     ({ x, y }) => Math.abs(direction.x * y - direction.y * x) / 2 < COLLINEAR_AREA_TOLERANCE_M2,
   );

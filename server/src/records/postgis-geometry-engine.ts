@@ -45,12 +45,16 @@ export class PostgisGeometryEngine implements GeometryEngine {
 
   async mergePolygons(polygons: Polygon[]): Promise<Polygon> {
     const collection = JSON.stringify({ type: 'GeometryCollection', geometries: polygons });
-    const union = sql`ST_UnaryUnion(ST_GeomFromGeoJSON(${collection}))::geography`;
+    const sources = sql`ST_GeomFromGeoJSON(${collection})`;
+    const union = sql`ST_UnaryUnion(${sources})::geography`;
+    // A negative ST_Buffer can drop a whole part, so the result must also cover a point of each source.
     const { rows } = await this.executor.execute<{ polygon: Polygon }>(sql`
       SELECT ST_AsGeoJSON(ST_GeometryN(merged::geometry, 1), ${GEOJSON_DECIMAL_DIGITS})::json AS polygon
       FROM ${buildOffset(buildOffset(union, MERGE_OFFSET_M), -MERGE_INSET_M)} AS merged
       WHERE ST_NumGeometries(merged::geometry) = 1
-        AND ST_NumGeometries(${buildOffset(sql`merged`, -CORNER_CONTACT_OFFSET_M)}::geometry) = 1`);
+        AND ST_NumGeometries(${buildOffset(sql`merged`, -CORNER_CONTACT_OFFSET_M)}::geometry) = 1
+        AND (SELECT bool_and(ST_Intersects(merged::geometry, ST_PointOnSurface(geom)))
+             FROM ST_Dump(${sources}))`);
     if (rows.length === 0) throw createNotTouchingError();
     return rows[0].polygon;
   }
