@@ -178,6 +178,29 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
     expect(reply).toMatchObject({ isReset: true, changes, cursor });
   });
 
+  it("resets when the request's mutations raise the group's version past the cursor", async () => {
+    const { cursor, changes } = await sendSync(owner);
+
+    const reply = await sendSync(owner, {
+      cursor: { ...cursor, version: cursor.version + 1 },
+      mutations: ['Ali', 'Veli'].map((name) => buildMutation('createFarmer', { name })),
+    });
+
+    expect(reply).toMatchObject({ isReset: true, changes });
+  });
+
+  it('omits the reason of a shipment correction without view_finance', async () => {
+    const operator = await addMember('operator');
+    const source = await createStack(owner, { qty: 100 });
+    const { id } = await createDeliveredShipment(owner, { source });
+    await owner.submitMutation('updateShipment', { id, qty: 90, reason: 'Sold 90 at 20 lira' });
+
+    const { changes } = await sendSync(operator);
+
+    expect(changes.stockMovements).toHaveLength(3);
+    expect(JSON.stringify(changes)).not.toContain('20 lira');
+  });
+
   it('applies no mutation on a reset when deferOnReset is set', async () => {
     const reply = await sendSync(owner, {
       cursor: { version: 1, accessScope: 'obsolete' },

@@ -59,6 +59,17 @@ describe('redactRecord', () => {
     },
   );
 
+  it.each([
+    ['shipment', undefined],
+    ['adjustment', 'Rain damage'],
+  ])('without view_finance, returns the note of a %s movement as %s', (refType, expected) => {
+    const movement = { refType, note: 'Rain damage' };
+
+    expect(redactRecord('stockMovements', movement, buildManager('view_finance')).note).toBe(
+      expected,
+    );
+  });
+
   it('returns inviteCode only to the owner', () => {
     const group = { inviteCode: 'ABC234' };
 

@@ -1,5 +1,5 @@
 import type { Collection, RecordOf } from '../records/collections';
-import type { Notification } from '../records/record-types';
+import type { BaseRecord, Notification, StockMovement } from '../records/record-types';
 import { hasAccess, requireAccess, type AccessRule, type MemberAccess } from './permissions';
 
 const OWNER: AccessRule = 'owner';
@@ -23,6 +23,13 @@ function getFieldReadRules(collection: Collection): [string, AccessRule][] {
   return Object.entries(FIELD_READ_RULES[collection] ?? {});
 }
 
+/** The note of a shipment's stock movement repeats a reason from its `corrections`. */
+function getRecordReadRules(collection: Collection, record: BaseRecord): [string, AccessRule][] {
+  const isShipmentMovement =
+    collection === 'stockMovements' && (record as StockMovement).refType === 'shipment';
+  return isShipmentMovement ? [['note', FINANCE]] : getFieldReadRules(collection);
+}
+
 export function getCollectionReadRule(collection: Collection): AccessRule {
   return COLLECTION_READ_RULES[collection] ?? 'member';
 }
@@ -44,7 +51,9 @@ export function redactRecord<C extends Collection>(
     return null;
   }
 
-  const failedRules = getFieldReadRules(collection).filter(([, rule]) => !hasAccess(member, rule));
+  const failedRules = getRecordReadRules(collection, record).filter(
+    ([, rule]) => !hasAccess(member, rule),
+  );
   if (failedRules.length === 0) return record;
 
   const redactedRecord: RecordOf<C> = { ...record, fieldEdits: { ...record.fieldEdits } };

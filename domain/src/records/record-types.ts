@@ -178,7 +178,8 @@ export interface StockMovement extends BaseRecord {
   at: Instant;
   reason: StockAdjustmentReason | null;
   expectedQty: number | null;
-  note: string | null;
+  /** For a shipment, redacted with its `corrections`. */
+  note?: string | null;
   createdBy: string;
 }
 

@@ -36,6 +36,8 @@ export class SyncService {
     }
     const results =
       isReset && request.deferOnReset ? [] : await this.upload.applyMutations(member, request);
-    return { results, ...(await this.pull.pullPage(member, request)) };
+    // The upload can raise the group's version past an obsolete cursor, which would then look valid.
+    const page = await this.pull.pullPage(member, isReset ? { ...request, cursor: null } : request);
+    return { results, ...page, isReset: isReset || page.isReset };
   }
 }
