@@ -121,4 +121,32 @@ describe('mergeParcels', () => {
       'invalid_state',
     );
   });
+
+  it("applies an earlier concurrent edit of an agreement's parcels", async () => {
+    const { id } = await createAgreement(owner, { farmerId, parcelIds });
+    const addedParcel = await createParcel(owner, { farmerId });
+    const offlineOwner = owner.createOfflineClient({ occurredAt: '2026-07-05T10:00:00.000Z' });
+    const mergedParcel = await mergeParcels();
+
+    await offlineOwner.submitMutation('updateAgreement', {
+      id,
+      parcelIds: [...parcelIds, addedParcel.id],
+    });
+
+    expect((await group.getRecord('agreements', id)).parcelIds).toEqual([
+      mergedParcel.id,
+      addedParcel.id,
+    ]);
+  });
+
+  it("applies an earlier concurrent edit of a job's parcel", async () => {
+    const { id } = await createJob(owner, { parcelId: parcelIds[0] });
+    const { id: parcelId } = await createParcel(owner);
+    const offlineOwner = owner.createOfflineClient({ occurredAt: '2026-07-05T10:00:00.000Z' });
+    await mergeParcels();
+
+    await offlineOwner.submitMutation('updateJob', { id, parcelId });
+
+    expect(await group.getRecord('jobs', id)).toMatchObject({ parcelId });
+  });
 });

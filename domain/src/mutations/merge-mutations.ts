@@ -9,20 +9,28 @@ import { defineMutation, type MutationContext } from './core/mutation-definition
 import { insertRecord, requireRecords, writeFields } from './core/record-operations';
 import { measureParcelShape } from './parcel-mutations';
 
-/** Archives `source` and moves its agreements and open jobs to the parcel `mergedId`. */
+/**
+ * Archives `source` and moves its agreements and open jobs to the parcel `mergedId`. The moves are not
+ * recorded in `fieldEdits`, or they would supersede a user's concurrent choice of parcels.
+ */
 async function replaceParcel(
   context: MutationContext,
   source: Parcel,
   mergedId: string,
 ): Promise<void> {
+  const { store, version } = context;
   await writeFields(context, 'parcels', source, { status: 'archived' });
 
-  for (const agreement of await context.store.findRecords('agreements', { parcelIds: source.id })) {
+  for (const agreement of await store.findRecords('agreements', { parcelIds: source.id })) {
     const parcelIds = agreement.parcelIds.map((id) => (id === source.id ? mergedId : id));
-    await writeFields(context, 'agreements', agreement, { parcelIds: [...new Set(parcelIds)] });
+    await store.saveRecord('agreements', {
+      ...agreement,
+      parcelIds: [...new Set(parcelIds)],
+      version,
+    });
   }
-  for (const job of await context.store.findRecords('jobs', { parcelId: source.id })) {
-    if (isJobOpen(job)) await writeFields(context, 'jobs', job, { parcelId: mergedId });
+  for (const job of await store.findRecords('jobs', { parcelId: source.id })) {
+    if (isJobOpen(job)) await store.saveRecord('jobs', { ...job, parcelId: mergedId, version });
   }
 }
 
