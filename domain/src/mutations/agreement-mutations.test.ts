@@ -133,4 +133,23 @@ describe('cancelAgreement', () => {
 
     await expectRejection(owner.submitMutation(name, { id }), 'invalid_state');
   });
+
+  it('dates an offline cancellation no earlier than a concurrent correction', async () => {
+    const createClientOn = (date) =>
+      owner.createOfflineClient({ occurredAt: `${date}T10:00:00.000Z` });
+    const { id } = await createAgreement(createClientOn('2026-07-04'));
+    const offlineOwner = createClientOn('2026-07-05');
+    await createClientOn('2026-07-06').submitMutation('updateAgreement', {
+      id,
+      contractedM2: 10_000,
+    });
+
+    await offlineOwner.submitMutation('cancelAgreement', { id });
+
+    expect(await group.listRecords('ledgerEntries')).toMatchObject([
+      { date: '2026-07-04', amount: '4500.00' },
+      { date: '2026-07-06', amount: '500.00' },
+      { date: '2026-07-06', amount: '-5000.00' },
+    ]);
+  });
 });

@@ -108,4 +108,16 @@ describe('reverseLedgerEntry', () => {
 
     await expectRejection(reverseEntry(charge), 'invalid_state');
   });
+
+  it('dates the reversal of a post-dated payment on the date of the payment', async () => {
+    const { id } = await recordPayment(owner, (await createCustomer(owner)).id, {
+      date: '2062-07-05',
+    });
+
+    await owner.submitMutation('reverseLedgerEntry', { id, reason: 'Wrong year' });
+
+    expect(await group.listRecords('ledgerEntries', { reversedEntryId: id })).toMatchObject([
+      { date: '2062-07-05' },
+    ]);
+  });
 });

@@ -16,10 +16,10 @@ import {
   positiveMoneySchema,
   signedMoneySchema,
 } from '../validation/field-schemas';
-import { getCalendarDate } from '../values/calendar-dates';
+import { getCalendarDate, getLatestTime } from '../values/calendar-dates';
 import { negateMoney } from '../values/decimals';
 import { deriveRecordId } from './core/derived-id';
-import { defineMutation } from './core/mutation-definition';
+import { defineMutation, type MutationContext } from './core/mutation-definition';
 import { hasRecord, requireRecord } from './core/record-operations';
 
 const access: AccessRule = ['manage_finance'];
@@ -46,17 +46,19 @@ export function isReversibleEntry({ kind, reversedEntryId }: LedgerEntry): boole
   return kind !== 'shipment_charge' && kind !== 'agreement_charge' && reversedEntryId === null;
 }
 
+async function requireParty(
+  context: MutationContext,
+  { partyType, partyId }: Pick<LedgerEntry, 'partyType' | 'partyId'>,
+): Promise<void> {
+  await requireRecord(context, COLLECTION_BY_PARTY_TYPE[partyType], partyId, 'partyId');
+}
+
 export const ledgerMutations = {
   recordPayment: defineMutation({
     access,
     inputSchema: paymentFieldsSchema.extend(partyEntryShape),
     async handleInput(context, input) {
-      await requireRecord(
-        context,
-        COLLECTION_BY_PARTY_TYPE[input.partyType],
-        input.partyId,
-        'partyId',
-      );
+      await requireParty(context, input);
       await appendLedgerEntry(context, {
         ...input,
         kind: 'payment',
@@ -83,12 +85,7 @@ export const ledgerMutations = {
     access,
     inputSchema: adjustmentFieldsSchema.extend(partyEntryShape),
     async handleInput(context, input) {
-      await requireRecord(
-        context,
-        COLLECTION_BY_PARTY_TYPE[input.partyType],
-        input.partyId,
-        'partyId',
-      );
+      await requireParty(context, input);
       await appendLedgerEntry(context, { ...input, kind: 'adjustment' });
     },
   }),
@@ -110,7 +107,11 @@ export const ledgerMutations = {
         partyId: entry.partyId,
         kind: entry.kind,
         amount: negateMoney(entry.amount),
-        date: getCalendarDate(context.occurredAt, context.group.timeZone),
+        // A reversal dated before a post-dated entry would falsify the balances between the two.
+        date: getLatestTime([
+          getCalendarDate(context.occurredAt, context.group.timeZone),
+          entry.date,
+        ]),
         note: reason,
         reversedEntryId: id,
       });

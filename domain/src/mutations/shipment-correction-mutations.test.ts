@@ -166,9 +166,37 @@ describe('updateShipment with deliveredAt', () => {
       { deliveredAt: 'in_future' },
     );
   });
+
+  it('moves a charge that was dated in an earlier time zone', async () => {
+    const driver = owner.overrideOrigin({ occurredAt: '2026-07-05T22:30:00.000Z' });
+    const { id } = await createDeliveredShipment(driver);
+    await owner.submitMutation('updateGroup', { timeZone: 'UTC' });
+
+    await owner.submitMutation('updateShipment', { id, deliveredAt: JULY_4.occurredAt, reason });
+
+    expect(await group.listRecords('ledgerEntries', { refId: id })).toMatchObject([
+      { date: '2026-07-06', amount: '2000.00' },
+      { date: '2026-07-06', amount: '-2000.00' },
+      { date: '2026-07-04', amount: '2000.00' },
+    ]);
+  });
 });
 
 describe('cancelShipment', () => {
+  it('dates the returned stock no earlier than a concurrent correction', async () => {
+    const loader = owner.overrideOrigin(JULY_4);
+    const source = await createStack(loader, { qty: 100 });
+    const { id } = await createShipment(loader, { source, qty: 30 });
+    const offlineOwner = owner.createOfflineClient(JULY_5);
+    await owner.overrideOrigin(JULY_6).submitMutation('updateShipment', { id, qty: 50 });
+
+    await offlineOwner.submitMutation('cancelShipment', { id });
+
+    expect(await group.listRecords('stockMovements', { qtyDelta: 50 })).toMatchObject([
+      { at: JULY_6.occurredAt },
+    ]);
+  });
+
   it('restores the source stack once when two clients cancel concurrently', async () => {
     const source = await createStack(owner, { qty: 50 });
     const { id } = await createShipment(owner, { source, qty: 30 });

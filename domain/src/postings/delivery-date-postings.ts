@@ -1,6 +1,6 @@
 import { deriveRecordId } from '../mutations/core/derived-id';
 import type { MutationContext } from '../mutations/core/mutation-definition';
-import type { CalendarDate, Instant, Shipment } from '../records/record-types';
+import type { CalendarDate, Instant, LedgerEntry, Shipment } from '../records/record-types';
 import { getCalendarDate } from '../values/calendar-dates';
 import { getMoneySign, negateMoney, sumMoney, sumQuantities } from '../values/decimals';
 import { appendLedgerEntry, type PostingSource } from './ledger-postings';
@@ -34,6 +34,17 @@ async function moveStockMovements(
   }
 }
 
+/** Returns the non-zero total of each date, in ascending date order. */
+function sumEntriesByDate(entries: LedgerEntry[]): Pick<LedgerEntry, 'date' | 'amount'>[] {
+  return [...new Set(entries.map(({ date }) => date))]
+    .sort()
+    .map((date) => ({
+      date,
+      amount: sumMoney(entries.filter((entry) => entry.date === date).map(({ amount }) => amount)),
+    }))
+    .filter(({ amount }) => getMoneySign(amount) !== 0);
+}
+
 async function moveCharges(
   context: MutationContext,
   partyId: string,
@@ -41,12 +52,14 @@ async function moveCharges(
   shouldMoveDate: DatePredicate,
 ): Promise<void> {
   const charge = { kind: 'shipment_charge', partyType: 'customer', partyId, refId } as const;
-  const entries = await context.store.findRecords('ledgerEntries', charge);
-  for (const date of new Set(entries.map((entry) => entry.date))) {
-    const amount = sumMoney(
-      entries.filter((entry) => entry.date === date).map((entry) => entry.amount),
-    );
-    if (!shouldMoveDate(date) || getMoneySign(amount) === 0) continue;
+  const entries = await context.store.findRecords('ledgerEntries', { kind: charge.kind, refId });
+  const newDate = getCalendarDate(postedAt, context.group.timeZone);
+  // The first charge is the delivery's, even if it was dated in an earlier time zone.
+  const firstChargeDate = sumEntriesByDate(entries)[0]?.date;
+  const partyEntries = entries.filter((entry) => entry.partyId === partyId);
+  for (const { date, amount } of sumEntriesByDate(partyEntries)) {
+    const isDeliveryCharge = date === firstChargeDate && date !== newDate;
+    if (!isDeliveryCharge && !shouldMoveDate(date)) continue;
     await appendLedgerEntry(context, {
       ...charge,
       id: deriveRecordId(context, 'ledgerEntries', `${date}:reversal`),
@@ -58,7 +71,7 @@ async function moveCharges(
       ...charge,
       id: deriveRecordId(context, 'ledgerEntries', `${date}:replacement`),
       amount,
-      date: getCalendarDate(postedAt, context.group.timeZone),
+      date: newDate,
       note,
     });
   }

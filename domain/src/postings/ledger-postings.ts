@@ -7,7 +7,7 @@ import type { MutationContext } from '../mutations/core/mutation-definition';
 import { insertDerivedRecord, insertRecord } from '../mutations/core/record-operations';
 import type { FieldsOf } from '../records/collections';
 import type { Instant, LedgerEntry, Money } from '../records/record-types';
-import { getCalendarDate } from '../values/calendar-dates';
+import { getCalendarDate, getLatestTime } from '../values/calendar-dates';
 import { getMoneySign, negateMoney, sumMoney } from '../values/decimals';
 
 export type Charge = Pick<LedgerEntry, 'partyType' | 'partyId' | 'amount'>;
@@ -73,7 +73,11 @@ export async function reconcileLedger(
   for (const difference of differenceByPartyId.values()) {
     if (getMoneySign(difference.amount) === 0) continue;
     const id = deriveRecordId(context, 'ledgerEntries', difference.partyId);
-    const date = getCalendarDate(postedAt, context.group.timeZone);
+    // An offline correction can predate the concurrent entries that it corrects.
+    const date = getLatestTime([
+      getCalendarDate(postedAt, context.group.timeZone),
+      ...postedEntries.map((entry) => entry.date),
+    ]);
     const fields = buildEntryFields(context, { ...difference, id, kind, refId, date, note });
     await insertDerivedRecord(context, 'ledgerEntries', fields);
   }

@@ -5,6 +5,7 @@ import type { MutationContext } from '../mutations/core/mutation-definition';
 import { insertRecord, requireRecord, writeFields } from '../mutations/core/record-operations';
 import type { FieldsOf } from '../records/collections';
 import type { StockMovement } from '../records/record-types';
+import { getLatestTime } from '../values/calendar-dates';
 import { sumQuantities } from '../values/decimals';
 import type { PostingSource } from './ledger-postings';
 
@@ -81,8 +82,11 @@ export async function reconcileStock(
 
   for (const [stackId, qtyDelta] of differenceByStackId) {
     if (qtyDelta === 0) continue;
+    // An offline correction can predate the concurrent movements that it corrects.
+    const stackMovements = postedMovements.filter((movement) => movement.stackId === stackId);
+    const postedAt = getLatestTime([source.postedAt, ...stackMovements.map(({ at }) => at)]);
     await appendStockMovements(context, stackId, [
-      buildShipmentMovement(context, source, qtyDelta, stackId),
+      buildShipmentMovement(context, { ...source, postedAt }, qtyDelta, stackId),
     ]);
   }
 }

@@ -19,6 +19,11 @@ export function getCalendarDate(instant: Instant | Date, timeZone: string): Cale
   return `${year}-${month}-${day}`;
 }
 
+/** `times` must not be empty, and holds either calendar dates or instants. */
+export function getLatestTime(times: (CalendarDate | Instant)[]): string {
+  return times.reduce((latestTime, time) => (time > latestTime ? time : latestTime));
+}
+
 export function isValidTimeZone(timeZone: string): boolean {
   try {
     createDateFormatter(timeZone);
