@@ -135,4 +135,43 @@ describe.each(API_IMPLEMENTATIONS)('account routes of the $name', ({ createHttpC
 
     expect(response).toMatchObject({ status: 403, data: { code: 'permission_denied' } });
   });
+
+  it('revokes the tokens on DELETE /me', async () => {
+    await user.requestBody('DELETE', '/me');
+
+    expect(await user.sendRequest('GET', '/me')).toMatchObject(INVALID_TOKEN);
+    expect(await refreshSession(user.tokens)).toMatchObject(INVALID_TOKEN);
+  });
+
+  it('anonymizes the member on DELETE /me', async () => {
+    const { owner, addMember } = await createTestGroup({}, httpClient);
+    const operator = await addMember('operator');
+
+    await operator.requestBody('DELETE', '/me');
+
+    expect(await owner.getRecord('members', operator.member.id)).toMatchObject({
+      status: 'removed',
+      userId: null,
+      displayName: null,
+    });
+  });
+
+  it('rejects DELETE /me for an owner with other active members', async () => {
+    const { owner, addMember } = await createTestGroup({}, httpClient);
+    await addMember('operator');
+
+    await expect(owner.requestBody('DELETE', '/me')).rejects.toMatchObject({
+      code: 'ownership_transfer_required',
+    });
+  });
+
+  it("deletes a sole owner's group on DELETE /me", async () => {
+    const { owner, group } = await createTestGroup({}, httpClient);
+
+    await owner.requestBody('DELETE', '/me');
+
+    await expect(
+      user.enterGroup('/groups/join', { inviteCode: group.inviteCode, displayName: 'Ada' }),
+    ).rejects.toMatchObject({ code: 'not_found' });
+  });
 });

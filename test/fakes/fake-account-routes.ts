@@ -6,6 +6,7 @@ import {
   memberAccessSchema,
   redactRecord,
   refreshTokenSchema,
+  requireSoleMember,
   signInSchema,
   signUpSchema,
   updateMemberAccess,
@@ -95,4 +96,24 @@ export function createMembershipRoutes(databases: FakeGroupDatabase[]): FakeRout
         updateMemberAccess(await database.createContext(member.id), params.memberId, body),
     },
   ];
+}
+
+export function createAccountDeletionRoute(
+  auth: FakeAuthService,
+  databases: FakeGroupDatabase[],
+): FakeRoute {
+  async function deleteAccount({ user, member, database }: FakeCaller) {
+    if (member?.role === 'owner') {
+      await requireSoleMember(await database.createContext(member.id));
+      databases.splice(databases.indexOf(database), 1);
+    }
+    for (const groupDatabase of databases) {
+      for (const { id } of await groupDatabase.store.findRecords('members', { userId: user.id })) {
+        await groupDatabase.eraseMember(id);
+      }
+    }
+    auth.deleteUser(user);
+  }
+
+  return { pattern: 'DELETE /me', access: 'user', status: 204, handleRequest: deleteAccount };
 }

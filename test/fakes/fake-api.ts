@@ -2,9 +2,14 @@ import { DomainError, HTTP_STATUS_BY_ERROR_CODE, parseInput } from '@windrow/dom
 import { Mutex } from 'async-mutex';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
-import { createAuthRoutes, createMembershipRoutes } from './fake-account-routes';
+import {
+  createAccountDeletionRoute,
+  createAuthRoutes,
+  createMembershipRoutes,
+} from './fake-account-routes';
 import { FakeAuthService } from './fake-auth-service';
 import type { FakeGroupDatabase } from './fake-group-database';
+import { POSITION_ROUTES } from './fake-position-routes';
 import { RECORD_ROUTES } from './fake-record-routes';
 import type { FakeCaller } from './fake-route';
 import { SYNC_ROUTE } from './fake-sync-route';
@@ -21,6 +26,8 @@ class FakeApi {
   private readonly routes = [
     ...createAuthRoutes(this.auth),
     ...createMembershipRoutes(this.databases),
+    createAccountDeletionRoute(this.auth, this.databases),
+    ...POSITION_ROUTES,
     ...RECORD_ROUTES,
     SYNC_ROUTE,
   ];

@@ -53,6 +53,13 @@ export class FakeAuthService {
     if (grant) grant.session.isRevoked = true;
   }
 
+  deleteUser(user: User) {
+    this.accountByEmail.delete(user.email);
+    for (const session of this.sessionByAccessToken.values()) {
+      if (session.user.id === user.id) session.isRevoked = true;
+    }
+  }
+
   authenticateUser(authorizationHeader = '') {
     const session = this.sessionByAccessToken.get(authorizationHeader.replace('Bearer ', ''));
     if (!session || session.isRevoked) {

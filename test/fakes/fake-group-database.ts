@@ -1,26 +1,30 @@
 import {
   addOperator,
+  anonymizeMember,
   applyMutation,
   applyRejection,
   buildOwnerMembership,
   DomainError,
   generateInviteCode,
   INITIAL_GROUP_VERSION,
+  removeMember,
   turfGeometryEngine,
   type CreateGroupInput,
   type ErrorBody,
   type MutationContext,
   type MutationOrigin,
+  type Position,
 } from '@windrow/domain';
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { InMemoryRecordStore } from './in-memory-record-store';
 
-/** The server's state for one group: its records, version counter and mutation results. */
+/** The server's state for one group: its records, positions, version counter and mutation results. */
 export class FakeGroupDatabase {
   readonly groupId = randomUUID();
   readonly store = new InMemoryRecordStore();
   readonly errorByMutationId = new Map<string, ErrorBody | null>();
+  readonly positionByMemberId = new Map<string, Position>();
   version = INITIAL_GROUP_VERSION;
 
   async createGroup(userId: string, input: CreateGroupInput) {
@@ -43,6 +47,16 @@ export class FakeGroupDatabase {
       userId,
       displayName,
     });
+  }
+
+  async eraseMember(memberId: string) {
+    const context = await this.createContext(memberId);
+    const member =
+      context.member.status === 'active'
+        ? await removeMember(context, memberId, generateInviteCode(randomInt))
+        : context.member;
+    await anonymizeMember({ ...context, member });
+    this.positionByMemberId.delete(memberId);
   }
 
   getGroup() {
@@ -80,6 +94,8 @@ export class FakeGroupDatabase {
     const context = await this.createContext(memberId, origin);
     try {
       await this.store.runInSavepoint(() => applyMutation(context, name, input));
+      const { sharingLocation } = await this.store.getRecord('members', memberId);
+      if (!sharingLocation) this.positionByMemberId.delete(memberId);
       return null;
     } catch (error) {
       if (!(error instanceof DomainError)) throw error;

@@ -98,10 +98,7 @@ export async function addOperator(
 }
 
 /** `memberId` may be any text from a URL. */
-export async function requireActiveMember(
-  { store }: MutationContext,
-  memberId: string,
-): Promise<Member> {
+async function requireActiveMember({ store }: MutationContext, memberId: string): Promise<Member> {
   const { data: id } = idSchema.safeParse(memberId);
   const member = id ? await store.getRecord('members', id) : null;
   if (member?.status !== 'active') {
@@ -172,6 +169,17 @@ export async function transferOwnership(
   await assignRole(newOwner, 'owner');
   const group = await writeFields(context, 'groups', context.group, { ownerId: newOwner.id });
   return { group: redactRecord('groups', group, member) as Group, member };
+}
+
+/** An owner's account can be deleted only with its group, which must have no other active member. */
+export async function requireSoleMember({ store, group }: MutationContext): Promise<void> {
+  const activeMembers = await store.findRecords('members', { status: 'active' }, 2);
+  if (activeMembers.length > 1) {
+    throw new DomainError(
+      'ownership_transfer_required',
+      `group ${group.id} has other active members`,
+    );
+  }
 }
 
 /** Erases the personal fields of `context.member`. Business records keep only the member id. */

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { anonymizeMember, DomainError, removeMember } from '@windrow/domain';
+import { anonymizeMember, removeMember, requireSoleMember } from '@windrow/domain';
 import { desc, eq } from 'drizzle-orm';
 
 import { DatabaseService } from '../database/database.service';
@@ -8,20 +8,12 @@ import { generateUnusedInviteCode } from '../groups/invite-codes';
 import type { GroupTransaction } from '../records/group-transaction';
 import { GroupWriteService } from '../records/group-write.service';
 
-async function deleteGroupOfSoleOwner(transaction: GroupTransaction): Promise<void> {
-  const activeMembers = await transaction.store.findRecords('members', { status: 'active' }, 2);
-  if (activeMembers.length > 1) {
-    throw new DomainError(
-      'ownership_transfer_required',
-      `group ${transaction.groupId} has other active members`,
-    );
-  }
-  await transaction.deleteGroup();
-}
-
 async function eraseMembership(transaction: GroupTransaction, memberId: string): Promise<void> {
   const context = await transaction.createContext(memberId);
-  if (context.member.role === 'owner') return deleteGroupOfSoleOwner(transaction);
+  if (context.member.role === 'owner') {
+    await requireSoleMember(context);
+    return transaction.deleteGroup();
+  }
 
   const member =
     context.member.status === 'active'

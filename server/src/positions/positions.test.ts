@@ -6,7 +6,6 @@ import {
   sharePosition,
   syncMutation,
 } from '@/test/support/api-requests';
-import { createFarmer } from '@/test/support/builders';
 import { createTestGroup } from '@/test/support/test-group';
 import { recordSocketEvents } from '@/test/support/test-socket';
 
@@ -31,24 +30,6 @@ describe('POST /positions', () => {
     const expected = [{ ...fix, memberId: operator.member.id, speed: null }];
     expect(await listPositions(owner)).toEqual(expected);
     await expect.poll(() => events).toEqual(expected);
-  });
-
-  it("returns the group's version without raising it", async () => {
-    await sharePosition(operator);
-    const { version } = await owner.getRecord('farmers', (await createFarmer(owner)).id);
-
-    expect(await reportPosition(operator)).toEqual({ version });
-  });
-
-  it('rejects a fix while sharing is off', async () => {
-    await expect(reportPosition(operator)).rejects.toMatchObject({ code: 'invalid_state' });
-    expect(await listPositions(owner)).toEqual([]);
-  });
-
-  it('rejects a latitude out of range', async () => {
-    await expect(sharePosition(operator, { lat: 91 })).rejects.toMatchObject({
-      fieldErrors: { lat: 'too_large' },
-    });
   });
 
   it('neither stores nor emits an older fix', async () => {
