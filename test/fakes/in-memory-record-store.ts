@@ -1,4 +1,11 @@
-import type { BaseRecord, Collection, RecordFilter, RecordOf, RecordStore } from '@windrow/domain';
+import {
+  matchesFilter,
+  type BaseRecord,
+  type Collection,
+  type RecordFilter,
+  type RecordOf,
+  type RecordStore,
+} from '@windrow/domain';
 
 /** The last write to one id. `record` is null in a tombstone. */
 export interface StoreEntry {
@@ -10,12 +17,6 @@ export interface StoreEntry {
 
 function cloneJson<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value));
-}
-
-function matchesFilter(record: BaseRecord, filter: object) {
-  return Object.entries(filter).every(([field, value]) =>
-    Array.isArray(record[field]) ? record[field].includes(value) : record[field] === value,
-  );
 }
 
 export class InMemoryRecordStore implements RecordStore {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 /** Values at or beyond the edge of what a field's type, JavaScript or PostgreSQL accepts. */
-export const EDGE_VALUES = [
+const EDGE_VALUES = [
   undefined,
   null,
   true,
@@ -15,7 +15,7 @@ export const EDGE_VALUES = [
   ...['2026-02-30', '0000-01-01', '1900-01-01T00:00:00+23:59', '2999-12-31T23:59:59-23:59'],
 ];
 
-export const invalidValueArbitrary = fc.oneof(
+const invalidValueArbitrary = fc.oneof(
   { weight: 4, arbitrary: fc.constantFrom(...EDGE_VALUES) },
   fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }),
   fc.string({ unit: 'binary' }),

@@ -14,7 +14,7 @@ export const REQUEST_FAULTS = [
 ];
 
 /** The random values that select one mutation and its input. */
-export const choicesArbitrary = fc.array(fc.nat(9_999), { minLength: 12, maxLength: 12 });
+const choicesArbitrary = fc.array(fc.nat(9_999), { minLength: 12, maxLength: 12 });
 
 const requestPlanArbitrary = fc.record({
   fault: fc.constantFrom(...REQUEST_FAULTS, 'shrinkPage', 'writeInFlight'),

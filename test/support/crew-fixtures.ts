@@ -6,7 +6,7 @@ import { createTestGroup } from './test-group';
 import { TestPhone } from './test-phone';
 
 /** A `TestPhone` that also tracks its location and raises local notifications. */
-export class CrewPhone extends TestPhone {
+class CrewPhone extends TestPhone {
   runtime: AppRuntime;
 
   /** Replaces the process with one that has restored nothing, as a headless start does. */

@@ -16,7 +16,7 @@ import { FakeGroupDatabase } from '../fakes/fake-group-database';
 import type { MutationAuthor } from './builders';
 
 /** Runs mutation handlers directly. By default a mutation occurs now and has seen every write. */
-export class InMemoryMember implements MutationAuthor {
+class InMemoryMember implements MutationAuthor {
   constructor(
     private readonly database: FakeGroupDatabase,
     readonly id: string,

@@ -12,7 +12,7 @@ export type ShipmentPricing = Pick<
   'qty' | 'unitPrice' | 'priceUnit' | 'grossKg' | 'tareKg'
 >;
 
-export function calculateNetTonnes(grossKg: number, tareKg: number): Big {
+function calculateNetTonnes(grossKg: number, tareKg: number): Big {
   return new Big(grossKg).minus(tareKg).div(KG_PER_TONNE);
 }
 

@@ -1,3 +1,6 @@
+export const LANGUAGES = ['en', 'tr'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
 export const ROLES = ['owner', 'manager', 'operator'] as const;
 export type Role = (typeof ROLES)[number];
 

@@ -1,9 +1,17 @@
 import type { Collection, RecordOf } from './collections';
+import type { BaseRecord } from './record-types';
 
 /** Field values that must all match. An array field matches when it contains the value. */
 export type RecordFilter<C extends Collection> = {
   [F in keyof RecordOf<C>]?: RecordOf<C>[F] extends (infer Item)[] ? Item : RecordOf<C>[F];
 };
+
+export function matchesFilter(record: BaseRecord, filter: Record<string, unknown>): boolean {
+  return Object.keys(filter).every((field) => {
+    const value: unknown = record[field as keyof BaseRecord];
+    return Array.isArray(value) ? value.includes(filter[field]) : value === filter[field];
+  });
+}
 
 /** The records of one group. Mutation handlers perform all of their I/O through it. */
 export interface RecordStore {

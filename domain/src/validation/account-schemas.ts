@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { PERMISSIONS, ROLES } from '../records/enums';
+import { LANGUAGES, PERMISSIONS, ROLES } from '../records/enums';
 import type { Group, Member } from '../records/record-types';
 import { currencySchema, idSchema, nameSchema, noteSchema, timeZoneSchema } from './field-schemas';
 
@@ -10,20 +10,13 @@ export const INVITE_CODE_LENGTH = 6;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_LIFETIME_MINUTES = 30;
 
-/** The languages of the server's mail and public pages. */
-export const SERVER_LANGUAGES = ['en', 'tr'] as const;
-export type ServerLanguage = (typeof SERVER_LANGUAGES)[number];
-
 function normalizeCode(code: string): string {
   return code.replace(/[\s-]/g, '').toUpperCase();
 }
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-export const newPasswordSchema = z
-  .string()
-  .min(LIMITS.minPasswordLength)
-  .max(LIMITS.maxPasswordLength);
-export const currentPasswordSchema = z.string().min(1).max(LIMITS.maxPasswordLength);
+const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const newPasswordSchema = z.string().min(LIMITS.minPasswordLength).max(LIMITS.maxPasswordLength);
+const currentPasswordSchema = z.string().min(1).max(LIMITS.maxPasswordLength);
 
 export const signUpSchema = z.strictObject({ email: emailSchema, password: newPasswordSchema });
 export const signInSchema = z.strictObject({ email: emailSchema, password: currentPasswordSchema });
@@ -41,7 +34,7 @@ export type ChangePasswordInput = z.output<typeof changePasswordSchema>;
 export const requestPasswordResetSchema = z.strictObject({
   email: emailSchema,
   /** The language of the mail. Defaults to the request's `Accept-Language`. */
-  language: z.enum(SERVER_LANGUAGES).optional(),
+  language: z.enum(LANGUAGES).optional(),
 });
 export type RequestPasswordResetInput = z.output<typeof requestPasswordResetSchema>;
 

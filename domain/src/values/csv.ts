@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import type { Language } from './decimal-input';
+import type { Language } from '../records/enums';
 
 export type CsvColumnType = 'text' | 'decimal' | 'date';
 

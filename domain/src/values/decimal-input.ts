@@ -1,7 +1,6 @@
 import Big from 'big.js';
 
-export const LANGUAGES = ['en', 'tr'] as const;
-export type Language = (typeof LANGUAGES)[number];
+import type { Language } from '../records/enums';
 
 export const NUMBER_SEPARATORS: Record<Language, { decimal: string; grouping: string }> = {
   en: { decimal: '.', grouping: ',' },

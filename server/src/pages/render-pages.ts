@@ -1,4 +1,4 @@
-import type { ErrorCode, ServerLanguage } from '@windrow/domain';
+import type { ErrorCode, Language } from '@windrow/domain';
 
 import { englishTexts, type PageTexts } from './texts/en';
 import { turkishTexts } from './texts/tr';
@@ -6,7 +6,7 @@ import { turkishTexts } from './texts/tr';
 export const PRIVACY_PAGE_PATH = '/privacy';
 export const DELETION_PAGE_PATH = '/account-deletion';
 
-const TEXTS: Record<ServerLanguage, PageTexts> = { en: englishTexts, tr: turkishTexts };
+const TEXTS: Record<Language, PageTexts> = { en: englishTexts, tr: turkishTexts };
 
 const STYLESHEET = `
   :root { color-scheme: light dark; font: 17px/1.5 system-ui, sans-serif; }
@@ -38,7 +38,7 @@ function renderSections(sections: PageTexts['privacy']['sections']): string {
 }
 
 // Links are relative, so that they work under a reverse proxy's path prefix.
-function renderPage(language: ServerLanguage, title: string, content: string): string {
+function renderPage(language: Language, title: string, content: string): string {
   const { privacy, deletion } = TEXTS[language];
   return `<!doctype html>
 <html lang="${language}">
@@ -63,13 +63,13 @@ function renderPage(language: ServerLanguage, title: string, content: string): s
 </html>`;
 }
 
-export function renderPrivacyPage(language: ServerLanguage): string {
+export function renderPrivacyPage(language: Language): string {
   const { title, sections } = TEXTS[language].privacy;
   return renderPage(language, title, renderSections(sections));
 }
 
 export function renderDeletionPage(
-  language: ServerLanguage,
+  language: Language,
   failure?: { errorCode: ErrorCode; email: string },
 ): string {
   const texts = TEXTS[language].deletion;
@@ -91,7 +91,7 @@ export function renderDeletionPage(
   return renderPage(language, texts.title, content);
 }
 
-export function renderAccountDeletedPage(language: ServerLanguage): string {
+export function renderAccountDeletedPage(language: Language): string {
   const { title, message } = TEXTS[language].accountDeleted;
   return renderPage(language, title, `<p>${message}</p>`);
 }

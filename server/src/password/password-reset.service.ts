@@ -5,7 +5,7 @@ import {
   RESET_CODE_LENGTH,
   RESET_CODE_LIFETIME_MINUTES,
   type ConfirmPasswordResetInput,
-  type ServerLanguage,
+  type Language,
 } from '@windrow/domain';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
@@ -44,7 +44,7 @@ export class PasswordResetService implements BeforeApplicationShutdown {
   }
 
   /** Resolves without waiting for the user lookup, so that timing does not reveal its result. */
-  async requestReset(email: string, language: ServerLanguage): Promise<void> {
+  async requestReset(email: string, language: Language): Promise<void> {
     if (!this.mail) throw new DomainError('invalid_state', 'password reset requires SMTP_URL');
     await this.attemptLimit.countAttempt(`reset-mail:${email}`);
 
@@ -64,11 +64,7 @@ export class PasswordResetService implements BeforeApplicationShutdown {
     await this.attemptLimit.clearAttempts(getPasswordAttemptKey(email));
   }
 
-  private async deliverCode(
-    mail: MailGateway,
-    email: string,
-    language: ServerLanguage,
-  ): Promise<void> {
+  private async deliverCode(mail: MailGateway, email: string, language: Language): Promise<void> {
     const { orm } = this.database;
     const [user] = await orm.select({ id: users.id }).from(users).where(eq(users.email, email));
     if (!user) return;

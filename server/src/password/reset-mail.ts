@@ -1,8 +1,8 @@
-import { RESET_CODE_LIFETIME_MINUTES, type ServerLanguage } from '@windrow/domain';
+import { RESET_CODE_LIFETIME_MINUTES, type Language } from '@windrow/domain';
 
 import type { MailMessage } from '../mail/mail-gateway';
 
-const MAIL_TEXTS: Record<ServerLanguage, Record<'subject' | 'instruction' | 'note', string>> = {
+const MAIL_TEXTS: Record<Language, Record<'subject' | 'instruction' | 'note', string>> = {
   en: {
     subject: 'Your Windrow password reset code',
     instruction: 'Enter this code in Windrow to choose a new password:',
@@ -15,7 +15,7 @@ const MAIL_TEXTS: Record<ServerLanguage, Record<'subject' | 'instruction' | 'not
   },
 };
 
-export function buildResetMail(to: string, code: string, language: ServerLanguage): MailMessage {
+export function buildResetMail(to: string, code: string, language: Language): MailMessage {
   const { subject, instruction, note } = MAIL_TEXTS[language];
   return { to, subject, text: [instruction, code, note].join('\n\n') };
 }

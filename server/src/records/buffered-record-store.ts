@@ -1,5 +1,6 @@
 import {
   COLLECTIONS,
+  matchesFilter,
   type BaseRecord,
   type Collection,
   type RecordFilter,
@@ -8,7 +9,7 @@ import {
 } from '@windrow/domain';
 
 import type { PostgresRecordStore } from './postgres-record-store';
-import { matchesFilter, RecordCache } from './record-cache';
+import { RecordCache } from './record-cache';
 
 /** Each collection follows those that it references. */
 const WRITE_ORDER = [...new Set<Collection>(['machines', ...COLLECTIONS])];

@@ -1,18 +1,11 @@
-import type { BaseRecord, Collection } from '@windrow/domain';
+import { matchesFilter, type BaseRecord, type Collection } from '@windrow/domain';
 
 import type { PostgresRecordStore } from './postgres-record-store';
 
-export type Filter = Record<string, unknown>;
+type Filter = Record<string, unknown>;
 
 /** Handlers look records up by these fields once per mutation. */
 const BATCHED_FIELDS = ['id', 'refId'];
-
-export function matchesFilter(record: BaseRecord, filter: Filter): boolean {
-  return Object.keys(filter).every((field) => {
-    const value: unknown = record[field as keyof BaseRecord];
-    return Array.isArray(value) ? value.includes(filter[field]) : value === filter[field];
-  });
-}
 
 /** Reads each record of a group at most once. It is valid while the group's rows do not change. */
 export class RecordCache {

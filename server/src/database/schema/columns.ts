@@ -1,5 +1,6 @@
 import type { BaseRecord, Instant, Polygon } from '@windrow/domain';
 import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import {
   bigint,
   customType,
@@ -73,10 +74,9 @@ export function defineReference(
   column: ExtraConfigColumn,
   target: Record<'groupId' | 'id', AnyPgColumn>,
 ): PgTableExtraConfigValue[] {
-  const columnName = column.name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
   return [
     foreignKey({
-      name: `${columnName}_fk`,
+      name: `${toSnakeCase(column.name)}_fk`,
       columns: [table.groupId, column],
       foreignColumns: [target.groupId, target.id],
     }),
