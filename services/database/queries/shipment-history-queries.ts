@@ -9,7 +9,7 @@ export type ShipmentPosting = {
   id: string;
   at: Instant;
   createdBy: string;
-  note: string | null;
+  note?: string | null;
   /** The name of the customer or stack. */
   targetName: string;
 } & ({ amount: Money } | { qtyDelta: number });
