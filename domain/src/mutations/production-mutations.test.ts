@@ -1,6 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { createJob, createStartedJob, logProduction } from '@/test/support/builders';
+import {
+  createJob,
+  createProduct,
+  createSeason,
+  createStartedJob,
+  logProduction,
+  submitWithId,
+} from '@/test/support/builders';
 import { createInMemoryGroup, expectRejection } from '@/test/support/in-memory-group';
 
 let group, owner;
@@ -31,6 +38,23 @@ describe('production mutations', () => {
 
   it.each([0, -1, 1.005, 1e9, '40'])('rejects logProduction with qty %j', async (qty) => {
     await expectRejection(logProduction(operator, jobId, qty), 'validation_failed');
+  });
+
+  it('rejects bales logged on a job that concurrently changed to a product in tonnes', async () => {
+    const { id } = await createJob(owner, { operatorIds: [operator.id] });
+    const offlineOperator = operator.createOfflineClient();
+    const silage = await createProduct(owner, { unit: 'tonne' });
+    const season = await createSeason(owner, { productId: silage.id });
+    await owner.submitMutation('updateJob', { id, seasonId: season.id });
+    await offlineOperator.submitMutation('startJob', { id });
+
+    const log = submitWithId(offlineOperator, 'logProduction', {
+      jobId: id,
+      qty: 40,
+      unit: 'bale',
+    });
+
+    await expectRejection(log, 'invalid_state');
   });
 
   it('rejects logProduction on a planned job', async () => {

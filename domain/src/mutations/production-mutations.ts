@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { hasPermission, requireAccess } from '../access/permissions';
 import { createFieldError, DomainError } from '../errors';
 import { LIMITS } from '../limits';
+import { PRODUCT_UNITS, type ProductUnit } from '../records/enums';
 import type { Job } from '../records/record-types';
 import { idInputSchema, idSchema, quantitySchema } from '../validation/field-schemas';
 import { sumQuantities } from '../values/decimals';
@@ -39,6 +40,21 @@ function requireLoggableJob(context: MutationContext, job: Job): { isLate: boole
   );
 }
 
+/** A job's product can change before an offline start arrives, which would turn bales into tonnes. */
+async function requireJobUnit(
+  context: MutationContext,
+  job: Job,
+  unit: ProductUnit,
+): Promise<void> {
+  const product = await requireRecord(context, 'products', job.productId);
+  if (product.unit === unit) return;
+  throw new DomainError(
+    'invalid_state',
+    `unit ${unit} differs from unit ${product.unit} of job ${job.id}`,
+    { unit: 'product_mismatch' },
+  );
+}
+
 async function addProducedQty(
   context: MutationContext,
   job: Job,
@@ -54,10 +70,16 @@ async function addProducedQty(
 export const productionMutations = {
   logProduction: defineMutation({
     access: JOB_WORK_ACCESS,
-    inputSchema: productionLogFieldsSchema.extend({ id: idSchema, jobId: idSchema }),
-    async handleInput(context, { id, jobId, qty, machineId = null }) {
+    inputSchema: productionLogFieldsSchema.extend({
+      id: idSchema,
+      jobId: idSchema,
+      /** The unit in which the author counted `qty`. */
+      unit: z.enum(PRODUCT_UNITS).optional(),
+    }),
+    async handleInput(context, { id, jobId, qty, unit, machineId = null }) {
       const job = await requireRecord(context, 'jobs', jobId, 'jobId');
       const { isLate } = requireLoggableJob(context, job);
+      if (unit) await requireJobUnit(context, job, unit);
       if (machineId) await requireRecord(context, 'machines', machineId, 'machineId');
       await insertRecord(context, 'productionLogs', {
         id,
