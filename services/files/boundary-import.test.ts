@@ -51,6 +51,20 @@ it('skips the registry reference of an archived parcel with another shape', asyn
   expect(plan.skipped).toMatchObject([{ errorCode: 'duplicate_archived_parcel' }]);
 });
 
+it('skips a registry reference that differs only in leading zeros', async () => {
+  const parcel = {
+    name: 'North field',
+    status: 'active',
+    geometry: buildRectangle({ widthM: 90 }),
+    registryRef: { ...registryRef, block: '0101', parcelNo: '007' },
+  };
+  const file = buildFile('a.json', [{ ...properties, geometry: buildRectangle() }]);
+
+  const plan = await buildImportPlan([file], [parcel], randomUUID);
+
+  expect(plan.skipped).toMatchObject([{ errorCode: 'duplicate_parcel' }]);
+});
+
 it('keeps the parts of one registry parcel and skips them in a second file', async () => {
   const parts = buildFeatures(2).map((part) => ({ ...part, ...properties }));
 

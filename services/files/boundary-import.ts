@@ -3,7 +3,6 @@ import {
   getShapeKey,
   LIMITS,
   measurePolygonArea,
-  normalizeSearchText,
   parseBoundaryFile,
   sanitizeName,
   type Boundary,
@@ -13,7 +12,7 @@ import {
   type SkippedBoundary,
 } from '@windrow/domain';
 
-import { formatRegistryRef, getRegistryParcelName } from '@/lib/registry-refs';
+import { getRegistryKey, getRegistryParcelName } from '@/lib/registry-refs';
 
 import type { PickedFile } from './file-service';
 
@@ -56,10 +55,6 @@ async function readPickedFile(
   }
 }
 
-function getRegistryKey({ registryRef }: Boundary): string | null {
-  return registryRef && normalizeSearchText(formatRegistryRef(registryRef));
-}
-
 /** Returns a name for each of `boundaries`. Names that repeat in the file are numbered. */
 function buildNames(boundaries: Boundary[], fileName: string): string[] {
   const countByName = new Map<string, number>();
@@ -77,7 +72,8 @@ function indexParcels(parcels: Parcel[]): Map<string | null, Duplicate> {
   const duplicateByKey = new Map<string | null, Duplicate>();
   for (const parcel of parcels) {
     const errorCode = parcel.status === 'active' ? 'duplicate_parcel' : 'duplicate_archived_parcel';
-    for (const key of [getShapeKey(parcel.geometry), getRegistryKey(parcel)]) {
+    const registryKey = parcel.registryRef && getRegistryKey(parcel.registryRef);
+    for (const key of [getShapeKey(parcel.geometry), registryKey]) {
       if (key) duplicateByKey.set(key, { errorCode, originalName: parcel.name });
     }
   }
@@ -110,7 +106,7 @@ export async function buildImportPlan(
     for (const [index, boundary] of content.boundaries.entries()) {
       const name = names[index];
       const shapeKey = getShapeKey(boundary.geometry);
-      const registryKey = getRegistryKey(boundary);
+      const registryKey = boundary.registryRef && getRegistryKey(boundary.registryRef);
       const duplicate = duplicateByKey.get(shapeKey) ?? duplicateByKey.get(registryKey);
       if (duplicate) {
         skipItem({ name, ...duplicate });

@@ -1,7 +1,6 @@
 import {
   checkPolygonShape,
   getShapeKey,
-  normalizeSearchText,
   polygonSchema,
   registryRefSchema,
   type Parcel,
@@ -10,7 +9,7 @@ import {
 } from '@windrow/domain';
 import { z } from 'zod';
 
-import { formatRegistryRef } from '@/lib/registry-refs';
+import { getRegistryKey, normalizeRegistryNumber } from '@/lib/registry-refs';
 
 import type { ApiClient } from '../api/api-client';
 
@@ -22,30 +21,15 @@ export type RegistryLookup =
   | { status: 'duplicate'; parcel: Parcel }
   | { status: 'not_found' };
 
-/** Removes whitespace and leading zeros. */
-function normalizeNumber(text: string): string {
-  return text.replace(/\s/g, '').replace(/^0+(?=\d)/, '');
-}
-
 const digitsSchema = registryRefSchema.shape.parcelNo.regex(/^\d*$/, 'invalid_value');
 
 export const registryFormSchema = registryRefSchema.extend({
   block: z
     .string()
-    .overwrite((text) => normalizeNumber(text) || NO_BLOCK)
+    .overwrite((text) => normalizeRegistryNumber(text) || NO_BLOCK)
     .pipe(digitsSchema),
-  parcelNo: z.string().overwrite(normalizeNumber).pipe(digitsSchema),
+  parcelNo: z.string().overwrite(normalizeRegistryNumber).pipe(digitsSchema),
 });
-
-function getRegistryKey({ block, parcelNo, ...locality }: RegistryRef): string {
-  return normalizeSearchText(
-    formatRegistryRef({
-      ...locality,
-      block: normalizeNumber(block),
-      parcelNo: normalizeNumber(parcelNo),
-    }),
-  );
-}
 
 /** Resolves with undefined after any failure: no match, a refusal, a timeout or no connection. */
 async function fetchBoundary(api: ApiClient, params: RegistryRef): Promise<Polygon | undefined> {
