@@ -15,17 +15,22 @@ import {
 import {
   saveShapeDraft,
   shapeDraftQuery,
+  type ShapeOrigin,
   type StoredShapeDraft,
 } from '@/services/database/queries/shape-draft-queries';
 
 import { useAppNavigation } from './use-app-navigation';
 import { useLocalQuery } from './use-local-query';
 
+export const DRAWN_ORIGIN: ShapeOrigin = { source: 'drawn', registryRef: null };
+
 export interface ShapeDraft extends ShapeState {
+  origin: ShapeOrigin;
   isDirty: boolean;
   /** True from restoring a stored draft until the first edit. */
   isRestored: boolean;
   dispatchAction(action: ShapeAction): void;
+  setOrigin(origin: ShapeOrigin): void;
   resetShape(): void;
   /** Call once the parcel is saved. */
   deleteStoredDraft(): Promise<void>;
@@ -53,6 +58,7 @@ export function useShapeDraft(storedDraft: StoredShapeDraft | null, parcel?: Par
     storedDraft?.baseShapeKey === baseShapeKey ? storedDraft.rings : baseRings,
     createShapeState,
   );
+  const [origin, setOrigin] = useState(storedDraft?.origin ?? DRAWN_ORIGIN);
   const { rings, history } = state;
   const isDirty = useMemo(
     () => JSON.stringify(rings) !== JSON.stringify(baseRings),
@@ -71,8 +77,8 @@ export function useShapeDraft(storedDraft: StoredShapeDraft | null, parcel?: Par
 
   const storeEditedDraft = useEffectEvent(storeDraft);
   useEffect(() => {
-    void storeEditedDraft(isDirty ? { rings, baseShapeKey } : null);
-  }, [isDirty, rings, baseShapeKey]);
+    void storeEditedDraft(isDirty ? { rings, origin, baseShapeKey } : null);
+  }, [isDirty, rings, origin, baseShapeKey]);
 
   useEffect(
     () =>
@@ -84,10 +90,15 @@ export function useShapeDraft(storedDraft: StoredShapeDraft | null, parcel?: Par
 
   return {
     ...state,
+    origin,
     isDirty,
     isRestored: isDirty && history.length === 0,
     dispatchAction,
-    resetShape: () => dispatchAction({ type: 'replaceRings', rings: baseRings }),
+    setOrigin,
+    resetShape() {
+      dispatchAction({ type: 'replaceRings', rings: baseRings });
+      if (origin.source === 'registry') setOrigin(DRAWN_ORIGIN);
+    },
     deleteStoredDraft: () => storeDraft(null),
   };
 }

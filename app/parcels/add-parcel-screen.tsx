@@ -1,4 +1,4 @@
-import { parcelFieldsSchema, type Parcel, type Polygon, type RegistryRef } from '@windrow/domain';
+import { parcelFieldsSchema, type Parcel, type Polygon } from '@windrow/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,26 +15,23 @@ import { useAllRecords } from '@/hooks/use-records';
 import { useRegistryForm } from '@/hooks/use-registry-form';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSetting } from '@/hooks/use-settings';
-import { useShapeDraft, useStoredShapeDraft } from '@/hooks/use-shape-draft';
+import { DRAWN_ORIGIN, useShapeDraft, useStoredShapeDraft } from '@/hooks/use-shape-draft';
 import { getRegistryParcelName } from '@/lib/registry-refs';
 import { getOpenRings } from '@/lib/shape-editing';
 import type { ParcelItem } from '@/services/database/queries/parcel-queries';
-import type { StoredShapeDraft } from '@/services/database/queries/shape-draft-queries';
+import type {
+  ShapeOrigin,
+  StoredShapeDraft,
+} from '@/services/database/queries/shape-draft-queries';
 import { ADD_PARCEL_TABS } from '@/stores/settings-store';
 
-interface BoundaryOrigin {
-  source: 'registry' | 'drawn';
-  registryRef: RegistryRef | null;
-}
-
-type Boundary = BoundaryOrigin & { geometry: Polygon };
+type Boundary = ShapeOrigin & { geometry: Polygon };
 
 type AddParcelFormProps = ScreenProps<'ParcelForm'> & {
   storedDraft: StoredShapeDraft | null;
   parcels: Parcel[];
 };
 
-const DRAWN_ORIGIN: BoundaryOrigin = { source: 'drawn', registryRef: null };
 const schema = parcelFieldsSchema.pick({ name: true, farmerId: true });
 
 /** Two steps: the boundary from either tab, then the farmer and name. */
@@ -50,7 +47,7 @@ function AddParcelForm({
   const id = useRecordId(params?.newId);
   const [tab, setTab] = useSetting('addParcelTab');
   const draft = useShapeDraft(storedDraft);
-  const [draftOrigin, setDraftOrigin] = useState(DRAWN_ORIGIN);
+  const [hasLookupFailed, setHasLookupFailed] = useState(false);
   const [boundary, setBoundary] = useState<Boundary | null>(null);
   const [defaultName, setDefaultName] = useState('');
   const { control, getValues, setValue, submission } = useSchemaForm({
@@ -66,14 +63,15 @@ function AddParcelForm({
   const registryForm = useRegistryForm({
     parcels,
     onFound(registryRef, geometry) {
-      // This reference supersedes that of an earlier failed lookup.
-      if (draftOrigin.source === 'drawn') setDraftOrigin(DRAWN_ORIGIN);
+      // This reference supersedes that of a failed lookup, unless its boundary is being drawn.
+      if (!draft.isDirty) draft.setOrigin(DRAWN_ORIGIN);
       acceptBoundary({ source: 'registry', registryRef, geometry });
     },
     onNotFound(registryRef) {
       // The draft holds the boundary of another reference.
-      if (draftOrigin.source === 'registry') draft.resetShape();
-      setDraftOrigin({ source: 'drawn', registryRef });
+      if (draft.origin.source === 'registry') draft.resetShape();
+      draft.setOrigin({ source: 'drawn', registryRef });
+      setHasLookupFailed(true);
       openTab('draw');
     },
   });
@@ -91,19 +89,20 @@ function AddParcelForm({
     const name = nextBoundary.registryRef ? getRegistryParcelName(nextBoundary.registryRef) : '';
     if (getValues('name') === defaultName) setValue('name', name);
     setDefaultName(name);
+    setHasLookupFailed(false);
     setBoundary(nextBoundary);
   }
 
   function editBoundary({ geometry, ...origin }: Boundary): void {
     if (tab === 'registry') {
       draft.dispatchAction({ type: 'replaceRings', rings: getOpenRings(geometry) });
-      setDraftOrigin(origin);
+      draft.setOrigin(origin);
     }
     openTab('draw');
   }
 
   function removeRegistryRef({ geometry }: Boundary): void {
-    setDraftOrigin(DRAWN_ORIGIN);
+    draft.setOrigin(DRAWN_ORIGIN);
     acceptBoundary({ ...DRAWN_ORIGIN, geometry });
   }
 
@@ -139,14 +138,13 @@ function AddParcelForm({
       );
     }
     if (tab === 'registry') return <RegistryTab form={registryForm} />;
-    const hasLookupFailed = draftOrigin.source === 'drawn' && draftOrigin.registryRef !== null;
     return (
       <BoundaryEditor
         neighbours={neighbours}
         mode="draw"
         draft={draft}
         warningText={hasLookupFailed ? t('parcels.registry.notFound') : undefined}
-        onComplete={(geometry) => acceptBoundary({ ...draftOrigin, geometry })}
+        onComplete={(geometry) => acceptBoundary({ ...draft.origin, geometry })}
       />
     );
   }

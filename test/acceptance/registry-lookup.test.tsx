@@ -50,7 +50,7 @@ async function saveParcel(app, expectedName) {
   await app.runSync();
 }
 
-it('check 4: shows the not-found message and opens Draw for an invalid parcel', async () => {
+it('acceptance check 4: shows the not-found message and opens Draw for an invalid parcel', async () => {
   await openRegistryTab();
 
   await submitLookup('999');
@@ -124,6 +124,33 @@ it('saves an edited registry boundary with its reference', async () => {
   expect(await owner.listRecords('parcels')).toMatchObject([
     { source: 'registry', registryRef: REGISTRY_REF, areaM2: 9343 },
   ]);
+});
+
+it('restores the registry reference of a draft after a restart', async () => {
+  const { owner, app } = await openRegistryTab();
+  await submitLookup('7');
+  await pressControls('Edit shape', 'Next');
+  await app.quitApp();
+
+  const restartedApp = await renderApp({ device: app.device });
+  await pressControls('Add parcel', 'Next');
+  await saveParcel(restartedApp, 'Okçu 12/7');
+
+  expect(await owner.listRecords('parcels')).toMatchObject([
+    { source: 'registry', registryRef: REGISTRY_REF },
+  ]);
+});
+
+it('removes the reference of a registry boundary on Start over', async () => {
+  await openRegistryTab();
+  await submitLookup('7');
+
+  await pressControls('Edit shape', 'Start over');
+  await tapMap(...TRIANGLE);
+  await pressControl('Next');
+
+  expect(await screen.findByLabelText('Parcel name')).toHaveDisplayValue('');
+  expect(screen.queryByText('Land registry')).toBeNull();
 });
 
 it.each([
