@@ -79,6 +79,8 @@ export class AppRuntime {
       this.applyLocalChanges(),
       this.services.setPeriodicTaskEnabled(session !== null),
       !session && this.notifications.dismissNotifications(),
+      // The saved tiles reveal the location of the group's parcels.
+      !session && this.services.offlineMap?.deleteTiles(),
     ]);
   }
 }

@@ -59,7 +59,7 @@ function DownloadForm({ offlineMap, parcels }: OfflineMapProps): ReactElement {
   }
 
   async function deleteTiles(): Promise<void> {
-    offlineMap.deleteTiles();
+    await offlineMap.deleteTiles();
     await plan.refetch();
     setIsConfirmingDelete(false);
   }

@@ -2,6 +2,7 @@ export interface PickedFile {
   name: string;
   /** Null when the provider does not report a size. */
   sizeBytes: number | null;
+  /** Can be called only once. */
   readBytes(): Promise<Uint8Array>;
 }
 

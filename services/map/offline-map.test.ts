@@ -78,3 +78,17 @@ it('continues past tiles that the source lacks', async () => {
   expect(await downloadAreas(offlineMap)).toBe('partial');
   expect(storage.requestedUrls).toHaveLength(40);
 });
+
+it('leaves no tile when deleteTiles is called during a download', async () => {
+  const { offlineMap, storage } = createTestOfflineMap();
+  let deletion;
+  storage.fetchTile = async () => {
+    deletion ??= offlineMap.deleteTiles();
+    return 20_000;
+  };
+
+  await downloadAreas(offlineMap);
+  await deletion;
+
+  expect(storage.getSizeBytes()).toBe(0);
+});

@@ -1,4 +1,5 @@
 import type { Bounds } from '@windrow/domain';
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { buildTileUrl, listTilesAround, type Tile, type TileSource } from './tiles';
@@ -35,6 +36,7 @@ export interface OfflineMapState {
 /** Downloads the tiles that the map shows without a network. A download outlives its screen. */
 export class OfflineMap {
   readonly store = createStore<OfflineMapState>(() => ({ progress: null, lastResult: null }));
+  private readonly mutex = new Mutex();
   private abortController: AbortController | null = null;
 
   constructor(
@@ -45,7 +47,7 @@ export class OfflineMap {
   async planDownload(areas: Bounds[]): Promise<DownloadPlan> {
     const missingTiles: Tile[] = [];
     for (const [index, tile] of listTilesAround(areas).entries()) {
-      // `hasTile` is synchronous file access, so the screen gets a turn between batches.
+      // `hasTile` is synchronous file access, so the loop yields to the event loop between batches.
       if (index % LOOKUP_BATCH_SIZE === 0) await new Promise((resolve) => setTimeout(resolve));
       if (!this.storage.hasTile(tile)) missingTiles.push(tile);
     }
@@ -58,25 +60,31 @@ export class OfflineMap {
 
   /** Reports to `store`, and does nothing while another download runs. */
   async downloadTiles(tiles: Tile[]): Promise<void> {
-    if (this.abortController) return;
+    if (this.mutex.isLocked()) return;
     this.abortController = new AbortController();
-    this.store.setState({ progress: 0, lastResult: null });
-    let lastResult: DownloadResult = 'failed';
-    try {
-      lastResult = await this.runDownload(tiles, this.abortController.signal);
-    } finally {
-      this.abortController = null;
-      this.store.setState({ progress: null, lastResult });
-    }
+    const { signal } = this.abortController;
+    await this.mutex.runExclusive(async () => {
+      this.store.setState({ progress: 0, lastResult: null });
+      let lastResult: DownloadResult = 'failed';
+      try {
+        lastResult = await this.runDownload(tiles, signal);
+      } finally {
+        this.store.setState({ progress: null, lastResult });
+      }
+    });
   }
 
   cancelDownload(): void {
     this.abortController?.abort();
   }
 
-  deleteTiles(): void {
-    this.storage.deleteTiles();
-    this.store.setState({ lastResult: null });
+  /** Cancels a running download and waits for it, so that it writes no tile afterwards. */
+  deleteTiles(): Promise<void> {
+    this.cancelDownload();
+    return this.mutex.runExclusive(() => {
+      this.storage.deleteTiles();
+      this.store.setState({ lastResult: null });
+    });
   }
 
   private async runDownload(tiles: Tile[], signal: AbortSignal): Promise<DownloadResult> {

@@ -40,6 +40,17 @@ it('picks files of any type and reads their cached copies', async () => {
   expect([...(await file.readBytes())]).toEqual([65, 66]);
 });
 
+it('deletes the cached copy of a picked file after reading it', async () => {
+  const cachedFile = createCacheFile('picked', 'AB');
+  const assets = [{ name: 'fields.kml', uri: cachedFile.uri }];
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
+  const [file] = await nativeFiles.pickFiles();
+
+  await file.readBytes();
+
+  expect(cachedFile.exists).toBe(false);
+});
+
 it('returns no files when picking is cancelled', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: true, assets: null });
 

@@ -29,6 +29,13 @@ function prepareExportFile(fileName: string): File {
   return new File(directory, fileName);
 }
 
+/** The picker's cached copy would otherwise stay on the phone after sign-out. */
+async function readAndDeleteFile(file: File): Promise<Uint8Array> {
+  const bytes = await file.bytes();
+  file.delete();
+  return bytes;
+}
+
 export const nativeFiles: FileService = {
   deleteSharedFiles,
 
@@ -42,7 +49,7 @@ export const nativeFiles: FileService = {
     return (assets ?? []).map(({ name, size, uri }) => ({
       name,
       sizeBytes: size ?? null,
-      readBytes: () => new File(uri).bytes(),
+      readBytes: () => readAndDeleteFile(new File(uri)),
     }));
   },
 
