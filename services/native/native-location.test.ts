@@ -5,6 +5,7 @@ import { LOCATION_TASK_NAME, nativeLocation } from './native-location';
 
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
+  getCurrentPositionAsync: jest.fn(async () => ({ coords: {}, timestamp: 0 })),
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
@@ -73,4 +74,13 @@ it('removes a watch that is stopped before it has started', async () => {
   await new Promise(setImmediate);
 
   expect(remove).toHaveBeenCalledTimes(1);
+});
+
+it('requests the current fix without the Android settings dialog', async () => {
+  await nativeLocation.getCurrentFix();
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
+    accuracy: Location.Accuracy.High,
+    mayShowUserSettingsDialog: false,
+  });
 });

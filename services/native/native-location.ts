@@ -7,6 +7,12 @@ import { TRACKING_INTERVAL_MS } from '../location/position-rules';
 export const LOCATION_TASK_NAME = 'windrow-location';
 
 const WATCH_INTERVAL_MS = 3_000;
+const FOREGROUND_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  // Android's network location dialog would interrupt a panic hold, and declining it rejects the
+  // request although GPS works.
+  mayShowUserSettingsDialog: false,
+};
 
 /** iOS reports an unknown measurement as a negative number. */
 function convertMeasurement(value: number | null): number | null {
@@ -50,18 +56,12 @@ export const nativeLocation: LocationProvider = {
   },
 
   getCurrentFix: async () =>
-    convertLocation(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+    convertLocation(await Location.getCurrentPositionAsync(FOREGROUND_OPTIONS)),
 
   watchFixes(listener) {
     // The watch rejects if access was just withdrawn, which the next access check reports.
     const subscription = Location.watchPositionAsync(
-      {
-        accuracy: Location.Accuracy.High,
-        timeInterval: WATCH_INTERVAL_MS,
-        distanceInterval: 0,
-        // Closing Android's dialog returns the app to the foreground, which would show it again.
-        mayShowUserSettingsDialog: false,
-      },
+      { ...FOREGROUND_OPTIONS, timeInterval: WATCH_INTERVAL_MS, distanceInterval: 0 },
       (location) => listener(convertLocation(location)),
     ).catch(() => null);
     return () => void subscription.then((watch) => watch?.remove());
