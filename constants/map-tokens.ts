@@ -21,3 +21,5 @@ export const FILL_ALPHA_HEX = '66';
 
 /** Türkiye, shown until the group has a parcel. */
 export const DEFAULT_MAP_BOUNDS: Bounds = { west: 26, south: 36, east: 45, north: 42 };
+
+export const SELECTED_STROKE_WIDTH = 5;

@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, DetailHeading, Notice, ScrollScreen } from '@/components/design-system';
+import { Column, DetailHeading, Notice, ScrollScreen } from '@/components/design-system';
 import { CoordinatesCard } from '@/components/panic/coordinates-card';
 import { EmergencyCallButton } from '@/components/panic/emergency-call-button';
+import { FindPositionButton } from '@/components/panic/find-position-button';
 import { HoldButton } from '@/components/panic/hold-button';
 import { useToast } from '@/contexts/feedback-context';
-import { useAction } from '@/hooks/use-action';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import { useOwnPosition, useOwnPositionRequest } from '@/hooks/use-own-position';
+import { useOwnPosition } from '@/hooks/use-own-position';
 import { useRaisePanic } from '@/hooks/use-panics';
 
 export function PanicScreen({ navigation }: ScreenProps<'Panic'>): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const runAction = useAction();
   const fix = useOwnPosition();
-  const requestPosition = useOwnPositionRequest();
   const raisePanic = useRaisePanic((id) => navigation.replace('PanicDetail', { id }));
   const confirmation = {
     title: t('crew.panic.confirmTitle'),
@@ -52,12 +50,7 @@ export function PanicScreen({ navigation }: ScreenProps<'Panic'>): ReactElement 
       ) : (
         <>
           <Notice tone="warning" text={t('crew.panic.noFixYet')} />
-          <Button
-            kind="tinted"
-            icon="locate"
-            label={t('crew.ownPosition.find')}
-            onPress={() => runAction(requestPosition)}
-          />
+          <FindPositionButton />
         </>
       )}
     </ScrollScreen>

@@ -3,21 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, LoadingView, MessageView, ScrollScreen } from '@/components/design-system';
 import { ImportReview } from '@/components/parcels/import-review';
-import { useAction } from '@/hooks/use-action';
 import { useBoundaryFiles } from '@/hooks/use-boundary-files';
+import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ImportPlan } from '@/services/files/boundary-import';
 
 export function ImportParcelsScreen(): ReactElement {
   const { t } = useTranslation();
-  const runAction = useAction();
+  const { isPending: isReading, runAction } = usePendingAction();
   const { pickImportPlan } = useBoundaryFiles();
   const [plan, setPlan] = useState<ImportPlan | null>(null);
-  const [isReading, setIsReading] = useState(false);
 
-  async function pickFiles(): Promise<void> {
-    setIsReading(true);
-    await runAction(async () => setPlan((await pickImportPlan()) ?? plan));
-    setIsReading(false);
+  function pickFiles(): void {
+    void runAction(async () => setPlan((await pickImportPlan()) ?? plan));
   }
 
   if (isReading) return <LoadingView />;

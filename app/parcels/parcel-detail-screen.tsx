@@ -1,4 +1,3 @@
-import { getBoundsCenter, getPolygonBounds } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import {
   ValueRow,
 } from '@/components/design-system';
 import { JobRow } from '@/components/jobs/job-row';
+import { DirectionsButton } from '@/components/map/directions-button';
 import { buildParcelPolygon } from '@/components/map/parcel-shapes';
 import { HeaderAction } from '@/components/navigation/header-action';
 import { MergeHistory } from '@/components/parcels/merge-history';
@@ -22,8 +22,8 @@ import { ArchivedBadge } from '@/components/records/archived-badge';
 import { RemoveRecordButton } from '@/components/records/remove-record-button';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
-import { useExternalApps } from '@/hooks/use-external-apps';
 import { useParcelDetail } from '@/hooks/use-parcels';
+import { getInteriorPoint } from '@/lib/interior-point';
 import { formatRegistryRef } from '@/lib/registry-refs';
 import type { ParcelDetail } from '@/services/database/queries/parcel-queries';
 
@@ -31,7 +31,6 @@ function ParcelDetailView({ parcel }: { parcel: ParcelDetail }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getLink = useLinks();
-  const { openDirections } = useExternalApps();
   const { id, farmerId, registryRef, successor } = parcel;
   const isActive = parcel.status === 'active';
   const createJob = isActive && getLink('JobForm', { parcelId: id });
@@ -61,12 +60,10 @@ function ParcelDetailView({ parcel }: { parcel: ParcelDetail }): ReactElement {
           <ValueRow label={t('parcels.registryRef')} value={formatRegistryRef(registryRef)} />
         )}
       </RowGroup>
-      <Button
+      <DirectionsButton
         size="small"
         kind="tinted"
-        icon="navigate-outline"
-        label={t('crew.panic.directions')}
-        onPress={() => openDirections(getBoundsCenter(getPolygonBounds(parcel.geometry)))}
+        destination={getInteriorPoint(parcel.geometry)}
       />
       {isActive && (
         <Row>

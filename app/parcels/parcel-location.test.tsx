@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { containsPoint } from '@windrow/domain';
 
 import { buildPolygon, createParcel } from '@/test/support/builders';
 import { renderApp } from '@/test/support/render-app';
@@ -32,15 +33,21 @@ it.each([
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
 });
 
-it('opens directions to the centre of a parcel', async () => {
+it('opens directions to a point inside an L-shaped parcel', async () => {
   const { owner } = await createTestGroup();
-  const geometry = buildPolygon([29, 41], [29.002, 41], [29.002, 41.002], [29, 41.002]);
+  const geometry = buildPolygon(
+    [29, 41],
+    [29.004, 41],
+    [29.004, 41.001],
+    [29.001, 41.001],
+    [29.001, 41.004],
+    [29, 41.004],
+  );
   await createParcel(owner, { geometry });
   const { device } = await renderApp({ user: owner });
 
   await pressControls('More', 'Parcels', /^North field/, 'Directions');
 
   const [lat, lng] = device.openedUrls[0].match(/\d+\.\d+/g).map(Number);
-  expect(lat).toBeCloseTo(41.001, 6);
-  expect(lng).toBeCloseTo(29.001, 6);
+  expect(containsPoint(geometry, { lat, lng })).toBe(true);
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FilterStrip, SearchBar } from '@/components/design-system';
 import { SelectionList } from '@/components/records/selection-list';
 import { useFormatter } from '@/contexts/session-context';
+import { useLinks } from '@/hooks/use-app-navigation';
 import { useOpenJobKeys, useOpenJobList } from '@/hooks/use-jobs';
 import { useMemberNames, useMembers } from '@/hooks/use-members';
 import type { Selection } from '@/hooks/use-selection';
@@ -13,6 +14,7 @@ import { joinDetails } from '@/lib/formatter';
 export function JobSelector({ selection }: { selection: Selection }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const getLink = useLinks();
   const getMemberName = useMemberNames();
   const [searchText, setSearchText] = useState('');
   const [operatorId, setOperatorId] = useState<string>();
@@ -41,7 +43,11 @@ export function JobSelector({ selection }: { selection: Selection }): ReactEleme
           ),
         })}
         isFiltered={searchText !== '' || operatorId !== undefined}
-        emptyState={{ icon: 'tractor', title: t('jobs.reassign.empty') }}
+        emptyState={{
+          icon: 'tractor',
+          title: t('jobs.reassign.empty'),
+          action: { label: t('jobs.plan.title'), onPress: getLink('PlanJobs') },
+        }}
       />
     </>
   );

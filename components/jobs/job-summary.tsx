@@ -15,7 +15,7 @@ export function JobSummary({ job }: { job: JobDetail }): ReactElement {
   return (
     <RowGroup>
       <ValueRow
-        label={t('fields.parcelId')}
+        label={t('jobs.parcelArea')}
         value={formatter.formatArea(job.areaM2)}
         onPress={getLink('ParcelDetail', { id: job.parcelId })}
       />

@@ -1,5 +1,5 @@
 import { productionLogFieldsSchema, sumQuantities, type Member } from '@windrow/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,13 @@ function getDefaultMachineId({ machineIds }: JobDetail, { machineId }: Member): 
 }
 
 /** Controls for logging production, sized for gloves. */
-export function ProductionLogger({ job }: { job: JobDetail }): ReactElement {
+export function ProductionLogger({
+  job,
+  onQtyChange,
+}: {
+  job: JobDetail;
+  onQtyChange(qty: number): void;
+}): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { generateId } = useServices();
@@ -28,17 +34,26 @@ export function ProductionLogger({ job }: { job: JobDetail }): ReactElement {
   const queue = useMutationQueue();
   const showToast = useToast();
   const { unit } = job.product;
+  const defaultMachineId = getDefaultMachineId(job, member);
+  const hasMachineChoice = job.machines.length > 1;
   const { control, reset, setValue, submission } = useSchemaForm({
     schema: productionLogFieldsSchema,
-    defaultValues: { machineId: getDefaultMachineId(job, member) },
+    defaultValues: { machineId: defaultMachineId },
     async onSubmit(values) {
-      await queue.submitMutation('logProduction', { id: generateId(), jobId: job.id, ...values });
+      await queue.submitMutation('logProduction', {
+        ...values,
+        id: generateId(),
+        jobId: job.id,
+        // The job's machine can change after the form has read its default value.
+        machineId: hasMachineChoice ? values.machineId : defaultMachineId,
+      });
       showToast(t('jobs.logged', { qty: formatter.formatQuantity(values.qty, unit) }));
       reset({ machineId: values.machineId });
     },
   });
   const qty = useWatch({ control }).qty || 0;
   useDiscardWarning(qty > 0);
+  useEffect(() => onQtyChange(qty), [onQtyChange, qty]);
 
   return (
     <>
@@ -63,7 +78,7 @@ export function ProductionLogger({ job }: { job: JobDetail }): ReactElement {
           />
         ))}
       </Row>
-      {job.machines.length > 1 && (
+      {hasMachineChoice && (
         <ChoiceField
           control={control}
           name="machineId"

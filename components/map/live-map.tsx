@@ -10,7 +10,7 @@ import type { MapProps } from '@/services/map/map-component';
 import { selectLiveMarkers } from '@/services/map/shape-selection';
 
 import { FieldMap } from './field-map';
-import { useFixMarkers } from './use-own-position-markers';
+import { useFixMarkers } from './use-fix-markers';
 
 interface LiveMapProps extends MapProps {
   viewport: Bounds;

@@ -13,9 +13,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RoundButton, Row } from '@/components/design-system';
 import { PanicButton } from '@/components/panic/panic-button';
 import { SPACING } from '@/constants/design-tokens';
-import { MAP_COLORS } from '@/constants/map-tokens';
-import { useAction } from '@/hooks/use-action';
-import { useOwnPositionRequest } from '@/hooks/use-own-position';
+import { MAP_COLORS, SELECTED_STROKE_WIDTH } from '@/constants/map-tokens';
 import { getInteriorPoint } from '@/lib/interior-point';
 import { getViewportForPolygons, getViewportForVertices } from '@/lib/map-bounds';
 import type { MapParcel } from '@/services/database/queries/parcel-queries';
@@ -27,45 +25,16 @@ import { LiveMap } from './live-map';
 import { MapHeader } from './map-header';
 import { buildParcelMarker } from './parcel-markers';
 import { buildParcelPolygon } from './parcel-shapes';
-import { getViewportAroundPoint } from './point-viewport';
+import { RecenterButton } from './recenter-button';
 import { useSettledViewport } from './use-settled-viewport';
 
-const HIGHLIGHT_STROKE = { strokeColor: MAP_COLORS.draft, strokeWidth: 5 };
+const HIGHLIGHT_STROKE = { strokeColor: MAP_COLORS.draft, strokeWidth: SELECTED_STROKE_WIDTH };
 
 interface ParcelMapProps {
   mapRef: RefObject<MapController | null>;
   parcels: MapParcel[];
   highlightedId: string | undefined;
   onOpenParcel(parcel: Parcel): void;
-}
-
-function RecenterButton({
-  ownFix,
-  onLocate,
-}: {
-  ownFix: LatLng | null;
-  onLocate(position: LatLng): void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const runAction = useAction();
-  const requestPosition = useOwnPositionRequest();
-  const [isLocating, setIsLocating] = useState(false);
-
-  async function locateDevice(): Promise<void> {
-    setIsLocating(true);
-    const fix = await requestPosition().finally(() => setIsLocating(false));
-    if (fix) onLocate(fix);
-  }
-
-  return (
-    <RoundButton
-      kind="floating"
-      icon="locate"
-      label={t('map.showOwnPosition')}
-      isDisabled={isLocating}
-      onPress={() => (ownFix ? onLocate(ownFix) : runAction(locateDevice))}
-    />
-  );
 }
 
 /** The group's parcels on a `LiveMap`, with the floating controls of the Map screen. */
@@ -135,10 +104,7 @@ export function ParcelMap({
                 label={t('map.showAllParcels')}
                 onPress={hasParcels ? showAllParcels : undefined}
               />
-              <RecenterButton
-                ownFix={ownFix}
-                onLocate={(point) => mapRef.current?.showBounds(getViewportAroundPoint(point))}
-              />
+              <RecenterButton ownFix={ownFix} mapRef={mapRef} />
             </Row>
           </Row>
         </>

@@ -7,27 +7,19 @@ import {
   BottomSheet,
   Icon,
   RecordList,
-  RecordRow,
   TextBox,
   Touchable,
   Typography,
 } from '@/components/design-system';
-import { JobStateBadge } from '@/components/jobs/job-row';
+import { ParcelRow } from '@/components/parcels/parcel-row';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
-import { useFormatter } from '@/contexts/session-context';
 import { createStyleHook } from '@/contexts/theme-context';
 import { useParcelList } from '@/hooks/use-parcels';
-import { getRegistryParcelName } from '@/lib/registry-refs';
 import type { MapFilter } from '@/stores/map-filter-store';
 
 interface ParcelSearchProps {
   jobFilter: MapFilter;
   onSelect(parcel: Parcel): void;
-}
-
-function getRegistryDetail({ name, registryRef }: Parcel): string | null {
-  const registryName = registryRef && getRegistryParcelName(registryRef);
-  return registryName === name ? null : registryName;
 }
 
 export function ParcelResults({
@@ -37,26 +29,13 @@ export function ParcelResults({
   onSelect,
 }: ParcelSearchProps & { searchText: string; header?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   return (
     <RecordList
       list={useParcelList({ searchText, status: 'active', jobFilter })}
       header={header}
       isFiltered={searchText !== ''}
       emptyState={{ icon: 'vector-polygon', title: t('map.emptyList') }}
-      renderItem={(parcel) => (
-        <RecordRow
-          icon="location-outline"
-          title={parcel.name}
-          details={[
-            parcel.farmerName,
-            getRegistryDetail(parcel),
-            formatter.formatArea(parcel.areaM2),
-          ]}
-          trailing={parcel.jobState !== 'none' && <JobStateBadge state={parcel.jobState} />}
-          onPress={() => onSelect(parcel)}
-        />
-      )}
+      renderItem={(parcel) => <ParcelRow parcel={parcel} onPress={() => onSelect(parcel)} />}
     />
   );
 }

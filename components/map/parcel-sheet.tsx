@@ -2,13 +2,14 @@ import type { Parcel } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, Section } from '@/components/design-system';
+import { BottomSheet, Section } from '@/components/design-system';
 import { JobRow } from '@/components/jobs/job-row';
 import { useFormatter, useMembership } from '@/contexts/session-context';
-import { useExternalApps } from '@/hooks/use-external-apps';
 import { useParcelDetail } from '@/hooks/use-parcels';
 import { joinDetails } from '@/lib/formatter';
 import { getInteriorPoint } from '@/lib/interior-point';
+
+import { DirectionsButton } from './directions-button';
 
 /** What a member who may not open Parcel Detail sees after tapping a parcel. */
 export function ParcelSheet({
@@ -21,21 +22,13 @@ export function ParcelSheet({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { member } = useMembership();
-  const { openDirections } = useExternalApps();
   const detail = useParcelDetail(parcel.id).data;
   const ownJobs = detail?.jobs.filter(({ operatorIds }) => operatorIds.includes(member.id));
   return (
     <BottomSheet
       title={parcel.name}
       subtitle={joinDetails(detail?.farmerName, formatter.formatArea(parcel.areaM2))}
-      footer={
-        <Button
-          size="large"
-          icon="navigate"
-          label={t('map.directions')}
-          onPress={() => openDirections(getInteriorPoint(parcel.geometry))}
-        />
-      }
+      footer={<DirectionsButton size="large" destination={getInteriorPoint(parcel.geometry)} />}
       onClose={onClose}
     >
       <Section title={t('map.ownJobs')} emptyText={t('map.noOwnJobs')}>

@@ -56,6 +56,14 @@ export function ParcelSummary({
           onPress={getLink('Seasons')}
         />
       )}
+      {!needsSeason && parcels.length === 0 && (
+        <Button
+          kind="tinted"
+          icon="download-outline"
+          label={t('parcels.import.title')}
+          onPress={getLink('ImportParcels')}
+        />
+      )}
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Touchable, Typography } from '@/components/design-system';
 import { RADII, SHADOWS, SPACING } from '@/constants/design-tokens';
+import { useRuntime } from '@/contexts/services-context';
 import { useTheme } from '@/contexts/theme-context';
 import { useHoldGesture } from '@/hooks/use-hold-gesture';
 
@@ -25,6 +26,7 @@ interface HoldButtonProps {
   onActivate(): void;
 }
 
+/** The SOS control. It acquires a fix during the hold, because a panic does not wait for one. */
 export function HoldButton({
   size,
   label,
@@ -34,6 +36,7 @@ export function HoldButton({
 }: HoldButtonProps): ReactElement {
   const { t } = useTranslation();
   const { solid, onSolid } = useTheme().tones.danger;
+  const { deviceLocation } = useRuntime();
   const isComplete = useRef(false);
   const { elapsedMs, startHold, cancelHold } = useHoldGesture(HOLD_DURATION_MS, () => {
     isComplete.current = true;
@@ -65,6 +68,7 @@ export function HoldButton({
         onPressIn={() => {
           isComplete.current = false;
           startHold();
+          deviceLocation.prefetchFix();
         }}
         onPressOut={cancelHold}
         onPress={() => {

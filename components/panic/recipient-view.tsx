@@ -9,6 +9,7 @@ import {
   ScrollScreen,
   StatusBadge,
 } from '@/components/design-system';
+import { DirectionsButton } from '@/components/map/directions-button';
 import { FieldMap } from '@/components/map/field-map';
 import { getViewportAroundPoint } from '@/components/map/point-viewport';
 import { RADII } from '@/constants/design-tokens';
@@ -31,7 +32,7 @@ export function RecipientView({ panic }: { panic: PanicItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const formatEventTime = useEventTimeFormat();
-  const { callNumber, openDirections } = useExternalApps();
+  const { callNumber } = useExternalApps();
   const buildMarker = usePanicMarkerBuilder();
   const name = useMemberNames()(panic.memberId);
   const phone = useRecord('members', panic.memberId).data?.phone;
@@ -57,14 +58,7 @@ export function RecipientView({ panic }: { panic: PanicItem }): ReactElement {
           ) : (
             <EmergencyCallButton />
           )}
-          {coordinate && (
-            <Button
-              kind="outline"
-              icon="navigate-outline"
-              label={t('crew.panic.directions')}
-              onPress={() => openDirections(coordinate)}
-            />
-          )}
+          {coordinate && <DirectionsButton kind="outline" destination={coordinate} />}
         </>
       }
     >

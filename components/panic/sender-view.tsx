@@ -9,26 +9,43 @@ import {
   StatusBadge,
 } from '@/components/design-system';
 import { useFormatter, useMembership } from '@/contexts/session-context';
-import { useAction } from '@/hooks/use-action';
 import { useExternalApps } from '@/hooks/use-external-apps';
+import { useLocationSharing } from '@/hooks/use-location-sharing';
 import { useMembers } from '@/hooks/use-members';
-import { useOwnPosition, useOwnPositionRequest } from '@/hooks/use-own-position';
+import { useOwnPosition } from '@/hooks/use-own-position';
 import { formatCoordinates } from '@/lib/coordinates';
 import type { PanicItem } from '@/services/database/queries/panic-queries';
 
 import { CoordinatesCard } from './coordinates-card';
 import { EmergencyCallButton } from './emergency-call-button';
+import { FindPositionButton } from './find-position-button';
 import { PanicResponse, ResolvePanicButton } from './panic-response';
 
 const STATUS_TONES = { notSent: 'warning', sent: 'info', resolved: 'success' } as const;
+
+/** Offers location sharing, because `RecipientView` falls back to the sender's shared position. */
+function MissingPositionNotice(): ReactElement {
+  const { t } = useTranslation();
+  const { isOn, setSharing } = useLocationSharing();
+  return (
+    <>
+      <Notice tone="warning" text={t('crew.panic.ownWithoutPosition')} />
+      {!isOn && (
+        <Button
+          icon="navigate-circle-outline"
+          label={t('crew.panic.sharePosition')}
+          onPress={() => setSharing(true)}
+        />
+      )}
+    </>
+  );
+}
 
 export function SenderView({ panic }: { panic: PanicItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { member } = useMembership();
   const { composeSms } = useExternalApps();
-  const runAction = useAction();
-  const requestPosition = useOwnPositionRequest();
   const owner = useMembers().find(
     ({ id, role, status }) => role === 'owner' && status === 'active' && id !== member.id,
   );
@@ -78,17 +95,8 @@ export function SenderView({ panic }: { panic: PanicItem }): ReactElement {
           accuracyM={(fix ?? panic).accuracyM}
         />
       )}
-      {!panic.coordinate && !panic.resolvedAt && (
-        <Notice tone="warning" text={t('crew.panic.ownWithoutPosition')} />
-      )}
-      {!coordinate && !panic.resolvedAt && (
-        <Button
-          kind="tinted"
-          icon="locate"
-          label={t('crew.ownPosition.find')}
-          onPress={() => runAction(requestPosition)}
-        />
-      )}
+      {!panic.coordinate && !panic.resolvedAt && <MissingPositionNotice />}
+      {!coordinate && !panic.resolvedAt && <FindPositionButton />}
       <PanicResponse panic={panic} />
       <ResolvePanicButton panic={panic} />
     </ScrollScreen>

@@ -35,7 +35,6 @@ export function usePanicMarkers(): MapMarker[] {
     panic.coordinate
       ? {
           ...buildMarker(panic, panic.coordinate),
-          zIndex: 1,
           onPress: getLink('PanicDetail', { id: panic.id }),
         }
       : [],

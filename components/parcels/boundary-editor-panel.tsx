@@ -95,7 +95,6 @@ export function BoundaryEditorPanel({
           />
           <Button
             isFlexible
-
             label={submitLabel}
             isDisabled={!polygon || !draft.isDirty}
             onPress={() => polygon && onComplete(polygon)}

@@ -7,10 +7,11 @@ import { Button, Column, Icon, Notice, RoundButton } from '@/components/design-s
 import { FieldMap } from '@/components/map/field-map';
 import { buildMapPolygon, buildParcelPolygon, cullShapes } from '@/components/map/parcel-shapes';
 import { getViewportAroundPoint } from '@/components/map/point-viewport';
-import { useOwnPositionMarkers } from '@/components/map/use-own-position-markers';
+import { RecenterButton } from '@/components/map/recenter-button';
+import { useFixMarkers } from '@/components/map/use-fix-markers';
 import { HeaderAction } from '@/components/navigation/header-action';
 import { MAP_COLORS } from '@/constants/map-tokens';
-import { useOwnPositionRequest } from '@/hooks/use-own-position';
+import { useOwnPosition } from '@/hooks/use-own-position';
 import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ShapeDraft } from '@/hooks/use-shape-draft';
 import { useVertexFixRequest } from '@/hooks/use-vertex-fix';
@@ -42,8 +43,8 @@ export function BoundaryEditor({
 }: BoundaryEditorProps): ReactElement {
   const { t } = useTranslation();
   const mapRef = useRef<MapController>(null);
-  const ownPositionMarkers = useOwnPositionMarkers();
-  const requestPosition = useOwnPositionRequest();
+  const ownFix = useOwnPosition();
+  const ownPositionMarkers = useFixMarkers(ownFix);
   const requestVertexFix = useVertexFixRequest();
   const { isPending: isLocating, runAction } = usePendingAction();
   const { rings, selection, history, dispatchAction } = draft;
@@ -72,11 +73,6 @@ export function BoundaryEditor({
       type: selection ? 'moveSelection' : additionType,
       vertex: snapVertex([lng, lat], snapTargets, viewport),
     });
-  }
-
-  async function showOwnPosition(): Promise<void> {
-    const fix = await requestPosition();
-    if (fix) mapRef.current?.showBounds(getViewportAroundPoint(fix));
   }
 
   async function placeVertexAtOwnPosition(): Promise<void> {
@@ -128,13 +124,7 @@ export function BoundaryEditor({
             isDisabled={history.length === 0}
             onPress={() => dispatchAction({ type: 'undoEdit' })}
           />
-          <RoundButton
-            kind="floating"
-            icon="locate"
-            label={t('crew.ownPosition.find')}
-            isDisabled={isLocating}
-            onPress={() => runAction(showOwnPosition)}
-          />
+          <RecenterButton mapRef={mapRef} ownFix={ownFix} />
         </Column>
         <Column gap="sm" style={styles.bottomOverlay}>
           <Column gap="sm" style={styles.notices}>

@@ -1,4 +1,4 @@
-import { containsPoint, type LatLng } from '@windrow/domain';
+import type { LatLng } from '@windrow/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,16 +7,16 @@ import { CulledMap } from '@/components/map/culled-map';
 import { buildMapPolygon } from '@/components/map/parcel-shapes';
 import { SelectionList } from '@/components/records/selection-list';
 import { SPACING } from '@/constants/design-tokens';
-import { MAP_COLORS, PARCEL_COLORS } from '@/constants/map-tokens';
+import { MAP_COLORS, PARCEL_COLORS, SELECTED_STROKE_WIDTH } from '@/constants/map-tokens';
 import { useFormatter } from '@/contexts/session-context';
 import { createStyleHook } from '@/contexts/theme-context';
+import { useLinks } from '@/hooks/use-app-navigation';
 import { useParcelKeys, useParcelList } from '@/hooks/use-parcels';
 import type { Selection } from '@/hooks/use-selection';
 import { joinDetails } from '@/lib/formatter';
 import { getViewportForPolygons } from '@/lib/map-bounds';
 import type { ParcelFilter, ParcelItem } from '@/services/database/queries/parcel-queries';
-
-const SELECTED_STROKE_WIDTH = 5;
+import { findParcelAt } from '@/services/map/parcel-lookup';
 
 interface ParcelSelectorProps {
   /** All active parcels. */
@@ -52,7 +52,7 @@ function SelectorMap({
   );
 
   function toggleParcelAt(point: LatLng): void {
-    const parcel = parcels.find(({ geometry }) => containsPoint(geometry, point));
+    const parcel = findParcelAt(parcels, point);
     if (parcel) toggleId(parcel.id);
   }
 
@@ -63,6 +63,7 @@ function SelectorList({ farmerId, selection }: ParcelSelectorProps): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
+  const getLink = useLinks();
   const [searchText, setSearchText] = useState('');
   const filter: ParcelFilter = { searchText, farmerId, status: 'active' };
   return (
@@ -80,7 +81,11 @@ function SelectorList({ farmerId, selection }: ParcelSelectorProps): ReactElemen
           detail: joinDetails(farmerName, formatter.formatArea(areaM2)),
         })}
         isFiltered={searchText !== ''}
-        emptyState={{ icon: 'vector-polygon', title: t('records.empty.parcels') }}
+        emptyState={{
+          icon: 'vector-polygon',
+          title: t('records.empty.parcels'),
+          action: { label: t('records.add.parcels'), onPress: getLink('ParcelForm') },
+        }}
       />
     </>
   );

@@ -95,12 +95,12 @@ export const crew = {
     textAnyone: 'Send a text',
     sms: 'SOS! {{name}} needs help.',
     smsWithPosition: 'SOS! {{name}} needs help. Position: {{coordinates}}',
-    directions: 'Directions',
     positionAt: 'Position at {{time}}',
     accuracy: 'within {{metres}} m',
     noPhone: 'No phone number saved',
     withoutPosition: 'This alert has no position.',
     ownWithoutPosition: 'Your alert has no position. Call or text to say where you are.',
+    sharePosition: 'Show the crew where I am',
   },
   notifications: {
     title: 'Notifications',

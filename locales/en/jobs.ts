@@ -8,6 +8,7 @@ export const jobs = {
   create: 'Create job',
   edit: 'Edit job',
   assign: 'Assign',
+  parcelArea: 'Parcel area',
   operators: 'Operators',
   unassigned: 'Not assigned',
   startedAt: 'Started',
@@ -26,6 +27,7 @@ export const jobs = {
     title: 'Finish with {{qty}}?',
     message: 'Nothing more can be logged afterwards.',
     confirm: 'Yes, finish',
+    unlogged: 'You have not logged {{qty}} yet. Log or clear that number first.',
   },
   cancel: {
     action: 'Cancel job',

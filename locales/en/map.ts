@@ -16,6 +16,7 @@ export const map = {
   emptyList: 'Parcels will be listed here',
   directions: 'Directions',
   directionsTo: 'Directions: {{label}}',
+  assignedJob: 'Your job: {{name}}',
   current: {
     title: 'You are in {{name}}',
     logProduction: 'Log production',

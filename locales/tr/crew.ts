@@ -96,12 +96,12 @@ export const crew: typeof en.crew = {
     textAnyone: 'SMS gönder',
     sms: 'ACIL! {{name}} yardim istiyor.',
     smsWithPosition: 'ACIL! {{name}} yardim istiyor. Konum: {{coordinates}}',
-    directions: 'Yol tarifi',
     positionAt: 'Konum ({{time}})',
     accuracy: '±{{metres}} m',
     noPhone: 'Kayıtlı telefon yok',
     withoutPosition: 'Bu çağrıda konum bilgisi yok.',
     ownWithoutPosition: 'Çağrınızda konum yok. Yerinizi arayarak veya SMS ile bildirin.',
+    sharePosition: 'Yerimi ekibe göster',
   },
   notifications: {
     title: 'Bildirimler',

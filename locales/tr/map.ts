@@ -18,6 +18,7 @@ export const map: typeof en.map = {
   emptyList: 'Parseller burada listelenecek',
   directions: 'Yol tarifi',
   directionsTo: 'Yol tarifi: {{label}}',
+  assignedJob: 'İşiniz: {{name}}',
   current: {
     title: '{{name}} parselindesiniz',
     logProduction: 'Üretim gir',

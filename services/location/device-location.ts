@@ -41,6 +41,11 @@ export class DeviceLocation {
     return this.getRecentFix();
   }
 
+  /** Starts acquiring a fix for a later `getRecentFix`. It never prompts for permission. */
+  prefetchFix(): void {
+    if (canReadLocation(this.store.getState().access)) void this.requestFix();
+  }
+
   /** Never waits for GPS and never rejects. An old fix is omitted, because it would misdirect help. */
   async getRecentFix(): Promise<LocationFix | null> {
     const { location, clock } = this.services;

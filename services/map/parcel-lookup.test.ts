@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { buildRectangle } from '@/test/support/builders';
 
-import { findCurrentParcel, findParcelAt, selectShortcutJob } from './parcel-lookup';
+import { findCurrentParcel, findParcelAt, selectNextJob, selectShortcutJob } from './parcel-lookup';
 
 const PARCEL = { geometry: buildRectangle(), areaM2: 10_000 };
 const POINT = { lat: 41.0001, lng: 29.0001 };
@@ -36,4 +36,12 @@ it.each([
   ['no finished job', [{ ...PLANNED_JOB, state: 'done' }], undefined],
 ])('selects %s', (_, jobs, expectedJob) => {
   expect(selectShortcutJob(jobs, OPERATOR)).toBe(expectedJob);
+});
+
+it.each([
+  ['the first of two planned jobs', [PLANNED_JOB, { ...PLANNED_JOB }], PLANNED_JOB],
+  ['undefined for two started jobs', [STARTED_JOB, { ...STARTED_JOB }], undefined],
+  ['undefined for a finished job', [{ ...PLANNED_JOB, state: 'done' }], undefined],
+])('selectNextJob returns %s', (_, jobs, expectedJob) => {
+  expect(selectNextJob(jobs)).toBe(expectedJob);
 });

@@ -41,3 +41,9 @@ export function selectShortcutJob(jobs: Job[], member: Member): Job | undefined 
   const candidates = startedJobs.length > 0 ? startedJobs : openJobs;
   return candidates.length === 1 ? candidates[0] : undefined;
 }
+
+/** Returns the first open job, unless several are started and it could be the wrong one to log on. */
+export function selectNextJob<Item extends Job>(orderedJobs: Item[]): Item | undefined {
+  const startedJobs = orderedJobs.filter(({ state }) => state === 'in_progress');
+  return startedJobs.length > 1 ? undefined : orderedJobs.find(isJobOpen);
+}

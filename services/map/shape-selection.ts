@@ -37,15 +37,15 @@ export interface ShapeSelection<Parcel> {
   clusters: ParcelCluster<Parcel>[];
 }
 
-type PlacedCluster<Parcel> = WorldPoint & { parcels: Parcel[] };
+type ProjectedCluster<Parcel> = WorldPoint & { parcels: Parcel[] };
 
 /** Adds each parcel to a cluster that is closer than `spacing` on both axes, or starts a new one. */
 function clusterParcels<Parcel extends Shape>(
   parcels: Parcel[],
   spacing: number,
-): PlacedCluster<Parcel>[] {
+): ProjectedCluster<Parcel>[] {
   // A grid cell is `spacing` wide, so it holds at most one cluster.
-  const clusterByCell = new Map<number, PlacedCluster<Parcel>>();
+  const clusterByCell = new Map<number, ProjectedCluster<Parcel>>();
   const columnCount = Math.ceil(1 / spacing) + 2;
   const neighbourOffsets = [0, -columnCount, columnCount].flatMap((row) => [row, row - 1, row + 1]);
   for (const parcel of parcels) {

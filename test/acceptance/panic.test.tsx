@@ -2,7 +2,12 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { Platform } from 'react-native';
 
 import { createJob } from '../support/builders';
-import { createCrew, createCrewPhone, createPanic } from '../support/crew-fixtures';
+import {
+  createCrew,
+  createCrewPhone,
+  createPanic,
+  createSharingCrew,
+} from '../support/crew-fixtures';
 import { renderApp } from '../support/render-app';
 import { pressControl, pressControls } from '../support/screen-actions';
 import { TestDevice } from '../support/test-device';
@@ -10,6 +15,18 @@ import { TestDevice } from '../support/test-device';
 async function holdPanicButton(duration: number) {
   await userEvent.longPress(await screen.findByRole('button', { name: 'Panic button' }), {
     duration,
+  });
+}
+
+/** The device answers a request for a fix, and has no last known one. */
+function stubCurrentFix(device: TestDevice) {
+  device.location.getCurrentFix = async () => ({
+    lat: 37.601,
+    lng: 32.813,
+    heading: null,
+    speed: null,
+    accuracyM: 5,
+    at: new Date().toISOString(),
   });
 }
 
@@ -99,26 +116,57 @@ it('shows the sender who has seen the panic', async () => {
   expect(await screen.findByText('Olivia Owner')).toBeOnTheScreen();
 });
 
-it('opens the record of the notification that launched the app and marks it read', async () => {
+it('raises a panic from Job Detail with a fix acquired during the hold', async () => {
   const { owner, operator } = await createCrew();
   await createJob(owner, { operatorIds: [operator.member.id] });
-  const [{ id }] = await operator.listRecords('notifications');
   const device = new TestDevice();
-  device.notifier.tapNotification(id);
-
+  device.location.access = 'precise';
+  stubCurrentFix(device);
   const app = await renderApp({ user: operator, device });
+  await pressControl(/Your job: North field/);
   await screen.findByText('Start job');
+
+  await holdPanicButton(3_500);
+  await screen.findByText('Call 112');
   await app.runSync();
 
-  expect((await operator.getRecord('notifications', id)).readAt).not.toBeNull();
+  expect(await owner.listRecords('panicEvents')).toMatchObject([{ lat: 37.601, lng: 32.813 }]);
 });
 
-it('counts unread notifications and marks all of them read', async () => {
-  const { owner } = await createCrew();
+it('shows the coordinates after Find my position and the permission prompt', async () => {
+  const { device } = await renderApp({ user: (await createCrew()).operator });
+  stubCurrentFix(device);
+
+  await pressControls('Panic button', 'Find my position', 'Continue');
+
+  expect(await screen.findByText('37.601000, 32.813000')).toBeOnTheScreen();
+});
+
+it('shows an error when Find my position gets no fix', async () => {
+  await renderApp({ user: (await createCrew()).operator });
+
+  await pressControls('Panic button', 'Find my position', 'Continue');
+
+  expect(await screen.findByText(/Your position could not be found/)).toBeOnTheScreen();
+});
+
+it('starts location sharing from a panic without coordinates', async () => {
+  const { operator } = await createCrew();
+  await createPanic(operator);
+  const { device } = await renderApp({ user: operator });
+
+  await pressControls(/You asked for help/, 'Show the crew where I am', 'Continue');
+
+  await waitFor(() => expect(device.location.isTracking).toBe(true));
+});
+
+it("shows a recipient the sender's shared position for a panic without coordinates", async () => {
+  const { owner, operator, phone } = await createSharingCrew();
+  await createPanic(operator);
+  await phone.emitNextFix({ lat: 37.601, lng: 32.813 });
   await renderApp({ user: owner });
 
-  await pressControls('Notifications: 1 unread', 'Mark all read');
+  await pressControl(/Okan Operator needs help/);
 
-  await screen.findByText('Okan Operator joined the group');
-  await waitFor(() => expect(screen.queryByText('New')).toBeNull());
+  expect(await screen.findByText('37.601000, 32.813000')).toBeOnTheScreen();
 });

@@ -28,7 +28,7 @@ async function createNeighbours(eastOverrides = {}) {
   return { owner, farmerId, west, east };
 }
 
-it('check 5: merges 4,000 and 6,000 m² offline into 10,000 m² and archives both sources', async () => {
+it('acceptance check 5: merges 4,000 and 6,000 m² offline into 10,000 m² and archives both sources', async () => {
   const { owner } = await createNeighbours();
   const app = await renderApp({ user: owner });
   await app.setConnected(false);

@@ -78,6 +78,34 @@ it.each([
   expect(await owner.getRecord('jobs', job.id)).toMatchObject({ state });
 });
 
+it('blocks Finish job while an entered qty is not logged', async () => {
+  const { owner } = await createTestGroup();
+  await createStartedJob(owner);
+  await openJob(owner);
+
+  await pressControls('+10', 'Finish job');
+
+  expect(await screen.findByText(/You have not logged 10 bales yet/)).toBeOnTheScreen();
+  expect(screen.queryByText('Yes, finish')).toBeNull();
+});
+
+it('logs on the machine that was assigned while Job Detail was open', async () => {
+  const { owner } = await createTestGroup();
+  const job = await createStartedJob(owner);
+  const app = await openJob(owner);
+  await pressControl('+10');
+  const machine = await createMachine(owner);
+  await owner.submitMutation('updateJob', { id: job.id, machineIds: [machine.id] });
+  await app.runSync();
+  await screen.findByText('Baler 1');
+
+  await pressControl('Log 10 bales');
+  await screen.findByLabelText('Produced 10 bales');
+  await app.runSync();
+
+  expect(await owner.listRecords('productionLogs')).toMatchObject([{ machineId: machine.id }]);
+});
+
 it('creates a missing season from the job form and keeps the chosen parcel', async () => {
   const { owner } = await createTestGroup();
   const parcel = await createParcel(owner);

@@ -71,6 +71,28 @@ it('logs bales in 3 taps from the current parcel and reads no geometry list agai
   expect(reads.flatMap(({ mock }) => mock.calls)).toHaveLength(0);
 });
 
+it('logs bales on the earliest planned job in 4 taps, offline and without a fix', async () => {
+  const { owner, operator } = await createCrew();
+  const operatorIds = [operator.member.id];
+  const job = await createJob(owner, { operatorIds, plannedDate: '2027-06-01' });
+  const season = await owner.getRecord('seasons', job.seasonId);
+  await createJob(owner, {
+    operatorIds,
+    season,
+    parcelId: job.parcelId,
+    plannedDate: '2027-06-09',
+  });
+  const app = await renderApp({ user: operator });
+  await app.setConnected(false);
+
+  await pressControls(/Your job: North field/, 'Start job', '+10', 'Log 10 bales');
+  await screen.findByLabelText('Produced 10 bales');
+  await app.setConnected(true);
+  await app.runSync();
+
+  expect(await owner.getRecord('jobs', job.id)).toMatchObject({ producedQty: 10 });
+});
+
 it('renders no parcel shape when the phone leaves the parcel', async () => {
   const { operator } = await createWorkingCrew();
   const { device } = await renderAppInParcel(operator);
@@ -172,7 +194,7 @@ it('shows parcels, crew and panic without a MapComponent', async () => {
 
   await renderApp({ user: operator, serviceOverrides: { MapComponent: null } });
 
-  for (const name of [/North field/, /Olivia Owner/, /^Panic/]) {
+  for (const name of [/^North field/, /Olivia Owner/, /^Panic/]) {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   }
 });

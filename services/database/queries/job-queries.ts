@@ -1,9 +1,9 @@
-import type { Job, JobState, Machine, Product, ProductionLog } from '@windrow/domain';
+import type { Job, JobState, Machine, Polygon, Product, ProductionLog } from '@windrow/domain';
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
-import { buildFilterCondition, getRecords, NO_LIMIT } from '../record-rows';
+import { buildFilterCondition, getRecord, getRecords, NO_LIMIT } from '../record-rows';
 import { farmers, jobs, parcels, productionLogs, products, seasons } from '../schema';
 import { buildSearchCondition } from '../text-keys';
 
@@ -16,6 +16,7 @@ export interface JobItem extends Job {
 }
 
 export interface JobDetail extends JobItem {
+  geometry: Polygon;
   machines: Machine[];
 }
 
@@ -30,12 +31,14 @@ export type JobKeys = Pick<Job, 'id' | 'parcelId' | 'seasonId'>;
 const IS_OPEN = inArray(jobs.state, ['planned', 'in_progress']);
 const JOB_ITEM_TABLES = ['jobs', 'parcels', 'farmers', 'seasons', 'products'] as const;
 const LISTED_STATE_ORDER: JobState[] = ['in_progress', 'planned', 'done', 'cancelled'];
+const NEWEST_FIRST = desc(jobs.createdAt);
+const EARLIEST_PLANNED_FIRST = sql`${jobs.data} ->> 'plannedDate' NULLS LAST, ${NEWEST_FIRST}`;
 
-/** Returns the matching jobs, newest first. */
 export async function selectJobItems(
   orm: LocalOrm,
   condition: SQL | undefined,
   limit = NO_LIMIT,
+  order = NEWEST_FIRST,
 ): Promise<JobItem[]> {
   const rows = await orm
     .select({
@@ -52,7 +55,7 @@ export async function selectJobItems(
     .innerJoin(seasons, eq(seasons.id, jobs.seasonId))
     .innerJoin(products, eq(products.id, jobs.productId))
     .where(condition)
-    .orderBy(desc(jobs.createdAt))
+    .orderBy(order)
     .limit(limit);
   return rows.map(({ job, ...related }) => ({ ...job, ...related }));
 }
@@ -76,6 +79,7 @@ export const jobListQuery: LocalListQuery<JobFilter, JobItem> = {
           orm,
           and(eq(jobs.state, listedState), condition),
           limit - items.length,
+          listedState === 'planned' ? EARLIEST_PLANNED_FIRST : NEWEST_FIRST,
         )),
       );
     }
@@ -120,7 +124,10 @@ export const jobDetailQuery: LocalQuery<string, JobDetail | null> = {
   tables: [...JOB_ITEM_TABLES, 'machines'],
   async readResult(orm, id) {
     const [job] = await selectJobItems(orm, eq(jobs.id, id));
-    return job ? { ...job, machines: await getRecords(orm, 'machines', job.machineIds) } : null;
+    const parcel = job && (await getRecord(orm, 'parcels', job.parcelId));
+    if (!parcel) return null;
+    const machines = await getRecords(orm, 'machines', job.machineIds);
+    return { ...job, geometry: parcel.geometry, machines };
   },
 };
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '@/constants/design-tokens';
 import { MAP_COLORS } from '@/constants/map-tokens';
-import { useOwnPosition } from '@/hooks/use-own-position';
 import type { MapMarker } from '@/services/map/map-component';
 
 const DOT_SIZE = 20;
@@ -24,11 +23,6 @@ export function useFixMarkers(fix: LatLng | null): MapMarker[] {
       accessibilityLabel: t('crew.ownPosition.title'),
     },
   ];
-}
-
-/** `useFixMarkers` for a screen that does not otherwise follow the position. */
-export function useOwnPositionMarkers(): MapMarker[] {
-  return useFixMarkers(useOwnPosition());
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,31 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createJob } from '../support/builders';
+import { createCrew } from '../support/crew-fixtures';
+import { renderApp } from '../support/render-app';
+import { pressControls } from '../support/screen-actions';
+import { TestDevice } from '../support/test-device';
+
+it('opens the record of the notification that launched the app and marks it read', async () => {
+  const { owner, operator } = await createCrew();
+  await createJob(owner, { operatorIds: [operator.member.id] });
+  const [{ id }] = await operator.listRecords('notifications');
+  const device = new TestDevice();
+  device.notifier.tapNotification(id);
+
+  const app = await renderApp({ user: operator, device });
+  await screen.findByText('Start job');
+  await app.runSync();
+
+  expect((await operator.getRecord('notifications', id)).readAt).not.toBeNull();
+});
+
+it('counts unread notifications and marks all of them read', async () => {
+  const { owner } = await createCrew();
+  await renderApp({ user: owner });
+
+  await pressControls('Notifications: 1 unread', 'Mark all read');
+
+  await screen.findByText('Okan Operator joined the group');
+  await waitFor(() => expect(screen.queryByText('New')).toBeNull());
+});
