@@ -1,12 +1,5 @@
 import type { LatLng, Parcel } from '@windrow/domain';
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-  type ReactElement,
-  type RefObject,
-} from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
