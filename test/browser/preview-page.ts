@@ -1,10 +1,15 @@
 import type { Page } from '@playwright/test';
 
-const PRESSABLE_ROLES = ['tab', 'radio', 'checkbox', 'switch', 'link'] as const;
+import { createI18n } from '../../lib/i18n';
+
+const PRESSABLE_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const;
 
 /** What a user does in the browser preview. */
 export class PreviewPage {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    readonly t = createI18n('en').t,
+  ) {}
 
   async openApp() {
     await this.page.goto(process.env.TEST_PREVIEW_URL);
@@ -18,17 +23,15 @@ export class PreviewPage {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
   }
 
+  getControls(name: string | RegExp, { exact = true } = {}) {
+    return PRESSABLE_ROLES.map((role) => this.page.getByRole(role, { name, exact })).reduce(
+      (union, locator) => union.or(locator),
+    );
+  }
+
   /** Presses the last control named `name`, which is the topmost one when a sheet is open. */
   async pressControls(...names: (string | RegExp)[]) {
-    for (const name of names) {
-      const getByRole = (role) => this.page.getByRole(role, { name, exact: true });
-      await PRESSABLE_ROLES.reduce(
-        (locator, role) => locator.or(getByRole(role)),
-        getByRole('button'),
-      )
-        .last()
-        .click();
-    }
+    for (const name of names) await this.getControls(name).last().click();
   }
 
   /** Drags the thumb of the slider `name` to the end of its track. */
@@ -52,17 +55,10 @@ export class PreviewPage {
     await this.page.getByRole('dialog').getByText(option, { exact: true }).click();
   }
 
-  async signUp({ email, password }) {
-    await this.pressControls('New here? Create an account');
-    await this.typeText('E-mail', email);
-    await this.typeText('Password', password);
-    await this.pressControls('Create account');
-  }
-
   async signIn({ email, password }) {
-    await this.typeText('E-mail', email);
-    await this.typeText('Password', password);
-    await this.pressControls('Sign in');
+    await this.typeText(this.t('auth.email'), email);
+    await this.typeText(this.t('auth.password'), password);
+    await this.pressControls(this.t('auth.signin.submit'));
   }
 
   /** Clicks points given in pixels from the map's top left corner. */

@@ -1,0 +1,96 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { createMachine, submitWithId } from '../support/builders';
+import { createTestUser } from '../support/test-group';
+import { DATA_SET_LOADERS } from './data-sets';
+import * as tables from './screen-tables';
+import { ScreenshotPage } from './screenshot-page';
+
+const test = baseTest.extend({
+  async app({ page }, provideFixture, { project }) {
+    const app = new ScreenshotPage(page, project);
+    await app.openApp();
+    await provideFixture(app);
+  },
+});
+
+function getDataSetName() {
+  return test.info().project.metadata.dataSetName;
+}
+
+function loadDataSet() {
+  return DATA_SET_LOADERS[getDataSetName()]();
+}
+
+/** Parses the source, because the route modules import React Native. */
+function listRouteNames() {
+  return readdirSync('app', { recursive: true, encoding: 'utf8' })
+    .filter((path) => /(-routes\.ts|tab-navigator\.tsx)$/.test(path))
+    .flatMap((path) => [...readFileSync(`app/${path}`, 'utf8').matchAll(/name(?:: '|=")(\w+)/g)])
+    .map(([, name]) => name)
+    .filter((name) => name !== 'Tabs');
+}
+
+test('has a table entry for every registered route', () => {
+  const screenNames = Object.values(tables).flatMap((table) => Object.keys(table));
+  const routeNames = listRouteNames();
+
+  expect(routeNames).toEqual(expect.arrayContaining(['SignIn', 'Map']));
+  expect(routeNames.filter((name) => !screenNames.includes(name))).toEqual([]);
+});
+
+test('captures the owner screens', async ({ app }) => {
+  const { owner, recordNames } = await loadDataSet();
+  await app.signIn(owner.credentials);
+  await app.pressLabels('map.title');
+  await app.captureScreens(tables.OWNER_SCREENS, recordNames);
+});
+
+test('captures the operator screens', async ({ app }) => {
+  const { operator } = await loadDataSet();
+  test.skip(!operator, 'the data set has no operator');
+  await app.signIn(operator.credentials);
+  await app.pressLabels('map.title');
+  await app.captureScreens(tables.OPERATOR_SCREENS);
+});
+
+test('captures the signed-out screens', async ({ app }) => {
+  await app.getText(app.t('auth.signin.title')).waitFor();
+  await app.captureScreens(tables.SIGNED_OUT_SCREENS);
+  await app.typeText(app.t('auth.email'), 'owner@example.test');
+  await app.pressLabels('auth.reset.sendCode');
+  await app.getText(app.t('auth.reset.codeTitle')).waitFor();
+  await app.captureScreens(tables.RESET_CODE_SCREENS);
+});
+
+test('captures the group setup screens', async ({ app }) => {
+  await app.signIn((await createTestUser()).credentials);
+  await app.getText(app.t('auth.group.title')).waitFor();
+  await app.captureScreens(tables.NO_GROUP_SCREENS);
+});
+
+test('captures the alert screens', async ({ app, context }) => {
+  test.skip(getDataSetName() !== 'extreme', 'needs an operator and a group that is not shared');
+  const { owner, operator } = await loadDataSet();
+  const machine = await createMachine(owner);
+  await app.signIn(owner.credentials);
+  await app.pressLabels('common.more', 'machines.title');
+  await app.pressText(machine.name);
+
+  // The server rejects an offline edit of a record that was deleted meanwhile.
+  await context.setOffline(true);
+  await app.typeText(app.t('fields.name'), 'Baler 2');
+  await app.pressLabels('common.save');
+  await app.getText('Baler 2').waitFor();
+  await app.closeScreen();
+  await owner.submitMutation('deleteMachine', { id: machine.id });
+  await submitWithId(operator, 'raisePanic', { lat: 41.01, lng: 29.01 });
+  await context.setOffline(false);
+  await app.getText(app.t('crew.panic.bannerHint')).waitFor();
+  await context.setOffline(true);
+
+  await app.pressLabels('map.title');
+  await app.getText(app.t('common.saved')).waitFor({ state: 'hidden' });
+  await app.captureScreens(tables.ALERT_SCREENS);
+});
