@@ -23,7 +23,7 @@ export type RunAction = (
 export function useAction(): RunAction {
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const { getErrorText } = useErrorText();
+  const { loadErrorText } = useErrorText();
   const { crashReporter } = useServices();
   const isRunning = useRef(false);
 
@@ -37,7 +37,7 @@ export function useAction(): RunAction {
       return true;
     } catch (error) {
       reportUnexpectedError(crashReporter, error);
-      showToast(getErrorText(error), 'danger');
+      showToast(await loadErrorText(error), 'danger');
       return false;
     } finally {
       isRunning.current = false;

@@ -9,6 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 
 import { useServices } from '@/contexts/services-context';
@@ -48,7 +49,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   onSubmit,
 }: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
   const { t } = useTranslation();
-  const { getErrorText } = useErrorText();
+  const { loadErrorText } = useErrorText();
   const form = useForm<Input, unknown, Output>({
     defaultValues,
     resolver: zodResolver(schema, { error: getFieldErrorCode }),
@@ -56,8 +57,15 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   const { dirtyFields, isSubmitting } = form.formState;
   const [errorText, setErrorText] = useState<string | null>(null);
   const [isSaved, setIsSaved] = useState(false);
-  const { crashReporter } = useServices();
+  const { crashReporter, triggerHaptic } = useServices();
   const isRunning = useRef(false);
+
+  function showError(text: string): void {
+    setErrorText(text);
+    triggerHaptic('warning');
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(text);
+  }
 
   async function saveValues(values: Output): Promise<void> {
     const changedEntries = Object.entries(values).filter(
@@ -73,10 +81,10 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
       const visibleErrors = fieldErrors.filter(
         ([field]) => visibleFields?.includes(field) ?? field in values,
       );
-      for (const [field, code] of visibleErrors) {
-        form.setError(field as Path<Input>, { message: code });
+      for (const [index, [field, code]] of visibleErrors.entries()) {
+        form.setError(field as Path<Input>, { message: code }, { shouldFocus: index === 0 });
       }
-      setErrorText(visibleErrors.length > 0 ? t('errors.checkFields') : getErrorText(error));
+      showError(visibleErrors.length > 0 ? t('errors.checkFields') : await loadErrorText(error));
     }
   }
 
@@ -84,7 +92,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     if (isRunning.current) return;
     isRunning.current = true;
     setErrorText(null);
-    await form.handleSubmit(saveValues, () => setErrorText(t('errors.checkFields')))();
+    await form.handleSubmit(saveValues, () => showError(t('errors.checkFields')))();
     isRunning.current = false;
   }
 

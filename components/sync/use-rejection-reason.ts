@@ -15,7 +15,7 @@ export function useRejectionReason({
 }: OutboxItem): string | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { getRejectionText } = useErrorText();
+  const { getRejectionText, getRemainingStockText } = useErrorText();
   if (!error) return null;
   if (hasRejectedDependency) return t('sync.reasons.rejectedDependency');
 
@@ -25,13 +25,11 @@ export function useRejectionReason({
     return t('sync.reasons.deletedReference', { field: t(`fields.${missingField}`) });
   }
 
-  const count = error.details?.availableQty;
-  if (error.code !== 'insufficient_stock' || !stack || count === undefined) {
+  const availableQty = error.details?.availableQty;
+  if (error.code !== 'insufficient_stock' || !stack || availableQty === undefined) {
     return getRejectionText(error);
   }
-  const { name, unit } = stack;
-  const qty = formatter.formatQuantity(stack.qty, unit);
-  if (stack.qty === 0) return t('sync.reasons.stackEmpty', { name });
-  if (stack.qty !== count) return t('sync.reasons.stockChanged', { name, qty });
-  return t('sync.reasons.stockRemaining', { name, qty, count });
+  const { name, qty, unit } = stack;
+  if (qty === 0 || qty === availableQty) return getRemainingStockText(name, qty, unit);
+  return t('sync.reasons.stockChanged', { name, qty: formatter.formatQuantity(qty, unit) });
 }

@@ -8,6 +8,9 @@ export const errors = {
   },
   checkFields: 'Check the marked fields.',
   availableQty: 'The stack holds {{qty}}.',
+  stackEmpty: 'Nothing is left in {{name}}.',
+  stockRemaining_one: 'Only {{qty}} is left in {{name}}.',
+  stockRemaining_other: 'Only {{qty}} are left in {{name}}.',
   byCode: {
     malformed_request: 'The server did not understand the request. Update the app.',
     invalid_token: 'Please sign in again.',

@@ -9,7 +9,8 @@ export const sync = {
   lastSynced: 'Last synced {{time}}',
   syncNow: 'Sync now',
   nothingWaiting: 'Nothing is waiting to be sent',
-  explanation: 'Your work is saved on this phone first, and sent by itself when there is signal.',
+  explanation:
+    'Your work is saved on this phone first, and sent automatically when there is signal.',
   failures: {
     connection: {
       title: 'No connection',
@@ -34,10 +35,7 @@ export const sync = {
   reasons: {
     rejectedDependency: 'This needs an entry above that was not accepted. Fix that one first.',
     deletedReference: 'Your choice for “{{field}}” was deleted. Choose another.',
-    stackEmpty: 'Nothing is left in {{name}}.',
     stockChanged: '{{name}} did not have enough then. It now holds {{qty}}.',
-    stockRemaining_one: 'Only {{qty}} is left in {{name}}.',
-    stockRemaining_other: 'Only {{qty}} are left in {{name}}.',
   },
   retry: 'Retry',
   retryAll: 'Retry all in order',

@@ -10,6 +10,9 @@ export const errors: typeof en.errors = {
   },
   checkFields: 'İşaretli alanları kontrol edin.',
   availableQty: 'İstifteki miktar: {{qty}}.',
+  stackEmpty: '{{name}} stoğunda ürün kalmadı.',
+  stockRemaining_one: '{{name}} stoğunda yalnızca {{qty}} kaldı.',
+  stockRemaining_other: '{{name}} stoğunda yalnızca {{qty}} kaldı.',
   byCode: {
     malformed_request: 'Sunucu isteği anlamadı. Uygulamayı güncelleyin.',
     invalid_token: 'Lütfen yeniden giriş yapın.',

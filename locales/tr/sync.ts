@@ -36,10 +36,7 @@ export const sync: typeof en.sync = {
   reasons: {
     rejectedDependency: 'Bu kayıt, yukarıdaki kabul edilmeyen bir kayda bağlı. Önce onu düzeltin.',
     deletedReference: '“{{field}}” için seçtiğiniz kayıt silinmiş. Başkasını seçin.',
-    stackEmpty: '{{name}} stoğunda ürün kalmadı.',
     stockChanged: '{{name}} stoğu o sırada yetmedi. Şimdi {{qty}} var.',
-    stockRemaining_one: '{{name}} stoğunda yalnızca {{qty}} kaldı.',
-    stockRemaining_other: '{{name}} stoğunda yalnızca {{qty}} kaldı.',
   },
   retry: 'Gönder',
   retryAll: 'Hepsini sırayla gönder',

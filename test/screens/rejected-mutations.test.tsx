@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   adjustStock,
@@ -70,6 +70,17 @@ describe('the reason', () => {
 });
 
 describe('retry', () => {
+  it('names the stack in a toast when qty still exceeds the stock', async () => {
+    await renderOversoldShipment();
+
+    await pressControl('Retry');
+
+    // The card has the same text as the toast.
+    await waitFor(() =>
+      expect(screen.getAllByText('Only 20 bales are left in North stack.')).toHaveLength(2),
+    );
+  });
+
   it('applies the shipment after a recount', async () => {
     const { app, owner, shipment, recountStack } = await renderOversoldShipment();
     await recountStack(30);
