@@ -24,7 +24,7 @@ export function ProfileFormScreen(): ReactElement {
         control={control}
         name="displayName"
         label={t('fields.displayName')}
-        preset="name"
+        preset="ownName"
         isRequired
       />
       <TextField
@@ -32,7 +32,7 @@ export function ProfileFormScreen(): ReactElement {
         name="phone"
         label={t('fields.phone')}
         hint={t('profile.phoneHint')}
-        preset="phone"
+        preset="ownPhone"
       />
       <RecordPickerField
         control={control}

@@ -23,6 +23,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { OutboxEntry } from '@/services/database/schema';
 
 type Input = OutboxEntry['input'];
+
 /** Edits the input of a rejected mutation of any kind, and retries it. */
 export function MutationEditorScreen({
   route: { params },

@@ -1,13 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
 import {
   Button,
   Column,
+  FormScrollView,
   Row,
   ScreenFooter,
   Typography,
@@ -21,7 +22,9 @@ import { useSetting } from '@/hooks/use-settings';
 import { FieldArtwork } from './field-artwork';
 
 const MAX_ARTWORK_HEIGHT = 240;
-const ARTWORK_HEIGHT_RATIO = 0.28;
+const MIN_ARTWORK_HEIGHT = 128;
+/** The height that keeps the sign-in form and its footer visible without scrolling. */
+const FORM_HEIGHT = 520;
 const DOME_HEIGHT = 44;
 
 interface AuthLayoutProps {
@@ -43,18 +46,21 @@ export function AuthLayout({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const artworkHeight = Math.min(
+    MAX_ARTWORK_HEIGHT,
+    Math.max(MIN_ARTWORK_HEIGHT, height - top - FORM_HEIGHT),
+  );
   const [language, setLanguage] = useSetting('language');
   const otherLanguage = language === 'en' ? 'tr' : 'en';
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <StatusBar style="light" />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         bounces={false}
-        style={styles.scroller}
+        style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
-        <View style={{ height: Math.min(MAX_ARTWORK_HEIGHT, height * ARTWORK_HEIGHT_RATIO) }}>
+        <View style={{ height: artworkHeight }}>
           <FieldArtwork />
           <Row isSpread style={styles.brandRow}>
             <Typography variant="display" style={styles.brand}>
@@ -94,14 +100,14 @@ export function AuthLayout({
         <ScreenFooter>
           <Button kind="text" {...footerAction} />
         </ScreenFooter>
-      </ScrollView>
+      </FormScrollView>
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: DARK_PALETTE.colors.selectedSurface },
-  scroller: { backgroundColor: colors.surface },
+  scrollView: { backgroundColor: colors.surface },
   content: { flexGrow: 1 },
   brandRow: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
   brand: { color: DARK_PALETTE.colors.text },

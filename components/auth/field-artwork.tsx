@@ -26,11 +26,11 @@ export function FieldArtwork(): ReactElement {
       width="100%"
       height="100%"
       viewBox="0 0 390 260"
-      preserveAspectRatio="xMidYMin slice"
+      preserveAspectRatio="xMidYMid slice"
       style={StyleSheet.absoluteFill}
     >
       <Rect width={390} height={260} fill={COLORS.sky} />
-      <Circle cx={172} cy={106} r={34} fill={COLORS.sun} />
+      <Circle cx={202} cy={110} r={28} fill={COLORS.sun} />
       <Path d="M0 128 Q90 96 200 118 T390 108 V260 H0 Z" fill={COLORS.farHill} />
       <Path d="M0 146 Q195 120 390 134 V260 H0 Z" fill={COLORS.field} />
       {WINDROW_OFFSETS.map((offset) => {

@@ -5,9 +5,10 @@ import {
   joinGroupSchema,
 } from '@windrow/domain';
 import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton, TextField } from '@/components/forms';
+import { SubmitButton, TextField, type TextFieldProps } from '@/components/forms';
 import { useRuntime } from '@/contexts/services-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
@@ -15,6 +16,24 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 interface GroupFormProps {
   displayName: string;
   onDisplayNameChange(displayName: string): void;
+}
+
+function DisplayNameField<Values extends FieldValues, Output>({
+  onTextChange,
+  ...props
+}: Pick<TextFieldProps<Values, Output>, 'control' | 'name'> & {
+  onTextChange(text: string): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      {...props}
+      label={t('fields.displayName')}
+      preset="ownName"
+      inputProps={{ onChange: ({ nativeEvent }) => onTextChange(nativeEvent.text) }}
+      isRequired
+    />
+  );
 }
 
 export function CreateGroupForm({
@@ -36,17 +55,7 @@ export function CreateGroupForm({
   });
   return (
     <>
-      <TextField
-        control={control}
-        name="displayName"
-        label={t('fields.displayName')}
-        preset="name"
-        inputProps={{
-          autoComplete: 'name',
-          onChange: ({ nativeEvent }) => onDisplayNameChange(nativeEvent.text),
-        }}
-        isRequired
-      />
+      <DisplayNameField control={control} name="displayName" onTextChange={onDisplayNameChange} />
       <TextField
         control={control}
         name="name"
@@ -77,17 +86,7 @@ export function JoinGroupForm({ displayName, onDisplayNameChange }: GroupFormPro
   });
   return (
     <>
-      <TextField
-        control={control}
-        name="displayName"
-        label={t('fields.displayName')}
-        preset="name"
-        inputProps={{
-          autoComplete: 'name',
-          onChange: ({ nativeEvent }) => onDisplayNameChange(nativeEvent.text),
-        }}
-        isRequired
-      />
+      <DisplayNameField control={control} name="displayName" onTextChange={onDisplayNameChange} />
       <TextField
         control={control}
         name="inviteCode"

@@ -8,11 +8,13 @@ import { FieldFrame, type FieldProps } from './field-frame';
 /** The keyboard and autofill of each kind of text. */
 const INPUT_PRESETS = {
   text: { autoCapitalize: 'sentences' },
-  name: { autoCapitalize: 'words', autoCorrect: false },
+  name: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' },
+  ownName: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'name' },
   note: { autoCapitalize: 'sentences', multiline: true },
   code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
   digits: { inputMode: 'numeric', autoComplete: 'off' },
-  phone: { inputMode: 'tel' },
+  phone: { inputMode: 'tel', autoComplete: 'off' },
+  ownPhone: { inputMode: 'tel', autoComplete: 'tel' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
 } satisfies Record<string, TextBoxProps>;
 

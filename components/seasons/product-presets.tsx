@@ -28,7 +28,9 @@ export function ProductPresets(): ReactElement | null {
   if (!productKeys) return null;
   const isAdded = ({ name }: { name: string }): boolean =>
     productKeys.includes(normalizeSearchText(name));
-  if (presets.every(isAdded)) return null;
+  const addedCount = presets.filter(isAdded).length;
+  const hasCustomProduct = productKeys.length > addedCount;
+  if (hasCustomProduct || addedCount === presets.length) return null;
 
   function addProduct(product: { name: string; unit: ProductUnit }): Promise<void> {
     const productId = generateId();

@@ -35,7 +35,7 @@ export const auth = {
   },
   group: {
     title: 'Your work group',
-    subtitle: 'Start one for your business, or join with the code from your owner.',
+    subtitle: 'Start one for your business, or join your crew with its invite code.',
     tabs: {
       create: 'Start a group',
       join: 'Join with a code',
@@ -45,7 +45,7 @@ export const auth = {
       'Three letters, such as TRY or EUR. It is fixed after your first charge or payment.',
     create: 'Create group',
     inviteCode: 'Invite code',
-    inviteCodeHint: '6 letters and digits',
+    inviteCodeHint: '6 letters and digits. The owner finds it under Staff.',
     join: 'Join group',
   },
   unsentWarning: {

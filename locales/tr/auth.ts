@@ -46,7 +46,7 @@ export const auth: typeof en.auth = {
     currencyHint: 'TRY ya da EUR gibi üç harf. İlk hesap hareketinden sonra değişmez.',
     create: 'Ekibi kur',
     inviteCode: 'Davet kodu',
-    inviteCodeHint: '6 harf ve rakam',
+    inviteCodeHint: '6 harf ve rakam. İşletme sahibinin Personel ekranında yazar.',
     join: 'Ekibe katıl',
   },
   unsentWarning: {

@@ -50,16 +50,25 @@ describe('profile', () => {
     expect(app.device.openedUrls).toEqual([`${process.env.TEST_API_URL}/privacy?lang=tr`]);
   });
 
-  it('stays signed in after a wrong current password, and accepts the correct one', async () => {
-    const { operator } = await renderOperatorProfile();
+  async function changePassword(currentPassword) {
     await pressControl('Change password');
-    await typeText('Current password', 'wrong');
+    await typeText('Current password', currentPassword);
     await typeText('New password', 'new-secret');
     await pressControl('Save');
-    await screen.findByText('This is not your current password.');
+  }
 
-    await typeText('Current password', operator.credentials.password);
-    await pressControl('Save');
+  it('stays signed in after a wrong current password', async () => {
+    await renderOperatorProfile();
+
+    await changePassword('wrong');
+
+    expect(await screen.findByText('This is not your current password.')).toBeOnTheScreen();
+  });
+
+  it('changes the password', async () => {
+    const { operator } = await renderOperatorProfile();
+
+    await changePassword(operator.credentials.password);
 
     await screen.findByText('Your details');
     expect(await getSignInStatus(operator, { password: 'new-secret' })).toBe(200);
