@@ -1,14 +1,13 @@
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
-export const RADII = { sm: 6, input: 8, card: 12, lg: 16, sheet: 20, pill: 999 } as const;
+export const RADII = { sm: 6, input: 8, card: 12, sheet: 20, pill: 999 } as const;
 
 export const TOUCH_TARGET_SIZE = 48;
 export const MAX_FONT_SCALE = 1.4;
 
-export const DURATIONS_MS = { fast: 150, normal: 240, slow: 380 } as const;
+export const DURATIONS_MS = { normal: 240 } as const;
 
 export const SHADOWS = {
-  card: { boxShadow: '0 2px 6px #0F172A0F' },
   floating: { boxShadow: '0 6px 16px #0F172A1A' },
 } as const;
 

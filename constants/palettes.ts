@@ -29,6 +29,8 @@ export interface Palette {
   tones: Record<Tone, ToneColors>;
 }
 
+export const WHITE = '#FFFFFF';
+
 function defineTone(
   text: string,
   background: string,
@@ -42,7 +44,7 @@ function defineTone(
 export const LIGHT_PALETTE: Palette = {
   colors: {
     page: '#F8FAFC',
-    surface: '#FFFFFF',
+    surface: WHITE,
     mutedSurface: '#F1F5F9',
     selectedSurface: '#DDE7DE',
     title: '#324A35',
@@ -57,13 +59,13 @@ export const LIGHT_PALETTE: Palette = {
     backdrop: '#0F172A73',
   },
   tones: {
-    brand: defineTone('#3D5A40', '#F1F5F1', '#6B8A6F', '#3D5A40', '#FFFFFF'),
+    brand: defineTone('#3D5A40', '#F1F5F1', '#6B8A6F', '#3D5A40', WHITE),
     accent: defineTone('#C2410C', '#FFF7ED', '#FED7AA', '#EA580C', '#0F172A'),
-    success: defineTone('#166534', '#F0FDF4', '#BBF7D0', '#15803D', '#FFFFFF'),
+    success: defineTone('#166534', '#F0FDF4', '#BBF7D0', '#15803D', WHITE),
     warning: defineTone('#92400E', '#FFFBEB', '#FDE68A', '#D97706', '#0F172A'),
-    danger: defineTone('#991B1B', '#FEF2F2', '#FECACA', '#DC2626', '#FFFFFF'),
-    info: defineTone('#1E40AF', '#EFF6FF', '#BFDBFE', '#2563EB', '#FFFFFF'),
-    neutral: defineTone('#334155', '#F1F5F9', '#E2E8F0', '#475569', '#FFFFFF'),
+    danger: defineTone('#991B1B', '#FEF2F2', '#FECACA', '#DC2626', WHITE),
+    info: defineTone('#1E40AF', '#EFF6FF', '#BFDBFE', '#2563EB', WHITE),
+    neutral: defineTone('#334155', '#F1F5F9', '#E2E8F0', '#475569', WHITE),
   },
 };
 

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/design-system';
 import { ConsumedInset } from '@/components/navigation/banner-frame';
+import { StatusBarScrim } from '@/components/navigation/status-bar-scrim';
 import { TYPOGRAPHY } from '@/constants/design-tokens';
 import { useServices } from '@/contexts/services-context';
 import { useMembership } from '@/contexts/session-context';
@@ -57,7 +58,11 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <ConsumedInset edge="bottom">{children}</ConsumedInset>}
+      screenLayout={({ route, children }) => (
+        <ConsumedInset edge="bottom">
+          {route.name === 'Map' ? <StatusBarScrim>{children}</StatusBarScrim> : children}
+        </ConsumedInset>
+      )}
       screenListeners={{ tabPress: () => triggerHaptic('selection') }}
       screenOptions={{
         headerShown: false,

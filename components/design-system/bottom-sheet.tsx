@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, RADII, SPACING } from '@/constants/design-tokens';
+import { ScrollIntoViewContext } from '@/contexts/scroll-context';
 import { createStyleHook } from '@/contexts/theme-context';
 
 import { RoundButton } from './button';
+import { FormScrollView } from './form-scroll-view';
 import { Column, Row } from './layout';
 import { ScreenFooter } from './screen';
 import { Typography } from './typography';
@@ -53,6 +55,7 @@ export function BottomSheet({
         <Animated.View
           entering={FadeInDown.duration(DURATIONS_MS.normal)}
           style={[styles.sheet, containsList && styles.fullHeight]}
+          onAccessibilityEscape={onClose}
         >
           <View style={styles.handle} />
           <Row style={styles.header}>
@@ -69,11 +72,10 @@ export function BottomSheet({
             <RoundButton kind="filled" icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           {containsList ? (
-            children
+            // A search field in the sheet must not scroll the form behind it.
+            <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.body}>{children}</FormScrollView>
           )}
           {footer ? <ScreenFooter>{footer}</ScreenFooter> : <View style={{ height: bottom }} />}
         </Animated.View>

@@ -5,6 +5,7 @@ export * from './chips';
 export * from './confirmation-provider';
 export * from './count-button';
 export * from './figure-tile';
+export * from './form-scroll-view';
 export * from './icon';
 export * from './layout';
 export * from './notice';

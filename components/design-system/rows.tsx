@@ -3,10 +3,11 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
 import type { Tone } from '@/constants/palettes';
+import { useServices } from '@/contexts/services-context';
 import { createStyleHook, useTheme } from '@/contexts/theme-context';
 
 import { Icon, IconTile, type IconName } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Touchable } from './touchable';
 import { Typography } from './typography';
 
@@ -42,8 +43,8 @@ interface ItemRowProps {
 
 function RowText({ title, details = [] }: Pick<ItemRowProps, 'title' | 'details'>): ReactElement {
   return (
-    <Column isFlexible>
-      <Typography variant="bodyStrong" numberOfLines={2}>
+    <Column style={useStyles().text}>
+      <Typography variant="bodyStrong" numberOfLines={3}>
         {title}
       </Typography>
       {details.filter(Boolean).map((line, index) => (
@@ -68,8 +69,10 @@ export function MenuRow({
   return (
     <RowFrame onPress={onPress} hasChevron={!trailing} style={style}>
       <IconTile name={icon} tone={tone} />
-      <RowText {...text} />
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      <Row isFlexible isWrapping>
+        <RowText {...text} />
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </Row>
     </RowFrame>
   );
 }
@@ -126,6 +129,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  const { triggerHaptic } = useServices();
   return (
     <Touchable
       role="switch"
@@ -134,11 +138,14 @@ export function SwitchRow({
       accessibilityHint={description}
       disabled={isDisabled}
       style={styles.row}
-      onPress={() => onChange(!isOn)}
+      onPress={() => {
+        triggerHaptic('selection');
+        onChange(!isOn);
+      }}
     >
       <RowText title={title} details={[description]} />
       <View style={[styles.track, isOn && styles.activeTrack]}>
-        <View style={styles.thumb}>
+        <View style={[styles.thumb, isOn && styles.activeThumb]}>
           {isOn && <Icon name="checkmark" size={16} color={tones.brand.text} />}
         </View>
       </View>
@@ -162,18 +169,32 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
     borderRadius: RADII.card,
     borderWidth: 1,
   },
-  trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: SPACING.xs },
+  // `trailing` wraps below the text when it would leave less than `flexBasis`.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: SPACING.xs },
   label: { maxWidth: '45%' },
   value: { flex: 1, alignItems: 'flex-end' },
   valueText: { textAlign: 'right' },
-  track: { width: 50, padding: 3, borderRadius: RADII.pill, backgroundColor: colors.controlBorder },
-  activeTrack: { alignItems: 'flex-end', backgroundColor: tones.brand.solid },
+  track: {
+    width: 52,
+    padding: 2,
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: colors.controlBorder,
+  },
+  activeTrack: {
+    alignItems: 'flex-end',
+    borderColor: tones.brand.solid,
+    backgroundColor: tones.brand.solid,
+  },
   thumb: {
     width: 24,
     height: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.controlBorder,
+    transform: [{ scale: 0.7 }],
   },
+  activeThumb: { backgroundColor: colors.surface, transform: [{ scale: 1 }] },
 }));

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/design-tokens';
 import { createStyleHook } from '@/contexts/theme-context';
 
+import { FormScrollView } from './form-scroll-view';
 import { Column, Row } from './layout';
 import { Typography } from './typography';
+
+const LONG_TITLE_LENGTH = 40;
 
 /** A bar that pins a screen's main action above the home indicator. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
@@ -26,12 +29,11 @@ export function ScrollScreen({
   const { bottom } = useSafeAreaInsets();
   return (
     <Column isFlexible>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         contentContainerStyle={[styles.content, !footer && { paddingBottom: SPACING.lg + bottom }]}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </Column>
   );
@@ -50,7 +52,10 @@ export function DetailHeading({
   return (
     <Column gap="xs">
       <Row isSpread>
-        <Typography role="heading" variant="pageTitle">
+        <Typography
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'sheetTitle' : 'pageTitle'}
+        >
           {title}
         </Typography>
         {badge}

@@ -26,7 +26,7 @@ export function SegmentedTabs<Value extends string>({
             style={[styles.tab, isSelected && styles.selectedTab]}
             onPress={() => onChange(choice.value)}
           >
-            <Typography variant="smallStrong" tone={isSelected ? 'brand' : 'muted'} isCentered>
+            <Typography variant="smallStrong" tone={isSelected ? undefined : 'muted'} isCentered>
               {choice.label}
             </Typography>
           </Touchable>
@@ -42,7 +42,7 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
     flex: 1,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
-    borderBottomWidth: 2,
+    borderBottomWidth: 3,
     borderColor: colors.border,
   },
   selectedTab: { borderColor: tones.brand.solid },

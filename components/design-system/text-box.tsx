@@ -1,6 +1,6 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 
 import {
   FONT_FAMILIES,
@@ -10,6 +10,7 @@ import {
   TOUCH_TARGET_SIZE,
   TYPOGRAPHY,
 } from '@/constants/design-tokens';
+import { ScrollIntoViewContext } from '@/contexts/scroll-context';
 import { createStyleHook, useTheme } from '@/contexts/theme-context';
 
 import { RoundButton } from './button';
@@ -32,14 +33,18 @@ export function TextBox({
   trailing,
   isInvalid,
   style,
+  onFocus,
   onBlur,
   ...props
 }: TextBoxProps): ReactElement {
   const styles = useStyles();
   const { colors, tones, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useRef<View>(null);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
   return (
     <View
+      ref={boxRef}
       style={[styles.box, styles[kind], isFocused && styles.focused, isInvalid && styles.invalid]}
     >
       {icon && <Icon name={icon} color={kind === 'tinted' ? tones.brand.text : undefined} />}
@@ -48,7 +53,11 @@ export function TextBox({
         placeholderTextColor={colors.softText}
         keyboardAppearance={colorScheme}
         style={[styles.input, props.multiline && styles.multiline, style]}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          scrollIntoView?.(boxRef);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);
@@ -89,7 +98,10 @@ export function SelectBox({
       aria-label={label}
       aria-valuetext={valueText}
       style={[styles.box, styles.outlined, styles.select, isInvalid && styles.invalid]}
-      onPress={onPress}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
     >
       <Typography tone={valueText ? undefined : 'muted'} numberOfLines={3}>
         {valueText || t('common.choose')}

@@ -10,9 +10,12 @@ export function ChoiceField<Values extends FieldValues, Output>({
   choices,
   ...props
 }: FieldProps<Values, Output> & { choices: Choice<string>[] }): ReactElement {
-  const { field, fieldState } = useController({ control: props.control, name: props.name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control: props.control, name: props.name });
   return (
-    <FieldFrame field={props} error={fieldState.error}>
+    <FieldFrame ref={ref} field={props} error={fieldState.error}>
       <ChipGroup<string> choices={choices} value={field.value} onChange={field.onChange} />
     </FieldFrame>
   );

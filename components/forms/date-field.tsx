@@ -1,43 +1,25 @@
-import type { CalendarDate, Language } from '@windrow/domain';
+import type { CalendarDate } from '@windrow/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Calendar, LocaleConfig } from 'react-native-calendars';
 
-import { BottomSheet, Button, Icon, Row, SelectBox } from '@/components/design-system';
-import { FONT_FAMILIES } from '@/constants/design-tokens';
+import { BottomSheet, Button, Row, SelectBox } from '@/components/design-system';
 import { useFormatter } from '@/contexts/session-context';
-import { useTheme } from '@/contexts/theme-context';
 import { useToday } from '@/hooks/use-today';
-import { LOCALE_TAGS } from '@/lib/formatter';
 
 import { FieldFrame, type FieldProps } from './field-frame';
-
-const MONDAY = 1;
-
-function setCalendarLanguage(language: Language): void {
-  const months = Array.from({ length: 12 }, (_, index) => new Date(2023, index, 15));
-  // The library expects Sunday first, and 1 January 2023 is a Sunday.
-  const days = Array.from({ length: 7 }, (_, index) => new Date(2023, 0, index + 1, 12));
-  const formatDates = (dates: Date[], options: Intl.DateTimeFormatOptions): string[] =>
-    dates.map((date) => date.toLocaleDateString(LOCALE_TAGS[language], options));
-  LocaleConfig.locales[language] ??= {
-    monthNames: formatDates(months, { month: 'long' }),
-    monthNamesShort: formatDates(months, { month: 'short' }),
-    dayNames: formatDates(days, { weekday: 'long' }),
-    dayNamesShort: formatDates(days, { weekday: 'short' }),
-  };
-  LocaleConfig.defaultLocale = language;
-}
+import { MonthCalendar, setCalendarLanguage } from './month-calendar';
 
 export function DateField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,
 ): ReactElement {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
   const formatter = useFormatter();
   const today = useToday();
-  const { field, fieldState } = useController({ control: props.control, name: props.name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control: props.control, name: props.name });
   const date: CalendarDate | null = field.value ?? null;
   const [isOpen, setIsOpen] = useState(false);
 
@@ -52,7 +34,7 @@ export function DateField<Values extends FieldValues, Output>(
   }
 
   return (
-    <FieldFrame field={props} error={fieldState.error}>
+    <FieldFrame ref={ref} field={props} error={fieldState.error}>
       <SelectBox
         label={props.label}
         icon="calendar-outline"
@@ -83,29 +65,7 @@ export function DateField<Values extends FieldValues, Output>(
             </Row>
           }
         >
-          <Calendar
-            initialDate={date ?? today}
-            firstDay={MONDAY}
-            showSixWeeks
-            markedDates={date ? { [date]: { selected: true } } : {}}
-            renderArrow={(direction) => (
-              <Icon name={direction === 'left' ? 'chevron-back' : 'chevron-forward'} size={28} />
-            )}
-            onDayPress={({ dateString }) => selectDate(dateString)}
-            theme={{
-              calendarBackground: colors.surface,
-              monthTextColor: colors.text,
-              dayTextColor: colors.text,
-              textSectionTitleColor: colors.mutedText,
-              textDisabledColor: colors.softText,
-              todayTextColor: tones.accent.text,
-              selectedDayBackgroundColor: tones.brand.solid,
-              selectedDayTextColor: tones.brand.onSolid,
-              textMonthFontFamily: FONT_FAMILIES.semibold,
-              textDayHeaderFontFamily: FONT_FAMILIES.semibold,
-              textDayFontFamily: FONT_FAMILIES.regular,
-            }}
-          />
+          <MonthCalendar date={date} onSelect={selectDate} />
         </BottomSheet>
       )}
     </FieldFrame>

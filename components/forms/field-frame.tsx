@@ -1,8 +1,18 @@
 import type { FieldErrorCode } from '@windrow/domain';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import type { Control, FieldError, FieldValues, Path } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Typography } from '@/components/design-system';
+import { Typography } from '@/components/design-system';
+import { SPACING } from '@/constants/design-tokens';
+import { ScrollIntoViewContext } from '@/contexts/scroll-context';
 import { useErrorText } from '@/hooks/use-error-text';
 
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -17,6 +27,8 @@ interface FieldFrameProps {
   field: Pick<FieldProps<FieldValues, unknown>, 'name' | 'label' | 'hint' | 'isRequired'>;
   /** Its `message` is a `FieldErrorCode`. */
   error: Pick<FieldError, 'message'> | undefined;
+  /** The form's ref of a field without a text input. Focusing it scrolls the field into view. */
+  ref?: Ref<{ focus(): void }>;
   children: ReactNode;
 }
 
@@ -24,12 +36,16 @@ interface FieldFrameProps {
 export function FieldFrame({
   field: { name, label, hint, isRequired },
   error,
+  ref,
   children,
 }: FieldFrameProps): ReactElement {
   const { getFieldErrorText } = useErrorText();
   const note = error ? getFieldErrorText(name, error.message as FieldErrorCode) : hint;
+  const frameRef = useRef<View>(null);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
+  useImperativeHandle(ref, () => ({ focus: () => scrollIntoView?.(frameRef) }), [scrollIntoView]);
   return (
-    <Column gap="xs">
+    <View ref={frameRef} style={styles.frame}>
       <Typography variant="smallStrong">
         {label}
         {isRequired && (
@@ -50,6 +66,8 @@ export function FieldFrame({
           {note}
         </Typography>
       ) : null}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { gap: SPACING.xs } });

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { SelectBox, type ButtonAction } from '@/components/design-system';
 import { useServices } from '@/contexts/services-context';
@@ -36,7 +35,10 @@ export function PickerField<Values extends FieldValues, Output>({
 }: PickerFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { generateId } = useServices();
-  const { field, fieldState } = useController({ control: props.control, name: props.name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control: props.control, name: props.name });
   const selectedIds: string[] = [field.value ?? []].flat();
   const [isOpen, setIsOpen] = useState(false);
   const [newId, setNewId] = useState<string>();
@@ -105,7 +107,7 @@ export function PickerField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame field={props} error={fieldState.error}>
+    <FieldFrame ref={ref} field={props} error={fieldState.error}>
       <SelectBox
         label={props.label}
         icon="chevron-down"
@@ -114,10 +116,7 @@ export function PickerField<Values extends FieldValues, Output>({
           .map(({ label }) => label)
           .join(', ')}
         isInvalid={fieldState.invalid}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && renderList()}
     </FieldFrame>

@@ -1,10 +1,11 @@
+import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/design-system';
 import { SPACING } from '@/constants/design-tokens';
-import type { Tone } from '@/constants/palettes';
+import { WHITE, type Tone } from '@/constants/palettes';
 import { useTheme } from '@/contexts/theme-context';
 
 /** Gives `children` a zero inset on `edge`, because a bar outside of them already covers it. */
@@ -30,12 +31,14 @@ export function BannerFrame({
   banner: ReactNode;
   children: ReactNode;
 }): ReactElement {
-  const backgroundColor = useTheme().tones[tone].solid;
+  const { solid: backgroundColor, onSolid } = useTheme().tones[tone];
   const { top } = useSafeAreaInsets();
   return (
     <Column isFlexible>
       {banner ? (
         <View style={{ backgroundColor, padding: SPACING.xs, paddingTop: top + SPACING.xs }}>
+          {/* `top` is 0 for a banner below another one. */}
+          {top > 0 && <StatusBar style={onSolid === WHITE ? 'light' : 'dark'} />}
           {banner}
         </View>
       ) : null}
