@@ -5,8 +5,8 @@ import {
   MenuRow,
   Notice,
   QueryView,
+  RefreshableScreen,
   RowGroup,
-  ScrollScreen,
   Section,
 } from '@/components/design-system';
 import { ConnectionNotice } from '@/components/profile/connection-notice';
@@ -19,7 +19,7 @@ export function StaffScreen(): ReactElement {
   const { t } = useTranslation();
   const getLink = useLinks();
   return (
-    <ScrollScreen>
+    <RefreshableScreen>
       <ConnectionNotice />
       <InviteCodeCard />
       <Section title={t('profile.staff.members')}>
@@ -64,6 +64,6 @@ export function StaffScreen(): ReactElement {
           />
         </RowGroup>
       </Section>
-    </ScrollScreen>
+    </RefreshableScreen>
   );
 }

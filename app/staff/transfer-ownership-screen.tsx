@@ -12,12 +12,15 @@ import {
 } from '@/components/design-system';
 import { ConnectionNotice } from '@/components/profile/connection-notice';
 import { MemberRow } from '@/components/staff/member-row';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useActiveMembers } from '@/hooks/use-members';
 import { usePendingAction } from '@/hooks/use-pending-action';
 import { useStaffManager } from '@/hooks/use-staff';
 
 /** The screen closes after a transfer, because its route is registered only for the owner. */
-export function TransferOwnershipScreen(): ReactElement {
+export function TransferOwnershipScreen({
+  navigation,
+}: ScreenProps<'TransferOwnership'>): ReactElement {
   const { t } = useTranslation();
   const staff = useStaffManager();
   const result = useActiveMembers();
@@ -48,7 +51,16 @@ export function TransferOwnershipScreen(): ReactElement {
         {(members) => {
           const candidates = members.filter(({ role }) => role !== 'owner');
           if (candidates.length === 0) {
-            return <MessageView icon="people-outline" title={t('profile.staff.empty')} />;
+            return (
+              <MessageView
+                icon="people-outline"
+                title={t('profile.staff.empty')}
+                action={{
+                  label: t('auth.group.inviteCode'),
+                  onPress: () => navigation.popTo('Staff'),
+                }}
+              />
+            );
           }
           return (
             <RowGroup>

@@ -29,8 +29,8 @@ export function SyncStatusScreen(): ReactElement {
         list={useOutboxList('pending')}
         renderItem={(item) => <MutationCard item={item} />}
         emptyState={{
-          icon: 'checkmark-done',
-          title: t('sync.nothingWaiting'),
+          icon: 'cloud-upload-outline',
+          title: t(rejectedMutationCount > 0 ? 'sync.nothingElseWaiting' : 'sync.nothingWaiting'),
           message: t('sync.explanation'),
         }}
         header={

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/design-tokens';
 import { createStyleHook } from '@/contexts/theme-context';
+import { useManualSync } from '@/hooks/use-sync';
 
 import { FormScrollView } from './form-scroll-view';
 import { Column, Row } from './layout';
@@ -21,21 +22,34 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
 export function ScrollScreen({
   children,
   footer,
+  refreshControl,
 }: {
   children: ReactNode;
   footer?: ReactNode;
+  refreshControl?: ScrollViewProps['refreshControl'];
 }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <Column isFlexible>
       <FormScrollView
+        refreshControl={refreshControl}
         contentContainerStyle={[styles.content, !footer && { paddingBottom: SPACING.lg + bottom }]}
       >
         {children}
       </FormScrollView>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </Column>
+  );
+}
+
+/** A `ScrollScreen` that syncs on pull to refresh. */
+export function RefreshableScreen({ children }: { children: ReactNode }): ReactElement {
+  const { isSyncing, runSync } = useManualSync();
+  return (
+    <ScrollScreen refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={runSync} />}>
+      {children}
+    </ScrollScreen>
   );
 }
 

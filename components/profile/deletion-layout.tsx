@@ -43,30 +43,32 @@ export function DeletionLayout({
   return (
     <ScrollScreen
       footer={
-        <Button
-          {...action}
-          kind="danger"
-          size="large"
-          isBusy={isPending}
-          isDisabled={isOffline || !isConfirmed}
-        />
+        <>
+          {confirmationName ? (
+            <Column gap="xs">
+              <Typography variant="smallStrong">{nameLabel}</Typography>
+              <TextBox
+                aria-label={nameLabel}
+                autoComplete="off"
+                autoCorrect={false}
+                value={typedName}
+                onChangeText={setTypedName}
+              />
+            </Column>
+          ) : null}
+          <Button
+            {...action}
+            kind="danger"
+            size="large"
+            isBusy={isPending}
+            isDisabled={isOffline || !isConfirmed}
+          />
+        </>
       }
     >
       <ConnectionNotice />
       <DetailHeading title={title} subtitle={t('profile.deletion.irreversible')} />
       {children}
-      {confirmationName ? (
-        <Column gap="xs">
-          <Typography variant="smallStrong">{nameLabel}</Typography>
-          <TextBox
-            aria-label={nameLabel}
-            autoComplete="off"
-            autoCorrect={false}
-            value={typedName}
-            onChangeText={setTypedName}
-          />
-        </Column>
-      ) : null}
     </ScrollScreen>
   );
 }

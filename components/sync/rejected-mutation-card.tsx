@@ -18,6 +18,8 @@ export function RejectedMutationCard({ item }: { item: OutboxItem }): ReactEleme
   const runAction = useAction();
   const getLink = useLinks();
   const { id, name, input } = item;
+  const isTargetDeleted =
+    item.error?.fieldErrors?.id === 'not_found' && !item.hasRejectedDependency;
   const confirmation = {
     title: t('sync.discard.title'),
     message: t('sync.discard.message'),
@@ -33,7 +35,7 @@ export function RejectedMutationCard({ item }: { item: OutboxItem }): ReactEleme
           label={t('sync.retry')}
           onPress={() => runAction(() => queue.retryMutation(id))}
         />
-        {listEditableFieldNames(input).length > 0 && (
+        {!isTargetDeleted && listEditableFieldNames(input).length > 0 && (
           <Button
             size="small"
             kind="outline"

@@ -9,6 +9,7 @@ export const sync = {
   lastSynced: 'Last synced {{time}}',
   syncNow: 'Sync now',
   nothingWaiting: 'Nothing is waiting to be sent',
+  nothingElseWaiting: 'Nothing else is waiting',
   explanation:
     'Your work is saved on this phone first, and sent automatically when there is signal.',
   failures: {

@@ -11,6 +11,7 @@ export const sync: typeof en.sync = {
   lastSynced: 'Son eşitleme {{time}}',
   syncNow: 'Şimdi eşitle',
   nothingWaiting: 'Gönderilmeyi bekleyen kayıt yok',
+  nothingElseWaiting: 'Bekleyen başka kayıt yok',
   explanation: 'Kayıtlarınız önce bu telefona yazılır, telefon çekince kendiliğinden gönderilir.',
   failures: {
     connection: {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSeason } from '../support/builders';
+import { createProduct, createSeason } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { pressControl, pressControls, typeText } from '../support/screen-actions';
 import { createTestGroup } from '../support/test-group';
@@ -22,6 +22,16 @@ it('adds a preset with an active season and disables its button', async () => {
 
   expect(await owner.listRecords('products')).toMatchObject([{ name: 'Silage', unit: 'tonne' }]);
   expect(await owner.listRecords('seasons')).toMatchObject([{ active: true }]);
+});
+
+it('hides the presets from a group with a custom product', async () => {
+  const { owner } = await createTestGroup();
+  await createProduct(owner, { name: 'Haylage' });
+
+  await openSeasons(owner);
+
+  await screen.findByText('Haylage');
+  expect(screen.queryByText('What do you make?')).toBeNull();
 });
 
 it('adds a product from the form', async () => {

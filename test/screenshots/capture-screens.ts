@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { createMachine, submitWithId } from '../support/builders';
-import { createTestUser } from '../support/test-group';
+import { createTestGroup, createTestUser } from '../support/test-group';
 import { DATA_SET_LOADERS } from './data-sets';
 import * as tables from './screen-tables';
 import { ScreenshotPage } from './screenshot-page';
@@ -70,6 +70,24 @@ test('captures the group setup screens', async ({ app }) => {
   await app.captureScreens(tables.NO_GROUP_SCREENS);
 });
 
+test('captures a failed first sync', async ({ app, page }) => {
+  const { owner } = await createTestGroup();
+  await page.route('**/sync', (route) => route.abort());
+  await app.signIn(owner.credentials);
+  await app.getText(app.t('common.tryAgain')).waitFor();
+  await app.captureScreens({ FirstSync: [] });
+});
+
+test('captures an ended membership', async ({ app }) => {
+  const { owner, addMember } = await createTestGroup();
+  const operator = await addMember('operator');
+  await app.signIn(operator.credentials);
+  await app.pressLabels('map.title');
+  await owner.requestBody('DELETE', `${owner.groupPath}/members/${operator.member.id}`);
+  await app.getText(app.t('sync.ended.title')).waitFor();
+  await app.captureScreens({ MembershipEnded: [] });
+});
+
 test('captures the alert screens', async ({ app, context }) => {
   test.skip(getDataSetName() !== 'extreme', 'needs an operator and a group that is not shared');
   const { owner, operator } = await loadDataSet();
@@ -87,7 +105,7 @@ test('captures the alert screens', async ({ app, context }) => {
   await owner.submitMutation('deleteMachine', { id: machine.id });
   await submitWithId(operator, 'raisePanic', { lat: 41.01, lng: 29.01 });
   await context.setOffline(false);
-  await app.getText(app.t('crew.panic.bannerHint')).waitFor();
+  await app.getControls(app.t('crew.panic.bannerHint'), { exact: false }).waitFor();
   await context.setOffline(true);
 
   await app.pressLabels('map.title');

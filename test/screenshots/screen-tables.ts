@@ -65,6 +65,11 @@ export const OWNER_SCREENS: ScreenTable = {
   Reports: ['Accounts', 'reports.hint'],
   Report: ['Reports', 'reports.production.hint'],
   'Report-variance': ['Reports', 'reports.variance.hint'],
+  'Report-summary': ['Reports', 'reports.summary.hint'],
+  'Report-shipments': ['Reports', 'reports.shipments.hint'],
+  'Report-balances': ['Reports', 'reports.balances.hint'],
+  'Report-operators': ['Reports', 'reports.operators.hint'],
+  'Report-machines': ['Reports', 'reports.machines.hint'],
   'Report-stock': ['Reports', 'reports.stock.hint'],
 
   More: ['Map', 'common.more'],
