@@ -63,7 +63,7 @@ export function AuthLayout({
         <View style={{ height: artworkHeight }}>
           <FieldArtwork />
           <Row isSpread style={styles.brandRow}>
-            <Typography variant="display" style={styles.brand}>
+            <Typography variant="display" allowFontScaling={false} style={styles.brand}>
               {t('common.appName')}
             </Typography>
             <Button

@@ -24,7 +24,12 @@ export function CountButton({ count, tone, ...buttonProps }: CountButtonProps): 
       <RoundButton {...buttonProps} />
       {count > 0 && (
         <View aria-hidden style={[styles.count, { backgroundColor: solid }]}>
-          <Typography variant="captionStrong" isCentered style={{ color: onSolid }}>
+          <Typography
+            variant="captionStrong"
+            allowFontScaling={false}
+            isCentered
+            style={{ color: onSolid }}
+          >
             {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
           </Typography>
         </View>

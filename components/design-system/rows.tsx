@@ -174,7 +174,7 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
   trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: SPACING.xs },
   label: { maxWidth: '45%' },
   value: { flex: 1, alignItems: 'flex-end' },
-  valueText: { textAlign: 'right' },
+  valueText: { maxWidth: '100%', textAlign: 'right' },
   track: {
     width: 52,
     padding: 2,

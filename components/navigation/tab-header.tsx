@@ -31,7 +31,12 @@ export function TabHeader({
     >
       <IconTile name={icon} />
       <Column isFlexible>
-        <Typography role="heading" variant="pageTitle" numberOfLines={1}>
+        <Typography
+          role="heading"
+          variant="pageTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+        >
           {title}
         </Typography>
         <Typography variant="caption" tone="muted" numberOfLines={1}>

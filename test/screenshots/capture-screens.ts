@@ -93,14 +93,13 @@ test('captures the alert screens', async ({ app, context }) => {
   const { owner, operator } = await loadDataSet();
   const machine = await createMachine(owner);
   await app.signIn(owner.credentials);
-  await app.pressLabels('common.more', 'machines.title');
-  await app.pressText(machine.name);
+  await app.pressLabels('common.more', 'profile.title', 'common.edit');
 
-  // The server rejects an offline edit of a record that was deleted meanwhile.
+  // The server rejects an offline reference to a machine that was deleted meanwhile.
   await context.setOffline(true);
-  await app.typeText(app.t('fields.name'), 'Baler 2');
+  await app.chooseOption(app.t('profile.currentMachine'), machine.name);
   await app.pressLabels('common.save');
-  await app.getText('Baler 2').waitFor();
+  await app.getText(app.t('profile.details')).waitFor();
   await app.closeScreen();
   await owner.submitMutation('deleteMachine', { id: machine.id });
   await submitWithId(operator, 'raisePanic', { lat: 41.01, lng: 29.01 });

@@ -14,9 +14,10 @@ const VIEWPORTS = [
 export default defineConfig({
   testMatch: 'capture-screens.ts',
   globalSetup: ['../browser/global-setup.ts', './global-setup.ts'],
+  fullyParallel: true,
   reporter: 'list',
   timeout: 900_000,
-  use: { ...browserConfig.use, actionTimeout: 15_000 },
+  use: browserConfig.use,
   projects: DATA_SET_NAMES.flatMap((dataSetName) =>
     COLOR_SCHEMES.flatMap((colorScheme) =>
       LANGUAGES.flatMap((locale) =>
