@@ -1,5 +1,5 @@
 import { useCallback, useRef, type ReactElement, type RefObject } from 'react';
-import { ScrollView, type LayoutChangeEvent, type ScrollViewProps, type View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/design-tokens';
 import { ScrollIntoViewContext, type ScrollIntoView } from '@/contexts/scroll-context';
@@ -8,7 +8,11 @@ import { ScrollIntoViewContext, type ScrollIntoView } from '@/contexts/scroll-co
 const TARGET_MARGIN = SPACING.xxl;
 
 /** A scroll view whose descendants can scroll into view, and stay there when the keyboard opens. */
-export function FormScrollView({ children, ...props }: ScrollViewProps): ReactElement {
+export function FormScrollView({
+  contentContainerStyle,
+  children,
+  ...props
+}: ScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const lastTargetRef = useRef<RefObject<View | null>>(null);
@@ -35,7 +39,7 @@ export function FormScrollView({ children, ...props }: ScrollViewProps): ReactEl
   return (
     <ScrollView
       ref={scrollViewRef}
-      innerViewRef={contentRef as RefObject<View>}
+      contentContainerStyle={{ flexGrow: 1 }}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onLayout={handleLayout}
@@ -44,7 +48,9 @@ export function FormScrollView({ children, ...props }: ScrollViewProps): ReactEl
       }}
       {...props}
     >
-      <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      <View ref={contentRef} collapsable={false} style={contentContainerStyle}>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      </View>
     </ScrollView>
   );
 }
