@@ -44,6 +44,7 @@ export function ProductionLogger({
         ...values,
         id: generateId(),
         jobId: job.id,
+        unit,
         // The job's machine can change after the form has read its default value.
         machineId: hasMachineChoice ? values.machineId : defaultMachineId,
       });

@@ -100,6 +100,10 @@ export const errors = {
     productId: {
       product_mismatch: 'The source has a different product.',
     },
+    unit: {
+      product_mismatch:
+        'The job’s product changed, and is now counted in another unit. Ask a manager which job this belongs to.',
+    },
     tareKg: {
       tare_not_below_gross: 'The tare must be less than the gross weight.',
     },

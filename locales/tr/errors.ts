@@ -102,6 +102,10 @@ export const errors: typeof en.errors = {
     productId: {
       product_mismatch: 'Yükleme yerinde başka bir ürün var.',
     },
+    unit: {
+      product_mismatch:
+        'İşin ürünü değişti ve artık başka bir birimle sayılıyor. Bu kaydın hangi işe ait olduğunu yöneticiye sorun.',
+    },
     tareKg: {
       tare_not_below_gross: 'Dara, brüt ağırlıktan az olmalı.',
     },
