@@ -10,9 +10,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { DetailHeading, QueryView } from '@/components/design-system';
+import { QueryView } from '@/components/design-system';
 import { ChoiceField, DateField, FormScreen, NumberField, TextField } from '@/components/forms';
 import { BalancePreview } from '@/components/ledger/balance-views';
+import { PartyHeading } from '@/components/ledger/party-heading';
 import { useFormatter } from '@/contexts/session-context';
 import type { RouteParams, ScreenProps } from '@/hooks/use-app-navigation';
 import { useParty } from '@/hooks/use-ledger';
@@ -71,7 +72,7 @@ function AdjustmentForm({
 
   return (
     <FormScreen submission={submission}>
-      <DetailHeading title={party.name} subtitle={formatter.formatBalance(party.balance)} />
+      <PartyHeading party={party} />
       <ChoiceField
         control={control}
         name="purpose"
@@ -106,7 +107,7 @@ function AdjustmentForm({
       <TextField
         control={control}
         name="note"
-        label={t(purpose === 'opening' ? 'fields.note' : 'ledger.reason')}
+        label={t(purpose === 'opening' ? 'fields.note' : 'fields.reason')}
         preset="note"
         isRequired={purpose !== 'opening'}
       />

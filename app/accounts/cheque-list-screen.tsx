@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, FilterStrip, RecordList } from '@/components/design-system';
-import { MoneyRow } from '@/components/ledger/money-row';
+import { AmountRow } from '@/components/ledger/amount-row';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { useChequeList } from '@/hooks/use-ledger';
@@ -20,7 +20,7 @@ function ChequeRow({ cheque }: { cheque: ChequeItem }): ReactElement {
   const { id, chequeNo } = cheque;
   const isReceived = cheque.kind === 'payment';
   return (
-    <MoneyRow
+    <AmountRow
       icon={isReceived ? 'arrow-down' : 'arrow-up'}
       title={cheque.partyName}
       amountText={formatter.describeBalance(cheque.amount).amount}

@@ -1,17 +1,12 @@
-import {
-  EXPENSE_CATEGORIES,
-  expenseFieldsSchema,
-  negateMoney,
-  sumMoney,
-  type Expense,
-  type Money,
-} from '@windrow/domain';
+import { EXPENSE_CATEGORIES, expenseFieldsSchema } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, ComputedValue, QueryView } from '@/components/design-system';
+import { QueryView } from '@/components/design-system';
+import { DeleteExpenseButton } from '@/components/expenses/delete-expense-button';
 import { EXPENSE_ICONS } from '@/components/expenses/expense-icons';
+import { ExpensePreview } from '@/components/expenses/expense-preview';
 import {
   ChoiceField,
   DateField,
@@ -22,71 +17,13 @@ import {
 } from '@/components/forms';
 import { FormRecordLoader, type RecordFormProps } from '@/components/records/form-record-loader';
 import { useFormatter } from '@/contexts/session-context';
-import { useAppNavigation, type ScreenProps } from '@/hooks/use-app-navigation';
-import { useExpenseSummary } from '@/hooks/use-expenses';
-import { useMutationAction } from '@/hooks/use-mutations';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useAllRecords } from '@/hooks/use-records';
 import { useSaveRecord } from '@/hooks/use-save-record';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useToday } from '@/hooks/use-today';
 import { getDefaultSeasonId } from '@/lib/seasons';
 import type { ExpenseFilter } from '@/services/database/queries/expense-queries';
-
-/** The parsed `amount`, and the total of `seasonId` once it replaces the amount of `record`. */
-function ExpensePreview({
-  amount,
-  seasonId,
-  record,
-}: {
-  amount: Money;
-  seasonId?: string;
-  record?: Expense;
-}): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { data: summary } = useExpenseSummary({ seasonId });
-  const replacedAmount =
-    record && (!seasonId || record.seasonId === seasonId) ? record.amount : '0';
-  return (
-    <Column gap="xs">
-      <ComputedValue label={t('fields.amount')} value={formatter.formatMoney(amount)} />
-      {summary && (
-        <ComputedValue
-          label={t(seasonId ? 'ledger.expenses.newSeasonTotal' : 'ledger.expenses.newTotal')}
-          value={formatter.formatMoney(
-            sumMoney([summary.total, amount, negateMoney(replacedAmount)]),
-          )}
-        />
-      )}
-    </Column>
-  );
-}
-
-function DeleteExpenseButton({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const runMutation = useMutationAction();
-
-  async function deleteExpense(): Promise<void> {
-    const confirmation = {
-      title: t('ledger.expenses.deleteQuestion'),
-      message: t('records.deleteQuestion.message'),
-      confirmLabel: t('records.deleteQuestion.confirm'),
-      isDestructive: true,
-    };
-    const options = { confirmation, successMessage: t('ledger.expenses.deleted') };
-    if (await runMutation('deleteExpense', { id }, options)) navigation.goBack();
-  }
-
-  return (
-    <Button
-      kind="dangerTinted"
-      icon="trash-outline"
-      label={t('common.delete')}
-      onPress={deleteExpense}
-    />
-  );
-}
 
 function ExpenseForm({
   id,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, RecordList, ScreenFooter } from '@/components/design-system';
 import { EXPENSE_ICONS } from '@/components/expenses/expense-icons';
 import { ExpenseSummaryView } from '@/components/expenses/expense-summary-view';
-import { MoneyRow } from '@/components/ledger/money-row';
+import { AmountRow } from '@/components/ledger/amount-row';
 import { RecordFilterStrip } from '@/components/ledger/record-filter-strip';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks } from '@/hooks/use-app-navigation';
@@ -24,7 +24,7 @@ export function ExpenseListScreen(): ReactElement {
     <Column isFlexible>
       <RecordFilterStrip
         collection="seasons"
-        allLabel={t('ledger.expenses.allSeasons')}
+        allLabel={t('ledger.allSeasons')}
         value={seasonId}
         onChange={setSeasonId}
       />
@@ -40,7 +40,7 @@ export function ExpenseListScreen(): ReactElement {
           summary && summary.categories.length > 0 && <ExpenseSummaryView summary={summary} />
         }
         renderItem={(expense) => (
-          <MoneyRow
+          <AmountRow
             icon={EXPENSE_ICONS[expense.category]}
             title={t(`ledger.expenses.categories.${expense.category}`)}
             amountText={formatter.formatMoney(expense.amount)}

@@ -12,7 +12,7 @@ import {
   ValueRow,
 } from '@/components/design-system';
 import { AmendmentBadge } from '@/components/ledger/amendment-badge';
-import { PARTY_ROUTE_NAMES } from '@/components/ledger/party-route-names';
+import { PARTY_ROUTE_NAMES } from '@/components/ledger/party-types';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
 import { useLedgerEntry } from '@/hooks/use-ledger';
@@ -32,7 +32,7 @@ function AuditRows({ entry }: { entry: LedgerEntry }): ReactElement {
       />
       {entry.note && (
         <ValueRow
-          label={t(entry.reversedEntryId ? 'ledger.reason' : 'fields.note')}
+          label={t(entry.reversedEntryId ? 'fields.reason' : 'fields.note')}
           value={entry.note}
         />
       )}

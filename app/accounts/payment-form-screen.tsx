@@ -10,9 +10,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { DetailHeading, QueryView } from '@/components/design-system';
+import { QueryView } from '@/components/design-system';
 import { ChoiceField, DateField, FormScreen, NumberField, TextField } from '@/components/forms';
 import { BalancePreview } from '@/components/ledger/balance-views';
+import { PartyHeading } from '@/components/ledger/party-heading';
 import { useFormatter } from '@/contexts/session-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useParty } from '@/hooks/use-ledger';
@@ -62,7 +63,7 @@ function PaymentForm({ partyType, party }: { partyType: PartyType; party: Party 
 
   return (
     <FormScreen submission={submission}>
-      <DetailHeading title={party.name} subtitle={formatter.formatBalance(party.balance)} />
+      <PartyHeading party={party} />
       {partyType === 'farmer' && (
         <ChoiceField
           control={control}

@@ -159,7 +159,7 @@ function AgreementForm({
         <TextField
           control={control}
           name="reason"
-          label={t('ledger.reason')}
+          label={t('fields.reason')}
           hint={t('agreements.reasonHint')}
         />
       )}

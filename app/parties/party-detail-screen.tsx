@@ -20,7 +20,7 @@ import {
 import { BalanceCard } from '@/components/ledger/balance-views';
 import { CallRow } from '@/components/ledger/call-row';
 import { LedgerEntryRow } from '@/components/ledger/ledger-entry-row';
-import { PARTY_ROUTE_NAMES } from '@/components/ledger/party-route-names';
+import { PARTY_ROUTE_NAMES } from '@/components/ledger/party-types';
 import { HeaderAction } from '@/components/navigation/header-action';
 import { ArchivedBadge } from '@/components/records/archived-badge';
 import { useAppNavigation, useLinks, type ScreenProps } from '@/hooks/use-app-navigation';

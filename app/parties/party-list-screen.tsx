@@ -1,18 +1,19 @@
 import { COLLECTION_BY_PARTY_TYPE, type PartyType } from '@windrow/domain';
 import { useState, type ReactElement } from 'react';
 
-import { RecordRow, type IconName } from '@/components/design-system';
+import { RecordRow } from '@/components/design-system';
 import { BalanceSummary } from '@/components/ledger/balance-views';
-import { PARTY_ROUTE_NAMES } from '@/components/ledger/party-route-names';
+import { PARTY_ICONS, PARTY_ROUTE_NAMES } from '@/components/ledger/party-types';
 import { DEFAULT_DIRECTORY_FILTER, DirectoryView } from '@/components/records/directory-view';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { usePartyList } from '@/hooks/use-ledger';
 import { usePermission } from '@/hooks/use-permission';
 
-function PartyList({ partyType, icon }: { partyType: PartyType; icon: IconName }): ReactElement {
+function PartyList({ partyType }: { partyType: PartyType }): ReactElement {
   const getLink = useLinks();
   const canViewFinance = usePermission('view_finance');
   const [filter, setFilter] = useState(DEFAULT_DIRECTORY_FILTER);
+  const icon = PARTY_ICONS[partyType];
   const routeNames = PARTY_ROUTE_NAMES[partyType];
   return (
     <DirectoryView
@@ -36,9 +37,9 @@ function PartyList({ partyType, icon }: { partyType: PartyType; icon: IconName }
 }
 
 export function CustomerListScreen(): ReactElement {
-  return <PartyList partyType="customer" icon="storefront-outline" />;
+  return <PartyList partyType="customer" />;
 }
 
 export function FarmerListScreen(): ReactElement {
-  return <PartyList partyType="farmer" icon="person-outline" />;
+  return <PartyList partyType="farmer" />;
 }

@@ -118,7 +118,7 @@ function EditShipmentForm({ shipment }: { shipment: ShipmentItem }): ReactElemen
       />
       <PriceFields form={form} unit={unit} shipment={shipment} />
       {deliveredAt && (
-        <TextField control={control} name="reason" label={t('shipments.reason')} isRequired />
+        <TextField control={control} name="reason" label={t('fields.reason')} isRequired />
       )}
       {initialValues.deliveryDate && (
         <DateField

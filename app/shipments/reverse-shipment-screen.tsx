@@ -33,7 +33,7 @@ function ReversalForm({ shipment }: { shipment: ShipmentItem }): ReactElement {
       <TextField
         control={control}
         name="reason"
-        label={t('shipments.reason')}
+        label={t('fields.reason')}
         preset="note"
         isRequired
       />

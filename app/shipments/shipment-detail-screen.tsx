@@ -1,4 +1,4 @@
-import { calculateShipmentCharge, sumQuantities } from '@windrow/domain';
+import { calculateShipmentCharge } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,24 +14,20 @@ import { DeliverySlipButton } from '@/components/reports/export-actions';
 import { getNextAction, NextShipmentAction } from '@/components/shipments/next-shipment-action';
 import { ShipmentActions } from '@/components/shipments/shipment-actions';
 import { ShipmentHistory } from '@/components/shipments/shipment-history';
-import { ShipmentStateBadge } from '@/components/shipments/shipment-state';
+import { ShipmentStateBadge } from '@/components/shipments/shipment-state-badge';
 import { ShipmentTimeline } from '@/components/shipments/shipment-timeline';
 import { useFormatter, useMembership } from '@/contexts/session-context';
-import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useMemberNames } from '@/hooks/use-members';
+import { useRecordLinks } from '@/hooks/use-record-links';
 import { useShipmentDetail } from '@/hooks/use-shipments';
+import { calculateNetKg } from '@/lib/shipment-figures';
 import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
-
-const DETAIL_ROUTE_NAMES = {
-  job: 'JobDetail',
-  stack: 'StackDetail',
-  customer: 'CustomerDetail',
-} as const;
 
 function ShipmentDetail({ shipment }: { shipment: ShipmentItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const getLink = useLinks();
+  const getRecordLink = useRecordLinks();
   const getMemberName = useMemberNames();
   const { member } = useMembership();
   const { product, driverId, unitPrice, grossKg, tareKg, ticketNo } = shipment;
@@ -50,12 +46,12 @@ function ShipmentDetail({ shipment }: { shipment: ShipmentItem }): ReactElement 
         <ValueRow
           label={t('fields.sourceId')}
           value={shipment.sourceName}
-          onPress={getLink(DETAIL_ROUTE_NAMES[shipment.sourceType], { id: shipment.sourceId })}
+          onPress={getRecordLink({ recordType: shipment.sourceType, id: shipment.sourceId })}
         />
         <ValueRow
           label={t('fields.destId')}
           value={shipment.destName}
-          onPress={getLink(DETAIL_ROUTE_NAMES[shipment.destType], { id: shipment.destId })}
+          onPress={getRecordLink({ recordType: shipment.destType, id: shipment.destId })}
         />
         <ValueRow label={t('fields.plate')} value={shipment.plate} />
         {driverId && <ValueRow label={t('shipments.driver')} value={getMemberName(driverId)} />}
@@ -67,7 +63,7 @@ function ShipmentDetail({ shipment }: { shipment: ShipmentItem }): ReactElement 
           <ValueRow
             label={t('shipments.weighing.net')}
             value={t('shipments.weighing.kilograms', {
-              value: formatter.formatNumber(sumQuantities([grossKg, -tareKg])),
+              value: formatter.formatNumber(calculateNetKg(grossKg, tareKg)),
             })}
           />
           {ticketNo && <ValueRow label={t('fields.ticketNo')} value={ticketNo} />}

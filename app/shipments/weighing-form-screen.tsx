@@ -2,7 +2,6 @@ import {
   calculateWeighedQty,
   noteSchema,
   optionalNoteSchema,
-  sumQuantities,
   weighingFieldsSchema,
 } from '@windrow/domain';
 import type { ReactElement } from 'react';
@@ -19,6 +18,7 @@ import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useMutationQueue } from '@/hooks/use-mutations';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useLastTare, useShipmentDetail } from '@/hooks/use-shipments';
+import { calculateNetKg } from '@/lib/shipment-figures';
 import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
 
 function WeighingPreview({
@@ -33,7 +33,7 @@ function WeighingPreview({
   const { t } = useTranslation();
   const { unit } = shipment.product;
   const qty = unit === 'tonne' ? calculateWeighedQty(grossKg, tareKg) : shipment.qty;
-  const value = useFormatter().formatNumber(sumQuantities([grossKg, -tareKg]));
+  const value = useFormatter().formatNumber(calculateNetKg(grossKg, tareKg));
   return (
     <>
       <ComputedValue
@@ -100,7 +100,7 @@ function WeighingForm({
       {hasNetWeight && <WeighingPreview shipment={shipment} grossKg={grossKg} tareKg={tareKg} />}
       <TextField control={control} name="ticketNo" label={t('fields.ticketNo')} preset="code" />
       {isCorrection && (
-        <TextField control={control} name="reason" label={t('shipments.reason')} isRequired />
+        <TextField control={control} name="reason" label={t('fields.reason')} isRequired />
       )}
     </FormScreen>
   );

@@ -18,7 +18,8 @@ import {
 import { HeaderAction } from '@/components/navigation/header-action';
 import { ArchivedBadge } from '@/components/records/archived-badge';
 import { RemoveRecordButton } from '@/components/records/remove-record-button';
-import { ADJUSTMENT_ICONS, AdjustmentSheet, MovementRow } from '@/components/stock/movement-row';
+import { AdjustmentSheet } from '@/components/stock/adjustment-sheet';
+import { ADJUSTMENT_ICONS, MovementRow } from '@/components/stock/movement-row';
 import { OpenShipmentsSection } from '@/components/stock/open-shipments-section';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';

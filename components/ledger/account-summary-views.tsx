@@ -8,7 +8,7 @@ import { useLinks } from '@/hooks/use-app-navigation';
 import type { AccountSummary, ChequeTotal } from '@/services/database/queries/account-queries';
 
 import { BalanceSummary } from './balance-views';
-import { PARTY_ROUTE_NAMES } from './party-route-names';
+import { PARTY_ICONS, PARTY_ROUTE_NAMES } from './party-types';
 
 function ChequeTile({ label, total }: { label: string; total: ChequeTotal }): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +61,7 @@ export function LargestBalances({ summary }: { summary: AccountSummary }): React
       {summary.largestBalances.map(({ id, name, partyType, balance }) => (
         <RecordRow
           key={id}
-          icon={partyType === 'customer' ? 'storefront-outline' : 'person-outline'}
+          icon={PARTY_ICONS[partyType]}
           title={name}
           details={[t(`fields.${partyType}Id`)]}
           trailing={<BalanceSummary balance={balance} />}

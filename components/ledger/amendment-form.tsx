@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { DetailHeading, Notice } from '@/components/design-system';
+import { Notice } from '@/components/design-system';
 import { FormScreen, TextField } from '@/components/forms';
-import { useFormatter } from '@/contexts/session-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { Party } from '@/services/database/queries/ledger-queries';
 
 import { BalancePreview } from './balance-views';
+import { PartyHeading } from './party-heading';
 
 const schema = z.object({ reason: noteSchema });
 
@@ -32,7 +32,6 @@ export function AmendmentForm({
   onSubmit,
 }: AmendmentFormProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { control, submission } = useSchemaForm({
     schema,
     defaultValues: { reason: defaultReason },
@@ -40,13 +39,13 @@ export function AmendmentForm({
   });
   return (
     <FormScreen submission={submission} submitLabel={submitLabel}>
-      <DetailHeading title={party.name} subtitle={formatter.formatBalance(party.balance)} />
+      <PartyHeading party={party} />
       <Notice tone="info" text={explanation} />
       <BalancePreview balance={party.balance} balanceChange={balanceChange} />
       <TextField
         control={control}
         name="reason"
-        label={t('ledger.reason')}
+        label={t('fields.reason')}
         preset="note"
         isRequired
       />

@@ -1,28 +1,23 @@
-import { getMoneySign, sumMoney, type Money } from '@windrow/domain';
+import { sumMoney, type Money } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, ComputedValue, Typography } from '@/components/design-system';
-import type { Tone } from '@/constants/palettes';
+import { Column, ComputedValue, Typography } from '@/components/design-system';
 import { useFormatter } from '@/contexts/session-context';
+import { getBalanceTone } from '@/lib/balance-tone';
 
-const TONES_BY_SIGN: Record<-1 | 0 | 1, Tone> = { [-1]: 'accent', 0: 'neutral', 1: 'success' };
+import { NetResultCard } from './net-result-card';
 
 export function BalanceCard({ balance }: { balance: Money }): ReactElement {
   const formatter = useFormatter();
   const { label, amount } = formatter.describeBalance(balance);
-  const tone = TONES_BY_SIGN[getMoneySign(balance)];
   return (
-    <Card tone={tone}>
-      <Column accessible aria-label={formatter.formatBalance(balance)}>
-        <Typography variant="smallStrong" tone={tone}>
-          {label}
-        </Typography>
-        <Typography variant="figure" tone={tone}>
-          {amount}
-        </Typography>
-      </Column>
-    </Card>
+    <NetResultCard
+      label={label}
+      value={amount}
+      tone={getBalanceTone(balance)}
+      accessibilityLabel={formatter.formatBalance(balance)}
+    />
   );
 }
 
@@ -31,7 +26,7 @@ export function BalanceSummary({ balance }: { balance: Money }): ReactElement {
   const { label, amount } = useFormatter().describeBalance(balance);
   return (
     <>
-      <Typography variant="bodyStrong" tone={TONES_BY_SIGN[getMoneySign(balance)]}>
+      <Typography variant="bodyStrong" tone={getBalanceTone(balance)}>
         {amount}
       </Typography>
       <Typography variant="caption" tone="muted">

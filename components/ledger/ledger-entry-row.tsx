@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/design-system';
 import { useFormatter } from '@/contexts/session-context';
-import { useLinks, type GetLink } from '@/hooks/use-app-navigation';
 import { useMemberNames } from '@/hooks/use-members';
+import { useRecordLinks } from '@/hooks/use-record-links';
 import { joinDetails } from '@/lib/formatter';
+import { getEntryLink } from '@/lib/record-links';
 import type { LedgerItem } from '@/services/database/queries/ledger-queries';
 
 import { AmendmentBadge } from './amendment-badge';
-import { MoneyRow } from './money-row';
+import { AmountRow } from './amount-row';
 
 const ENTRY_ICONS: Record<LedgerEntryKind, IconName> = {
   shipment_charge: 'truck-outline',
@@ -20,22 +21,17 @@ const ENTRY_ICONS: Record<LedgerEntryKind, IconName> = {
   adjustment: 'create-outline',
 };
 
-function getEntryLink(getLink: GetLink, { id, kind, refId }: LedgerItem): (() => void) | undefined {
-  if (!refId) return getLink('LedgerEntry', { id });
-  return getLink(kind === 'shipment_charge' ? 'ShipmentDetail' : 'AgreementDetail', { id: refId });
-}
-
 export function LedgerEntryRow({ entry }: { entry: LedgerItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const getLink = useLinks();
+  const getRecordLink = useRecordLinks();
   const getMemberName = useMemberNames();
   const { shipment, product, method, chequeNo, dueDate, amount, amendmentStatus } = entry;
   // An amended entry may have been posted for a `qty` other than the shipment's current one.
   const qtyText =
     !amendmentStatus && shipment && product && formatter.formatQuantity(shipment.qty, product.unit);
   return (
-    <MoneyRow
+    <AmountRow
       icon={amendmentStatus === 'reversal' ? 'arrow-undo-outline' : ENTRY_ICONS[entry.kind]}
       title={t(`ledger.kinds.${entry.kind}`)}
       amountText={`${getMoneySign(amount) > 0 ? '+' : ''}${formatter.formatMoney(amount)}`}
@@ -54,7 +50,7 @@ export function LedgerEntryRow({ entry }: { entry: LedgerItem }): ReactElement {
       ]}
       dateText={formatter.formatDate(entry.date)}
       caption={formatter.formatBalance(entry.balanceAfter)}
-      onPress={getEntryLink(getLink, entry)}
+      onPress={getRecordLink(getEntryLink(entry))}
     />
   );
 }

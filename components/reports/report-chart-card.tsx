@@ -60,7 +60,7 @@ function VerticalBars({ chart }: ChartProps): ReactElement {
   const styles = useStyles();
   const [selectedLabel, setSelectedLabel] = useState<string>();
   const { categories } = chart;
-  const selected =
+  const selectedCategory =
     categories.find(({ label }) => label === selectedLabel) ?? categories[categories.length - 1];
   const getLength = createChartScale(chart);
   return (
@@ -70,9 +70,9 @@ function VerticalBars({ chart }: ChartProps): ReactElement {
           <Touchable
             key={category.label}
             role="radio"
-            aria-checked={category === selected}
+            aria-checked={category === selectedCategory}
             aria-label={describeCategory(category, chart)}
-            style={[styles.column, category === selected && styles.selectedColumn]}
+            style={[styles.column, category === selectedCategory && styles.selectedColumn]}
             onPress={() => setSelectedLabel(category.label)}
           >
             <Row gap="xs" style={styles.barPair}>
@@ -92,10 +92,10 @@ function VerticalBars({ chart }: ChartProps): ReactElement {
         ))}
       </ScrollView>
       <Column gap="xs">
-        {selected.bars.map(({ text }, index) => (
+        {selectedCategory.bars.map(({ text }, index) => (
           <Row key={index} isSpread>
             <Typography variant="small">
-              {joinDetails(selected.label, chart.seriesNames?.[index])}
+              {joinDetails(selectedCategory.label, chart.seriesNames?.[index])}
             </Typography>
             <Typography variant="smallStrong">{text}</Typography>
           </Row>

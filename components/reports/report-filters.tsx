@@ -23,7 +23,7 @@ export function SeasonFilter({ control }: Pick<FilterForm, 'control'>): ReactEle
   return (
     <RecordFilterStrip
       collection="seasons"
-      allLabel={t('ledger.expenses.allSeasons')}
+      allLabel={t('ledger.allSeasons')}
       value={field.value ?? undefined}
       onChange={(seasonId) => field.onChange(seasonId ?? null)}
     />

@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
 
-import {
-  Card,
-  Column,
-  FigureTile,
-  Row,
-  Typography,
-  type IconName,
-} from '@/components/design-system';
+import { Column, FigureTile, Row, type IconName } from '@/components/design-system';
+import { NetResultCard } from '@/components/ledger/net-result-card';
 import type { Tone } from '@/constants/palettes';
 import type { Report, ReportFigure } from '@/services/reports/report-types';
 
@@ -32,23 +26,7 @@ export function ReportOverview({ report }: { report: Report }): ReactElement {
           ))}
         </Row>
       )}
-      {netResult && (
-        <Card tone={netResult.tone}>
-          <Column accessible>
-            <Typography variant="smallStrong" tone={netResult.tone}>
-              {netResult.label}
-            </Typography>
-            <Typography variant="figure" tone={netResult.tone}>
-              {netResult.value}
-            </Typography>
-            {netResult.caption ? (
-              <Typography variant="small" tone={netResult.tone}>
-                {netResult.caption}
-              </Typography>
-            ) : null}
-          </Column>
-        </Card>
-      )}
+      {netResult && <NetResultCard {...netResult} />}
       {charts.map((chart, index) => (
         <ReportChartCard key={index} chart={chart} />
       ))}

@@ -3,26 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Column, Icon, Row, Touchable, Typography } from '@/components/design-system';
 import { useTheme } from '@/contexts/theme-context';
-import { useLinks, type RouteName } from '@/hooks/use-app-navigation';
+import { useRecordLinks } from '@/hooks/use-record-links';
 import { joinDetails } from '@/lib/formatter';
-import type {
-  RecordLink,
-  ReportColumn,
-  ReportContext,
-  ReportRow,
-} from '@/services/reports/report-types';
+import type { ReportColumn, ReportContext, ReportRow } from '@/services/reports/report-types';
 import { formatScreenValue } from '@/services/reports/report-values';
-
-const ROUTE_NAMES = {
-  parcel: 'ParcelDetail',
-  customer: 'CustomerDetail',
-  farmer: 'FarmerDetail',
-  stack: 'StackDetail',
-  agreement: 'AgreementDetail',
-  machine: 'MachineForm',
-  shipment: 'ShipmentDetail',
-  ledgerEntry: 'LedgerEntry',
-} as const satisfies Record<RecordLink['recordType'], RouteName>;
 
 interface ReportRowCardProps {
   row: ReportRow;
@@ -38,8 +22,8 @@ export function ReportRowCard({
   context,
 }: ReportRowCardProps): ReactElement {
   const { colors } = useTheme();
-  const getLink = useLinks();
-  const onPress = row.link && getLink(ROUTE_NAMES[row.link.recordType], { id: row.link.id });
+  const getRecordLink = useRecordLinks();
+  const onPress = row.link && getRecordLink(row.link);
   const cells = columns
     .map((column) => ({ ...column, text: formatScreenValue(column, row, context) }))
     .filter(({ text }) => text);

@@ -1,12 +1,9 @@
 import {
-  calculateShipmentCharge,
-  getBillableQty,
   negateMoney,
   sumMoney,
   type Money,
   type ProductUnit,
   type Shipment,
-  type ShipmentPricing,
 } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, ComputedValue } from '@/components/design-system';
 import { useFormatter } from '@/contexts/session-context';
 import { useParty } from '@/hooks/use-ledger';
-
-/** A net weight in tonnes is exact to the kilogram. */
-const BILLABLE_QTY_DECIMAL_PLACES = 3;
-
-type ChargeTerms = ShipmentPricing & Pick<Shipment, 'destType' | 'destId'>;
+import { calculateCustomerCharge, formatPricing, type ChargeTerms } from '@/lib/shipment-figures';
 
 interface ChargePreviewProps {
   unit: ProductUnit;
@@ -26,10 +19,6 @@ interface ChargePreviewProps {
   terms: ChargeTerms | null;
   /** The saved shipment that `terms` replace. */
   shipment?: Shipment;
-}
-
-function getCustomerCharge(terms: ChargeTerms | null, unit: ProductUnit): Money | null {
-  return terms?.destType === 'customer' ? calculateShipmentCharge(terms, unit) : null;
 }
 
 function ResultingBalance({
@@ -62,8 +51,8 @@ export function ChargePreview({ unit, terms, shipment }: ChargePreviewProps): Re
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isDelivered = shipment?.state === 'delivered';
-  const charge = getCustomerCharge(terms, unit);
-  const postedCharge = isDelivered ? getCustomerCharge(shipment, unit) : null;
+  const charge = terms && calculateCustomerCharge(terms, unit);
+  const postedCharge = isDelivered ? calculateCustomerCharge(shipment, unit) : null;
   const isIncomplete = terms?.destType === 'customer' && !charge;
   if (isIncomplete || (!charge && !postedCharge)) return null;
 
@@ -74,19 +63,12 @@ export function ChargePreview({ unit, terms, shipment }: ChargePreviewProps): Re
     changeByCustomerId.set(shipment.destId, sumMoney([nextCharge, negateMoney(postedCharge)]));
   }
 
-  function formatCalculation(pricing: ShipmentPricing, unitPrice: Money): string {
-    const count = Number(getBillableQty(pricing, unit));
-    const value = formatter.formatNumber(count, BILLABLE_QTY_DECIMAL_PLACES);
-    return `${t(`common.quantity.${pricing.priceUnit}`, { count, value })} × ${formatter.formatMoney(unitPrice)}`;
-  }
+  const pricingText = terms && formatPricing(terms, unit, { t, formatter });
 
   return (
     <Column gap="sm">
-      {terms?.unitPrice && charge && (
-        <ComputedValue
-          label={formatCalculation(terms, terms.unitPrice)}
-          value={formatter.formatMoney(charge)}
-        />
+      {pricingText && charge && (
+        <ComputedValue label={pricingText} value={formatter.formatMoney(charge)} />
       )}
       {terms?.destType !== 'customer' && postedCharge && (
         <ComputedValue

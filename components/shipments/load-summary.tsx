@@ -1,4 +1,4 @@
-import { calculateShipmentCharge, type ProductUnit } from '@windrow/domain';
+import type { ProductUnit } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -7,6 +7,7 @@ import { useFormatter } from '@/contexts/session-context';
 import { useMemberNames } from '@/hooks/use-members';
 import { joinDetails } from '@/lib/formatter';
 import { formatPlate } from '@/lib/plates';
+import { calculateCustomerCharge } from '@/lib/shipment-figures';
 
 import { resolvePriceUnit, type ShipmentForm } from './shipment-form-values';
 
@@ -20,16 +21,17 @@ export function LoadSummary({
 }): ReactElement | null {
   const formatter = useFormatter();
   const getMemberName = useMemberNames();
-  const [plate, driverId, destType, qty, unitPrice, chosenUnit] = useWatch({
+  const [plate, driverId, destType, qty, unitPrice, selectedPriceUnit] = useWatch({
     control,
     name: ['plate', 'driverId', 'destType', 'qty', 'unitPrice', 'priceUnit'],
   });
   if (!plate || !qty) return null;
 
-  const priceUnit = resolvePriceUnit(chosenUnit, unit);
-  const charge =
-    destType === 'customer' &&
-    calculateShipmentCharge({ qty, unitPrice, priceUnit, grossKg: null, tareKg: null }, unit);
+  const priceUnit = resolvePriceUnit(selectedPriceUnit, unit);
+  const charge = calculateCustomerCharge(
+    { destType, qty, unitPrice, priceUnit, grossKg: null, tareKg: null },
+    unit,
+  );
   return (
     <Typography variant="smallStrong" tone="muted" isCentered>
       {joinDetails(

@@ -53,13 +53,13 @@ export function PriceFields({ form, unit, shipment }: PriceFieldsProps): ReactEl
   const formatter = useFormatter();
   const lastPrice = useLastPricePrefill(form);
   const { control } = form;
-  const [destType, destId, qty, unitPrice, chosenUnit] = useWatch({
+  const [destType, destId, qty, unitPrice, selectedPriceUnit] = useWatch({
     control,
     name: ['destType', 'destId', 'qty', 'unitPrice', 'priceUnit'],
   });
   if (!usePermission('view_finance')) return null;
 
-  const priceUnit = resolvePriceUnit(chosenUnit, unit);
+  const priceUnit = resolvePriceUnit(selectedPriceUnit, unit);
   const { grossKg = null, tareKg = null } = shipment ?? {};
   const isSale = destType === 'customer';
   const lastPriceHint = lastPrice?.unitPrice

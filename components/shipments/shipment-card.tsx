@@ -1,21 +1,20 @@
-import { calculateShipmentCharge } from '@windrow/domain';
 import type { ReactElement } from 'react';
 
 import { Card, Column, Icon, Row, Touchable, Typography } from '@/components/design-system';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { joinDetails } from '@/lib/formatter';
+import { calculateCustomerCharge } from '@/lib/shipment-figures';
 import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
 
 import { NextShipmentAction } from './next-shipment-action';
-import { ShipmentStateBadge } from './shipment-state';
+import { ShipmentStateBadge } from './shipment-state-badge';
 
 export function ShipmentCard({ shipment }: { shipment: ShipmentItem }): ReactElement {
   const formatter = useFormatter();
   const getLink = useLinks();
   const { product } = shipment;
-  const charge =
-    shipment.destType === 'customer' && calculateShipmentCharge(shipment, product.unit);
+  const charge = calculateCustomerCharge(shipment, product.unit);
   return (
     <Card>
       <Touchable onPress={getLink('ShipmentDetail', { id: shipment.id })}>

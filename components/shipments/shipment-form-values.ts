@@ -22,6 +22,9 @@ export type ShipmentFormValues = z.output<typeof shipmentFormSchema>;
 export type ShipmentForm = SchemaForm<z.input<typeof shipmentFormSchema>, ShipmentFormValues>;
 
 /** Only bales have a choice of price unit. */
-export function resolvePriceUnit(chosenUnit: ProductUnit, productUnit: ProductUnit): ProductUnit {
-  return productUnit === 'bale' ? chosenUnit : productUnit;
+export function resolvePriceUnit(
+  selectedPriceUnit: ProductUnit,
+  productUnit: ProductUnit,
+): ProductUnit {
+  return productUnit === 'bale' ? selectedPriceUnit : productUnit;
 }

@@ -2,10 +2,9 @@ import { isShipmentVoid, type ProductUnit } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, RecordRow, RowGroup, Typography, ValueRow } from '@/components/design-system';
-import { ShipmentStateBadge } from '@/components/shipments/shipment-state';
+import { RecordRow, Typography } from '@/components/design-system';
+import { ShipmentStateBadge } from '@/components/shipments/shipment-state-badge';
 import { useFormatter } from '@/contexts/session-context';
-import { useMemberNames } from '@/hooks/use-members';
 import type { MovementItem } from '@/services/database/queries/stock-queries';
 
 import { QuantityChange } from './quantity-change';
@@ -16,16 +15,13 @@ export const ADJUSTMENT_ICONS = {
   loss: 'remove-circle-outline',
 } as const;
 
-interface MovementProps {
+interface MovementRowProps {
   movement: MovementItem;
   unit: ProductUnit;
+  onPress: (() => void) | undefined;
 }
 
-export function MovementRow({
-  movement,
-  unit,
-  onPress,
-}: MovementProps & { onPress?: () => void }): ReactElement {
+export function MovementRow({ movement, unit, onPress }: MovementRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { shipment, stackId, reason, qtyDelta, qtyAfter, at, note } = movement;
@@ -54,33 +50,5 @@ export function MovementRow({
       }
       onPress={onPress}
     />
-  );
-}
-
-export function AdjustmentSheet({
-  movement,
-  unit,
-  onClose,
-}: MovementProps & { onClose(): void }): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const getMemberName = useMemberNames();
-  const { reason, at, qtyDelta, qtyAfter, createdBy, note } = movement;
-  return (
-    <BottomSheet
-      title={t(reason ? `stock.reasons.${reason}` : 'fields.qtyDelta')}
-      subtitle={formatter.formatDateTime(at)}
-      onClose={onClose}
-    >
-      <RowGroup>
-        <ValueRow
-          label={t('fields.qtyDelta')}
-          value={<QuantityChange qtyDelta={qtyDelta} unit={unit} />}
-        />
-        <ValueRow label={t('stock.stockAfter')} value={formatter.formatQuantity(qtyAfter, unit)} />
-        <ValueRow label={t('stock.enteredBy')} value={getMemberName(createdBy)} />
-        {note && <ValueRow label={t('fields.note')} value={note} />}
-      </RowGroup>
-    </BottomSheet>
   );
 }

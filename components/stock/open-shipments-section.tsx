@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView, RecordRow, Section, Typography } from '@/components/design-system';
-import { ShipmentStateBadge } from '@/components/shipments/shipment-state';
+import { ShipmentStateBadge } from '@/components/shipments/shipment-state-badge';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { useOpenStackShipments } from '@/hooks/use-shipments';

@@ -30,7 +30,7 @@ export const ledger = {
     payment_to_farmer: 'Money that you gave the farmer, including an advance.',
   },
   newBalance: 'New balance',
-  reason: 'Reason',
+  allSeasons: 'All seasons',
   call: 'Call',
   taxNoWarning:
     'This is not a valid 10-digit tax number or 11-digit identity number. Check it; you can still save.',
@@ -96,7 +96,6 @@ export const ledger = {
     total: 'Total expenses',
     newTotal: 'New total of all expenses',
     newSeasonTotal: 'New season total',
-    allSeasons: 'All seasons',
     allMachines: 'All machines',
     category: 'Category',
     deleteQuestion: 'Delete this expense?',

@@ -45,7 +45,6 @@ export const shipments = {
   },
   balanceAfterDelivery: '{{name}} after delivery',
   balanceAfterChange: '{{name}} after this change',
-  reason: 'Reason',
   deliveryDate: 'Delivery date',
   edit: {
     loaded: 'Edit load',

@@ -21,7 +21,6 @@ export const stock = {
   redirected: 'Load redirected to {{name}}',
   runningTotal: 'Stock {{qty}}',
   stockAfter: 'Stock afterwards',
-  enteredBy: 'Entered by',
   reasons: {
     opening: 'Opening stock',
     recount: 'Recount',

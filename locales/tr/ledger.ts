@@ -32,7 +32,7 @@ export const ledger: typeof en.ledger = {
     payment_to_farmer: 'Çiftçiye verdiğiniz para; avans da buraya girilir.',
   },
   newBalance: 'Yeni bakiye',
-  reason: 'Neden',
+  allSeasons: 'Tüm sezonlar',
   call: 'Telefon et',
   taxNoWarning:
     'Bu, geçerli bir vergi no (10 hane) ya da T.C. kimlik no (11 hane) değil. Kontrol edin; yine de kaydedebilirsiniz.',
@@ -102,7 +102,6 @@ export const ledger: typeof en.ledger = {
     total: 'Toplam gider',
     newTotal: 'Yeni gider toplamı',
     newSeasonTotal: 'Yeni sezon toplamı',
-    allSeasons: 'Tüm sezonlar',
     allMachines: 'Tüm makineler',
     category: 'Gider türü',
     deleteQuestion: 'Bu gider silinsin mi?',

@@ -47,7 +47,6 @@ export const shipments: typeof en.shipments = {
   },
   balanceAfterDelivery: 'Teslimden sonra {{name}}',
   balanceAfterChange: 'Bu işlemden sonra {{name}}',
-  reason: 'Neden',
   deliveryDate: 'Teslim tarihi',
   edit: {
     loaded: 'Yükü düzenle',

@@ -23,7 +23,6 @@ export const stock: typeof en.stock = {
   redirected: 'Yönlendirilen yük: {{name}}',
   runningTotal: 'Stok {{qty}}',
   stockAfter: 'İşlemden sonra stok',
-  enteredBy: 'Kaydeden',
   reasons: {
     opening: 'Açılış stoku',
     recount: 'Sayım',

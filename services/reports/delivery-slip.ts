@@ -1,7 +1,8 @@
-import { sumQuantities, type Instant } from '@windrow/domain';
+import type { Instant } from '@windrow/domain';
 
 import { buildFileName } from '@/lib/file-names';
 import { joinDetails } from '@/lib/formatter';
+import { calculateNetKg } from '@/lib/shipment-figures';
 
 import type { LocalOrm } from '../database/local-database';
 import type { ShipmentItem } from '../database/queries/shipment-queries';
@@ -30,7 +31,7 @@ export async function buildDeliverySlip(
   const formatWeight = (kg: number | null): string =>
     kg === null ? '' : formatter.formatNumber(kg);
   const formatTime = (at: Instant | null): string => (at ? formatter.formatDateTime(at) : '');
-  const netKg = grossKg === null || tareKg === null ? null : sumQuantities([grossKg, -tareKg]);
+  const netKg = grossKg === null || tareKg === null ? null : calculateNetKg(grossKg, tareKg);
 
   const fields = [
     [t('reports.slip.sender'), groupName],

@@ -46,7 +46,7 @@ export async function readReport(
   const title = t(`reports.${name}.title`);
   const seasonLabel = scope.season
     ? joinDetails(scope.season.productName, scope.season.name)
-    : t('ledger.expenses.allSeasons');
+    : t('ledger.allSeasons');
   const subject = hasSeasonFilter ? seasonLabel : null;
   return {
     ...content,

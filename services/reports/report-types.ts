@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Tone } from '@/constants/palettes';
 import type { Formatter } from '@/lib/formatter';
+import type { RecordLink } from '@/lib/record-links';
 
 import type { LocalOrm } from '../database/local-database';
 import type { ReportScope } from '../database/queries/quantity-report-queries';
@@ -22,19 +23,6 @@ export interface ReportContext {
 }
 
 export type ValueType = 'text' | 'date' | 'number' | 'quantity' | 'money' | 'balance' | 'percent';
-
-export interface RecordLink {
-  recordType:
-    | 'parcel'
-    | 'customer'
-    | 'farmer'
-    | 'stack'
-    | 'agreement'
-    | 'machine'
-    | 'shipment'
-    | 'ledgerEntry';
-  id: string;
-}
 
 export interface ReportRow {
   id: string;

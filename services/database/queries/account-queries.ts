@@ -4,14 +4,8 @@ import { and, asc, desc, eq, gt, gte, isNotNull, lt, not, sql, type SQL } from '
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
 import { customers, farmers, ledgerEntries } from '../schema';
-import {
-  parseHundredths,
-  partyQuery,
-  sumHundredths,
-  ZERO_BALANCE,
-  type Party,
-  type PartyKey,
-} from './ledger-queries';
+import { parseHundredths, sumHundredths } from './decimal-sums';
+import { partyQuery, ZERO_BALANCE, type Party, type PartyKey } from './ledger-queries';
 
 export const CHEQUE_STATUSES = ['due', 'past', 'reversed'] as const;
 export type ChequeStatus = (typeof CHEQUE_STATUSES)[number];

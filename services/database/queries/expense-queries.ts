@@ -5,7 +5,7 @@ import { desc, eq, sql } from 'drizzle-orm';
 import type { LocalListQuery, LocalQuery } from '../local-query';
 import { buildFilterCondition } from '../record-rows';
 import { expenses, machines, seasons } from '../schema';
-import { sumHundredths } from './ledger-queries';
+import { sumHundredths } from './decimal-sums';
 
 export interface ExpenseFilter {
   seasonId?: string;

@@ -1,7 +1,6 @@
 import {
   COLLECTION_BY_PARTY_TYPE,
   negateMoney,
-  roundMoney,
   sumMoney,
   type Customer,
   type Farmer,
@@ -11,13 +10,13 @@ import {
   type Product,
   type Shipment,
 } from '@windrow/domain';
-import Big from 'big.js';
-import { desc, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
 import { findRecords, getRecord } from '../record-rows';
 import { agreements, ledgerEntries, products, shipments } from '../schema';
+import { sumHundredths } from './decimal-sums';
 import { createDirectoryQuery, type DirectoryFilter } from './record-queries';
 
 export type Party = (Customer | Farmer) & { balance: Money };
@@ -47,15 +46,6 @@ export interface LedgerEntryDetail extends AnnotatedEntry {
 }
 
 export const ZERO_BALANCE: Money = '0.00';
-
-export function parseHundredths(hundredths: string): Money {
-  return roundMoney(new Big(hundredths).times('0.01'));
-}
-
-/** Sums a column of hundredths. The sum is read as text, because it can exceed 2^53. */
-export function sumHundredths(column: SQLWrapper): SQL<Money> {
-  return sql`CAST(coalesce(sum(${column}), 0) AS TEXT)`.mapWith(parseHundredths);
-}
 
 async function addBalances(orm: LocalOrm, parties: (Customer | Farmer)[]): Promise<Party[]> {
   const rows = await orm

@@ -11,7 +11,7 @@ import {
   products,
   shipments,
 } from '../schema';
-import { sumHundredths } from './ledger-queries';
+import { sumHundredths } from './decimal-sums';
 import {
   buildSeasonCondition,
   PRODUCT_FIELDS,

@@ -17,7 +17,7 @@ import {
   stockMovements,
   warehouses,
 } from '../schema';
-import { sumHundredths } from './ledger-queries';
+import { sumHundredths } from './decimal-sums';
 
 export interface ProductFields {
   productId: string;

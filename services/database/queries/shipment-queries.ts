@@ -9,7 +9,7 @@ import type { LocalListQuery, LocalQuery } from '../local-query';
 import { buildFilterCondition, NO_LIMIT } from '../record-rows';
 import { customers, jobs, parcels, products, shipments, stacks } from '../schema';
 import { buildSearchCondition } from '../text-keys';
-import { sumHundredths } from './ledger-queries';
+import { sumHundredths } from './decimal-sums';
 
 export interface ShipmentItem extends Shipment {
   sourceName: string;

@@ -1,5 +1,5 @@
 import {
-  getBillableQty,
+  DECIMAL_PLACES,
   getMoneySign,
   negateMoney,
   sumMoney,
@@ -7,34 +7,28 @@ import {
   type Money,
 } from '@windrow/domain';
 
+import { getBalanceTone } from '@/lib/balance-tone';
 import { joinDetails } from '@/lib/formatter';
 import { formatPlate } from '@/lib/plates';
+import { getEntryLink } from '@/lib/record-links';
+import { formatPricing } from '@/lib/shipment-figures';
 import type { LocalOrm } from '@/services/database/local-database';
 import {
   ledgerQuery,
   partyQuery,
+  ZERO_BALANCE,
   type LedgerItem,
   type PartyKey,
 } from '@/services/database/queries/ledger-queries';
 import { findRecords, NO_LIMIT } from '@/services/database/record-rows';
 
 import { describePeriod, getFileNameDates } from '../report-scope';
-import type {
-  RecordLink,
-  Report,
-  ReportColumn,
-  ReportContext,
-  ReportFilter,
-  ReportRow,
-} from '../report-types';
+import type { Report, ReportColumn, ReportContext, ReportFilter, ReportRow } from '../report-types';
 
-const RATE_DECIMAL_PLACES = 6;
-const WEIGHT_DECIMAL_PLACES = 3;
-
-const CLOSING_BALANCE_BY_SIGN = {
-  [-1]: { labelKey: 'reports.statement.groupOwes', tone: 'accent' },
-  0: { labelKey: 'common.balance.settled', tone: 'neutral' },
-  1: { labelKey: 'reports.statement.partyOwes', tone: 'success' },
+const CLOSING_LABEL_KEYS_BY_SIGN = {
+  [-1]: 'reports.statement.groupOwes',
+  0: 'common.balance.settled',
+  1: 'reports.statement.partyOwes',
 } as const;
 
 interface StatementRow extends ReportRow {
@@ -53,15 +47,11 @@ function describePricing(
   { t, formatter }: ReportContext,
 ): string | null {
   if (agreement?.pricePerM2) {
-    const rate = formatter.formatMoney(agreement.pricePerM2, RATE_DECIMAL_PLACES);
+    const rate = formatter.formatMoney(agreement.pricePerM2, DECIMAL_PLACES.areaRate);
     return `${formatter.formatSquareMetres(agreement.contractedM2)} × ${rate}`;
   }
   const { shipment, product } = entry ?? {};
-  const billableQty = shipment && product && getBillableQty(shipment, product.unit);
-  if (!billableQty || !shipment.unitPrice) return null;
-  const count = billableQty.toNumber();
-  const value = formatter.formatNumber(count, WEIGHT_DECIMAL_PLACES);
-  return `${t(`common.quantity.${shipment.priceUnit}`, { count, value })} × ${formatter.formatMoney(shipment.unitPrice)}`;
+  return shipment && product ? formatPricing(shipment, product.unit, { t, formatter }) : null;
 }
 
 function getRowTitle({ name, entry }: StatementRow, { t }: ReportContext): string | undefined {
@@ -84,11 +74,6 @@ function describeEntry(row: StatementRow, context: ReportContext): string | null
     method && context.t(`ledger.methods.${method}`),
     note,
   );
-}
-
-function getEntryLink({ id, kind, refId }: LedgerItem): RecordLink {
-  if (!refId) return { recordType: 'ledgerEntry', id };
-  return { recordType: kind === 'shipment_charge' ? 'shipment' : 'agreement', id: refId };
 }
 
 function buildColumns(context: ReportContext): ReportColumn<StatementRow>[] {
@@ -137,7 +122,7 @@ export async function readStatement(
   );
 
   const openingBalance =
-    ledger.find(({ date }) => startDate && date < startDate)?.balanceAfter ?? '0.00';
+    ledger.find(({ date }) => startDate && date < startDate)?.balanceAfter ?? ZERO_BALANCE;
   const openingRow: StatementRow = {
     id: 'opening',
     name: t('reports.broughtForward'),
@@ -162,7 +147,6 @@ export async function readStatement(
   const credit = sumMoney(entryRows.map((row) => row.credit ?? '0'));
   const balance = entryRows.at(-1)?.balance ?? openingBalance;
   const totalRow: StatementRow = { id: 'total', name: t('reports.total'), debit, credit, balance };
-  const { labelKey, tone } = CLOSING_BALANCE_BY_SIGN[getMoneySign(balance)];
   const title = t('reports.statement.title');
   const isEmpty = entryRows.length === 0 && getMoneySign(balance) === 0;
 
@@ -175,7 +159,11 @@ export async function readStatement(
     explanation: t('reports.statement.explanation'),
     fileNameParts: [title, party.name, ...getFileNameDates(filter, context)],
     figures: [],
-    netResult: { label: t(labelKey), value: formatter.describeBalance(balance).amount, tone },
+    netResult: {
+      label: t(CLOSING_LABEL_KEYS_BY_SIGN[getMoneySign(balance)]),
+      value: formatter.describeBalance(balance).amount,
+      tone: getBalanceTone(balance),
+    },
     charts: [],
     columns: buildColumns(context),
     rows: isEmpty ? [] : [openingRow, ...entryRows],

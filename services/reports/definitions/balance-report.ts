@@ -1,5 +1,6 @@
 import { getMoneySign, negateMoney, type Money } from '@windrow/domain';
 
+import { getBalanceTone } from '@/lib/balance-tone';
 import type { LocalOrm } from '@/services/database/local-database';
 import {
   selectPartyBalances,
@@ -55,7 +56,7 @@ export async function readBalanceReport(
     netResult: {
       label: t(isNetPayable ? 'reports.netPayable' : 'reports.netReceivable'),
       value: formatter.describeBalance(total.closingBalance).amount,
-      tone: isNetPayable ? 'accent' : 'success',
+      tone: getBalanceTone(total.closingBalance),
     },
     charts: (['receivable', 'payable'] as const).map((side) =>
       buildMoneyChart(

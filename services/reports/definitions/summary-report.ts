@@ -167,7 +167,7 @@ export async function readSummaryReport(
       getValue: ({ unit }) => (unit ? t(`common.units.${unit}`) : formatter.group.currency),
     },
     {
-      title: season?.name ?? t('ledger.expenses.allSeasons'),
+      title: season?.name ?? t('ledger.allSeasons'),
       type: 'number',
       slot: 'headline',
       getValue: ({ id }) => current[id],

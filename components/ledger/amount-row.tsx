@@ -11,7 +11,7 @@ import {
 } from '@/components/design-system';
 import type { Tone } from '@/constants/palettes';
 
-interface MoneyRowProps {
+interface AmountRowProps {
   icon: IconName;
   title: string;
   amountText: string;
@@ -25,7 +25,7 @@ interface MoneyRowProps {
   onPress: (() => void) | undefined;
 }
 
-export function MoneyRow({
+export function AmountRow({
   icon,
   title,
   amountText,
@@ -35,7 +35,7 @@ export function MoneyRow({
   dateText,
   caption,
   onPress,
-}: MoneyRowProps): ReactElement {
+}: AmountRowProps): ReactElement {
   const card = (
     <Card>
       <Column gap="xs">
