@@ -33,7 +33,7 @@ export const accountRoutes: RouteDefinition[] = [
   {
     name: 'PaymentForm',
     component: PaymentFormScreen,
-    titleKey: 'ledger.addPayment',
+    titleKey: 'ledger.addPayment.customer',
     access: ['manage_finance'],
   },
   {

@@ -100,7 +100,7 @@ function AdjustmentForm({
         unit={formatter.currencySymbol}
         isRequired
       />
-      {amount ? (
+      {amount && !submission.isSaved ? (
         <BalancePreview balance={party.balance} balanceChange={getSignedAmount(amount, debtor)} />
       ) : null}
       <DateField control={control} name="date" label={t('fields.date')} isRequired />

@@ -69,7 +69,7 @@ function ExpenseForm({
         unit={currencySymbol}
         isRequired
       />
-      {amount ? (
+      {amount && !submission.isSaved ? (
         <ExpensePreview amount={amount} seasonId={draft.seasonId ?? undefined} record={record} />
       ) : null}
       <DateField control={control} name="date" label={t('fields.date')} isRequired />

@@ -5,7 +5,7 @@ import { Button, Column, RecordList, ScreenFooter } from '@/components/design-sy
 import { EXPENSE_ICONS } from '@/components/expenses/expense-icons';
 import { ExpenseSummaryView } from '@/components/expenses/expense-summary-view';
 import { AmountRow } from '@/components/ledger/amount-row';
-import { RecordFilterStrip } from '@/components/ledger/record-filter-strip';
+import { MachineFilterStrip, SeasonFilterStrip } from '@/components/ledger/record-filter-strips';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { useExpenseList, useExpenseSummary } from '@/hooks/use-expenses';
@@ -22,18 +22,8 @@ export function ExpenseListScreen(): ReactElement {
   const addExpense = getLink('ExpenseForm', filter);
   return (
     <Column isFlexible>
-      <RecordFilterStrip
-        collection="seasons"
-        allLabel={t('ledger.allSeasons')}
-        value={seasonId}
-        onChange={setSeasonId}
-      />
-      <RecordFilterStrip
-        collection="machines"
-        allLabel={t('ledger.expenses.allMachines')}
-        value={machineId}
-        onChange={setMachineId}
-      />
+      <SeasonFilterStrip value={seasonId} onChange={setSeasonId} />
+      <MachineFilterStrip value={machineId} onChange={setMachineId} />
       <RecordList
         list={useExpenseList(filter)}
         header={
@@ -44,9 +34,9 @@ export function ExpenseListScreen(): ReactElement {
             icon={EXPENSE_ICONS[expense.category]}
             title={t(`ledger.expenses.categories.${expense.category}`)}
             amountText={formatter.formatMoney(expense.amount)}
-            details={[expense.note]}
+            details={[joinDetails(expense.note, expense.machineName)]}
             dateText={formatter.formatDate(expense.date)}
-            caption={joinDetails(expense.machineName, expense.seasonName)}
+            caption={joinDetails(expense.productName, expense.seasonName)}
             onPress={getLink('ExpenseForm', { id: expense.id })}
           />
         )}

@@ -63,11 +63,13 @@ it('previews the new total and saves an edited amount', async () => {
   expect(await screen.findByLabelText('Total expenses ₺900.00')).toBeOnTheScreen();
 });
 
-it('deletes an expense', async () => {
+it('deletes an expense with unsaved edits and shows no discard warning', async () => {
   await createExpense(owner);
   await openExpenses();
 
-  await pressControls('Fuel', 'Delete', 'Yes, delete');
+  await pressControl('Fuel');
+  await typeText('Amount', '800');
+  await pressControls('Delete', 'Yes, delete');
 
   expect(await screen.findByText('No expenses yet – add one')).toBeOnTheScreen();
 });

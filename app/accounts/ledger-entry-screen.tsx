@@ -1,4 +1,4 @@
-import { isReversibleEntry, type LedgerEntry } from '@windrow/domain';
+import { getMoneySign, isReversibleEntry, type LedgerEntry } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -79,6 +79,14 @@ function LedgerEntryView({ entry }: { entry: LedgerEntryDetail }): ReactElement 
           onPress={getLink(PARTY_ROUTE_NAMES[partyType].detail, { id: party.id })}
         />
         <ValueRow label={t('fields.date')} value={formatter.formatDate(entry.date)} />
+        {entry.kind === 'adjustment' && !entry.reversedEntryId && (
+          <ValueRow
+            label={t('ledger.paymentKind')}
+            value={t(
+              `ledger.adjustment.debtors.${getMoneySign(entry.amount) > 0 ? 'party' : 'group'}`,
+            )}
+          />
+        )}
         {method && <ValueRow label={t('ledger.method')} value={t(`ledger.methods.${method}`)} />}
         {chequeNo && <ValueRow label={t('fields.chequeNo')} value={chequeNo} />}
         {dueDate && <ValueRow label={t('fields.dueDate')} value={formatter.formatDate(dueDate)} />}

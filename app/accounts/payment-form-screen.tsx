@@ -14,6 +14,7 @@ import { QueryView } from '@/components/design-system';
 import { ChoiceField, DateField, FormScreen, NumberField, TextField } from '@/components/forms';
 import { BalancePreview } from '@/components/ledger/balance-views';
 import { PartyHeading } from '@/components/ledger/party-heading';
+import { HeaderTitle } from '@/components/navigation/header-title';
 import { useFormatter } from '@/contexts/session-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useParty } from '@/hooks/use-ledger';
@@ -63,6 +64,7 @@ function PaymentForm({ partyType, party }: { partyType: PartyType; party: Party 
 
   return (
     <FormScreen submission={submission}>
+      <HeaderTitle title={t(`ledger.addPayment.${partyType}`)} />
       <PartyHeading party={party} />
       {partyType === 'farmer' && (
         <ChoiceField
@@ -81,7 +83,7 @@ function PaymentForm({ partyType, party }: { partyType: PartyType; party: Party 
         unit={formatter.currencySymbol}
         isRequired
       />
-      {amount ? (
+      {amount && !submission.isSaved ? (
         <BalancePreview
           balance={party.balance}
           balanceChange={kind === 'payment' ? negateMoney(amount) : amount}

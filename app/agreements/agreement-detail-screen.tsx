@@ -7,12 +7,13 @@ import {
   Button,
   Card,
   DetailHeading,
+  MenuRow,
   Notice,
   QueryView,
   RowGroup,
   ScrollScreen,
+  Section,
   StatusBadge,
-  Typography,
   ValueRow,
 } from '@/components/design-system';
 import { HeaderAction } from '@/components/navigation/header-action';
@@ -62,25 +63,27 @@ function AgreementDetailView({ agreement }: { agreement: AgreementDetail }): Rea
           value={agreement.farmer.name}
           onPress={getLink('FarmerDetail', { id: farmerId })}
         />
-        <ValueRow
-          label={t('agreements.rate')}
-          value={`${formatter.formatArea(agreement.contractedM2)} × ${rate}`}
-        />
+        {rate && <ValueRow label={t('agreements.rate')} value={rate} />}
         {amount && <ValueRow label={t('fields.amount')} value={formatter.formatMoney(amount)} />}
         <ValueRow
           label={t('fields.date')}
           value={formatter.formatInstantDate(agreement.createdAt)}
         />
         {notes && <ValueRow label={t('fields.notes')} value={notes} />}
-        <ValueRow
-          label={t('parcels.title')}
-          value={
-            <Typography variant="smallStrong" numberOfLines={6}>
-              {agreement.parcelNames.join(', ')}
-            </Typography>
-          }
-        />
       </RowGroup>
+      <Section title={t('parcels.title')}>
+        <RowGroup>
+          {agreement.parcels.map((parcel) => (
+            <MenuRow
+              key={parcel.id}
+              icon="vector-polygon"
+              title={parcel.name}
+              details={[formatter.formatArea(parcel.areaM2)]}
+              onPress={getLink('ParcelDetail', { id: parcel.id })}
+            />
+          ))}
+        </RowGroup>
+      </Section>
       {!cancelledAt && (
         <Button
           kind="dangerTinted"

@@ -21,9 +21,11 @@ import {
   RecordPickerField,
   TextField,
 } from '@/components/forms';
+import { PartyHeading } from '@/components/ledger/party-heading';
 import { FormRecordLoader, type RecordFormProps } from '@/components/records/form-record-loader';
 import { useFormatter } from '@/contexts/session-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useParty } from '@/hooks/use-ledger';
 import { useMutationQueue } from '@/hooks/use-mutations';
 import { useAllRecords } from '@/hooks/use-records';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -54,6 +56,7 @@ function AgreementForm({
   const { t } = useTranslation();
   const { currencySymbol } = useFormatter();
   const queue = useMutationQueue();
+  const { data: farmer } = useParty({ partyType: 'farmer', partyId: farmerId });
   const [lastDirection, setLastDirection] = useSetting('lastPaymentDirection');
   const [unit, setUnit] = useSetting('agreementAreaUnit');
   // A sync can change `record` while the form is open. Only the user's own edits are sent.
@@ -94,6 +97,7 @@ function AgreementForm({
 
   return (
     <FormScreen submission={submission}>
+      {farmer && <PartyHeading party={farmer} />}
       <RecordPickerField
         control={control}
         name="seasonId"

@@ -99,11 +99,27 @@ describe('existing agreement of 9,000 m² at 0.5', () => {
     agreement = await createAgreement(owner);
   });
 
-  it('converts the values on a unit change and posts an edit as a correction with its reason', async () => {
+  it('converts the area when the unit changes', async () => {
     await openAgreement();
 
     await pressControls('Edit', 'Decares');
+
     expect(screen.getByLabelText('Contracted area')).toHaveDisplayValue('9');
+  });
+
+  it('opens each of its parcels', async () => {
+    await openAgreement();
+    await screen.findByText('Cancel agreement');
+
+    await pressControl('North field');
+
+    expect(await screen.findByRole('heading', { name: 'North field' })).toBeOnTheScreen();
+  });
+
+  it('posts an edit as a correction with its reason', async () => {
+    await openAgreement();
+
+    await pressControls('Edit', 'Decares');
     await typeText('Price per decare', '400');
     await typeText('Reason', 'Discount');
     await pressControls('Save', 'Ali Farmer');

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { PartyType } from '@windrow/domain';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FarmerLandSections } from '@/components/agreements/farmer-land-sections';
@@ -23,7 +22,8 @@ import { LedgerEntryRow } from '@/components/ledger/ledger-entry-row';
 import { PARTY_ROUTE_NAMES } from '@/components/ledger/party-types';
 import { HeaderAction } from '@/components/navigation/header-action';
 import { ArchivedBadge } from '@/components/records/archived-badge';
-import { useAppNavigation, useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
+import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
+import { useCloseOnDeletion } from '@/hooks/use-close-on-deletion';
 import { useLedger, useParty } from '@/hooks/use-ledger';
 import { usePermission } from '@/hooks/use-permission';
 import type { Party, PartyKey } from '@/services/database/queries/ledger-queries';
@@ -36,6 +36,11 @@ function PartyDetail({ partyType, party }: { partyType: PartyType; party: Party 
   const ledger = useLedger(partyKey);
   const isOpening = ledger.result.data?.length === 0;
   const addPayment = getLink('PaymentForm', partyKey);
+  const createShipment =
+    partyType === 'customer' &&
+    party.status === 'active' &&
+    getLink('ShipmentForm', { destType: 'customer', destId: party.id });
+
   const summary = (
     <>
       <HeaderAction
@@ -52,6 +57,9 @@ function PartyDetail({ partyType, party }: { partyType: PartyType; party: Party 
             details={[t('reports.statement.hint')]}
             onPress={getLink('Statement', partyKey)}
           />
+        )}
+        {createShipment && (
+          <MenuRow icon="truck-outline" title={t('shipments.create')} onPress={createShipment} />
         )}
         {party.phone && <CallRow phone={party.phone} />}
         {'taxNo' in party && party.taxNo && (
@@ -93,22 +101,21 @@ function PartyDetail({ partyType, party }: { partyType: PartyType; party: Party 
       />
       {addPayment && (
         <ScreenFooter>
-          <Button size="large" icon="add" label={t('ledger.addPayment')} onPress={addPayment} />
+          <Button
+            size="large"
+            icon="add"
+            label={t(`ledger.addPayment.${partyType}`)}
+            onPress={addPayment}
+          />
         </ScreenFooter>
       )}
     </Column>
   );
 }
 
-/** Closes itself once the party is deleted, so that deleting from the form returns to the list. */
 function PartyScreen(partyKey: PartyKey): ReactElement | null {
-  const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
   const result = useParty(partyKey);
-  const isDeleted = result.data === null;
-  useEffect(() => {
-    if (isDeleted && isFocused) navigation.goBack();
-  }, [isDeleted, isFocused, navigation]);
+  const { isDeleted } = useCloseOnDeletion(result);
 
   if (isDeleted) return null;
   return (

@@ -22,7 +22,7 @@ async function listLedgerAmounts() {
   return (await owner.listRecords('ledgerEntries')).map(({ amount }) => amount).sort();
 }
 
-describe('a load that is not delivered', () => {
+describe('an undelivered shipment', () => {
   it('returns to its stack when cancelled', async () => {
     await createShipment(owner, { source: stack });
     const app = await renderApp({ user: owner });
@@ -67,7 +67,7 @@ describe('a load that is not delivered', () => {
 });
 
 describe('weighing', () => {
-  it('prefills the last tare of the plate and sets the qty of a product in tonnes', async () => {
+  it('sets the qty of a product in tonnes from the gross and the last tare of the plate', async () => {
     const driver = await addMember('operator');
     const product = await createProduct(owner, { name: 'Silage', unit: 'tonne' });
     const source = await createStack(owner, { productId: product.id, qty: 100 });
@@ -121,7 +121,7 @@ describe('weighing', () => {
   });
 });
 
-describe('a delivered load', () => {
+describe('a delivered shipment', () => {
   it('is corrected offline after a preview, and lists who corrected it and why', async () => {
     await createDeliveredShipment(owner);
     const app = await renderApp({ user: await addMember('manager') });
@@ -140,7 +140,7 @@ describe('a delivered load', () => {
     expect(await listLedgerAmounts()).toEqual(['-200.00', '2000.00']);
   });
 
-  it('previews both balances when the customer changes, and needs a reason', async () => {
+  it('previews both balances when the customer changes', async () => {
     await createDeliveredShipment(owner, { source: stack });
     await createCustomer(owner, { name: 'Hill Farm' });
     await renderApp({ user: owner });
@@ -149,9 +149,20 @@ describe('a delivered load', () => {
     await pressControl('Correct load');
     await screen.findByLabelText('Quantity');
     await chooseOption('To', 'Hill Farm');
+
+    await expectTexts('Owes you ₺2,000.00', 'Nothing owed');
+  });
+
+  it('requires a reason for a correction', async () => {
+    await createDeliveredShipment(owner);
+    await renderApp({ user: owner });
+    await openShipment();
+
+    await pressControl('Correct load');
+    await typeText('Quantity', '90');
     await pressControl('Save');
 
-    await expectTexts('Owes you ₺2,000.00', 'Nothing owed', 'This is needed.');
+    await expectTexts('This is needed.');
   });
 
   it('is reversed with an opposite entry and its stock returned', async () => {

@@ -1,4 +1,4 @@
-import { calculateShipmentCharge } from '@windrow/domain';
+import { isShipmentVoid } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import {
   ScrollScreen,
   ValueRow,
 } from '@/components/design-system';
+import { HeaderAction } from '@/components/navigation/header-action';
 import { DeliverySlipButton } from '@/components/reports/export-actions';
 import { getNextAction, NextShipmentAction } from '@/components/shipments/next-shipment-action';
 import { ShipmentActions } from '@/components/shipments/shipment-actions';
@@ -17,24 +18,30 @@ import { ShipmentHistory } from '@/components/shipments/shipment-history';
 import { ShipmentStateBadge } from '@/components/shipments/shipment-state-badge';
 import { ShipmentTimeline } from '@/components/shipments/shipment-timeline';
 import { useFormatter, useMembership } from '@/contexts/session-context';
-import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
 import { useMemberNames } from '@/hooks/use-members';
 import { useRecordLinks } from '@/hooks/use-record-links';
 import { useShipmentDetail } from '@/hooks/use-shipments';
-import { calculateNetKg } from '@/lib/shipment-figures';
+import { calculateCustomerCharge, calculateNetKg } from '@/lib/shipment-figures';
 import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
 
 function ShipmentDetail({ shipment }: { shipment: ShipmentItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const getLink = useLinks();
   const getRecordLink = useRecordLinks();
   const getMemberName = useMemberNames();
   const { member } = useMembership();
   const { product, driverId, unitPrice, grossKg, tareKg, ticketNo } = shipment;
   const nextAction = getNextAction(member, shipment);
-  const charge = calculateShipmentCharge(shipment, product.unit);
+  const charge = !isShipmentVoid(shipment) && calculateCustomerCharge(shipment, product.unit);
   return (
     <ScrollScreen footer={nextAction && <NextShipmentAction shipment={shipment} />}>
+      <HeaderAction
+        icon="warning-outline"
+        label={t('crew.panic.title')}
+        onPress={getLink('Panic')}
+      />
       <DetailHeading
         title={formatter.formatQuantity(shipment.qty, product.unit)}
         subtitle={product.name}
@@ -61,10 +68,8 @@ function ShipmentDetail({ shipment }: { shipment: ShipmentItem }): ReactElement 
           <ValueRow label={t('fields.grossKg')} value={formatter.formatNumber(grossKg)} />
           <ValueRow label={t('fields.tareKg')} value={formatter.formatNumber(tareKg)} />
           <ValueRow
-            label={t('shipments.weighing.net')}
-            value={t('shipments.weighing.kilograms', {
-              value: formatter.formatNumber(calculateNetKg(grossKg, tareKg)),
-            })}
+            label={t('shipments.weighing.netKg')}
+            value={formatter.formatNumber(calculateNetKg(grossKg, tareKg))}
           />
           {ticketNo && <ValueRow label={t('fields.ticketNo')} value={ticketNo} />}
         </RowGroup>

@@ -86,7 +86,7 @@ function NewShipmentForm({
       sourceId: params?.sourceId ?? '',
       productId: findProduct(params?.sourceId)?.id ?? '',
       destType: canSell ? (params?.destType ?? 'customer') : 'stack',
-      destId: '',
+      destId: params?.destId ?? '',
       unitPrice: null,
       priceUnit: 'bale',
       plate: lastVehicle?.plate ?? '',

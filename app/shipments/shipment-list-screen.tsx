@@ -1,4 +1,3 @@
-import { SHIPMENT_STATES, type ShipmentState } from '@windrow/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +25,7 @@ import { useLinks } from '@/hooks/use-app-navigation';
 import { usePermission } from '@/hooks/use-permission';
 import { useShipmentList } from '@/hooks/use-shipments';
 import { getDayEnd, getDayStart } from '@/lib/day-bounds';
+import { LISTED_STATES, type ListedState } from '@/services/database/queries/shipment-queries';
 
 export function ShipmentListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function ShipmentListScreen(): ReactElement {
   const { member, group } = useMembership();
   const canManage = usePermission('manage_shipments');
   const [searchText, setSearchText] = useState('');
-  const [state, setState] = useState<ShipmentState>();
+  const [state, setState] = useState<ListedState>();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const { control, reset } = useForm<ShipmentFilterValues>({
     defaultValues: { customerId: null, start: null, end: null },
@@ -78,7 +78,7 @@ export function ShipmentListScreen(): ReactElement {
         />
       </Row>
       <FilterStrip
-        choices={[undefined, ...SHIPMENT_STATES].map((value) => ({
+        choices={[undefined, ...LISTED_STATES].map((value) => ({
           value,
           label: t(value ? `shipments.states.${value}` : 'common.all'),
         }))}

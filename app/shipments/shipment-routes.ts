@@ -1,4 +1,4 @@
-import type { ShipmentDestType, ShipmentSourceType } from '@windrow/domain';
+import type { Shipment } from '@windrow/domain';
 
 import type { RouteDefinition } from '../navigation/route-definition';
 import { EditShipmentScreen } from './edit-shipment-screen';
@@ -11,7 +11,7 @@ import { WeighingFormScreen } from './weighing-form-screen';
 export interface ShipmentRouteParams {
   ShipmentDetail: { id: string };
   ShipmentForm:
-    { sourceType: ShipmentSourceType; sourceId: string; destType?: ShipmentDestType } | undefined;
+    Partial<Pick<Shipment, 'sourceType' | 'sourceId' | 'destType' | 'destId'>> | undefined;
   EditShipment: { id: string };
   ReverseShipment: { id: string };
   RepeatShipment: { id: string };

@@ -17,12 +17,12 @@ import {
 } from '@/components/design-system';
 import { HeaderAction } from '@/components/navigation/header-action';
 import { ArchivedBadge } from '@/components/records/archived-badge';
-import { RemoveRecordButton } from '@/components/records/remove-record-button';
 import { AdjustmentSheet } from '@/components/stock/adjustment-sheet';
 import { ADJUSTMENT_ICONS, MovementRow } from '@/components/stock/movement-row';
 import { OpenShipmentsSection } from '@/components/stock/open-shipments-section';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
+import { useCloseOnDeletion } from '@/hooks/use-close-on-deletion';
 import { usePermission } from '@/hooks/use-permission';
 import { useStackDetail, useStockMovements } from '@/hooks/use-stock';
 import { joinDetails } from '@/lib/formatter';
@@ -68,7 +68,7 @@ function StackOverview({ stack, isNew }: { stack: StackItem; isNew: boolean }): 
         badge={<ArchivedBadge record={stack} />}
       />
       <Card>
-        <Row isSpread accessible aria-label={`${t('stock.inStock')} ${qtyText}`}>
+        <Row isSpread isWrapping accessible aria-label={`${t('stock.inStock')} ${qtyText}`}>
           <Typography tone="muted">{t('stock.inStock')}</Typography>
           <Typography variant="figure">{qtyText}</Typography>
         </Row>
@@ -90,9 +90,6 @@ function StackOverview({ stack, isNew }: { stack: StackItem; isNew: boolean }): 
         {canShip && canSell && <ShipButton stackId={id} destType="stack" />}
       </Card>
       {canShip && !canSell && <Notice tone="info" text={t('shipments.cannotSell')} />}
-      {canManage && (stack.qty === 0 || stack.status === 'archived') && (
-        <RemoveRecordButton collection="stacks" record={stack} />
-      )}
       <OpenShipmentsSection stackId={id} />
       <Section title={t('stock.movements')} />
     </>
@@ -146,9 +143,8 @@ function StackDetail({ stack }: { stack: StackItem }): ReactElement {
 }
 
 export function StackDetailScreen({ route }: ScreenProps<'StackDetail'>): ReactElement {
-  return (
-    <QueryView result={useStackDetail(route.params.id)}>
-      {(stack) => <StackDetail stack={stack} />}
-    </QueryView>
-  );
+  const result = useStackDetail(route.params.id);
+  const { isDeleted } = useCloseOnDeletion(result);
+  if (isDeleted) return null;
+  return <QueryView result={result}>{(stack) => <StackDetail stack={stack} />}</QueryView>;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen, RecordPickerField, TextField } from '@/components/forms';
 import { FormRecordLoader, type RecordFormProps } from '@/components/records/form-record-loader';
+import { RemoveRecordButton } from '@/components/records/remove-record-button';
 import type { RouteParams, ScreenProps } from '@/hooks/use-app-navigation';
 import { useSaveRecord } from '@/hooks/use-save-record';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -37,6 +38,9 @@ function StackForm({
         label={t('fields.productId')}
         isRequired
       />
+      {record && (record.qty === 0 || record.status === 'archived') && (
+        <RemoveRecordButton collection="stacks" record={record} />
+      )}
     </FormScreen>
   );
 }

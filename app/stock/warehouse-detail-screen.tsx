@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   DetailHeading,
+  MenuRow,
   QueryView,
   RecordRow,
   RowGroup,
@@ -14,10 +15,11 @@ import {
 } from '@/components/design-system';
 import { HeaderAction } from '@/components/navigation/header-action';
 import { ArchivedBadge } from '@/components/records/archived-badge';
-import { RemoveRecordButton } from '@/components/records/remove-record-button';
 import { LocationMap } from '@/components/stock/location-map';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
+import { useCloseOnDeletion } from '@/hooks/use-close-on-deletion';
+import { useExternalApps } from '@/hooks/use-external-apps';
 import { usePermission } from '@/hooks/use-permission';
 import { useWarehouseDetail } from '@/hooks/use-stock';
 import { formatCoordinates } from '@/lib/coordinates';
@@ -28,6 +30,7 @@ function WarehouseDetail({ warehouse }: { warehouse: WarehouseItem }): ReactElem
   const formatter = useFormatter();
   const getLink = useLinks();
   const canManage = usePermission('manage_stock');
+  const { openDirections } = useExternalApps();
   const { id, name, location, stacks, totals } = warehouse;
   return (
     <ScrollScreen
@@ -45,11 +48,17 @@ function WarehouseDetail({ warehouse }: { warehouse: WarehouseItem }): ReactElem
       <HeaderAction label={t('common.edit')} onPress={getLink('WarehouseForm', { id })} />
       <DetailHeading
         title={name}
-        subtitle={formatCoordinates(location)}
+
         badge={<ArchivedBadge record={warehouse} />}
       />
       <LocationMap key={formatCoordinates(location)} location={location} />
       <RowGroup>
+        <MenuRow
+          icon="navigate-outline"
+          title={t('stock.directions')}
+          details={[formatCoordinates(location)]}
+          onPress={() => openDirections(location)}
+        />
         {totals.map(({ product, qty }) => (
           <ValueRow
             key={product.id}
@@ -80,14 +89,16 @@ function WarehouseDetail({ warehouse }: { warehouse: WarehouseItem }): ReactElem
           />
         ))}
       </Section>
-      {canManage && <RemoveRecordButton collection="warehouses" record={warehouse} />}
     </ScrollScreen>
   );
 }
 
 export function WarehouseDetailScreen({ route }: ScreenProps<'WarehouseDetail'>): ReactElement {
+  const result = useWarehouseDetail(route.params.id);
+  const { isDeleted } = useCloseOnDeletion(result);
+  if (isDeleted) return null;
   return (
-    <QueryView result={useWarehouseDetail(route.params.id)}>
+    <QueryView result={result}>
       {(warehouse) => <WarehouseDetail warehouse={warehouse} />}
     </QueryView>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, QueryView } from '@/components/design-system';
 import { FormScreen, TextField } from '@/components/forms';
 import { FormRecordLoader, type RecordFormProps } from '@/components/records/form-record-loader';
+import { RemoveRecordButton } from '@/components/records/remove-record-button';
 import { LocationMap } from '@/components/stock/location-map';
 import { useServices } from '@/contexts/services-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
@@ -65,6 +66,7 @@ function WarehouseForm({ id, record, parcels, onSaved }: WarehouseFormProps): Re
         preset="code"
         isRequired
       />
+      {record && <RemoveRecordButton collection="warehouses" record={record} />}
     </FormScreen>
   );
 }

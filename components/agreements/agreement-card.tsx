@@ -26,21 +26,23 @@ export function AgreementCard({ agreement }: { agreement: AgreementItem }): Reac
   const openDetail = useLinks()('AgreementDetail', { id: agreement.id });
   const card = (
     <Card>
-      <Row isSpread>
-        <Column isFlexible>
+      <Column gap="xs">
+        <Row isSpread>
           <Typography variant="bodyStrong">
             {joinDetails(agreement.productName, agreement.seasonName)}
           </Typography>
+          {openDetail && <Icon name="chevron-forward" size={16} />}
+        </Row>
+        <Row isSpread isWrapping gap="xs">
           <Typography variant="small" tone="muted">
             {joinDetails(t(`agreements.directions.${agreement.paymentDirection}`), rate)}
           </Typography>
-        </Column>
-        {agreement.cancelledAt && <StatusBadge tone="danger" label={t('agreements.cancelled')} />}
-        {!agreement.cancelledAt && amount && (
-          <Typography variant="subheading">{formatter.formatMoney(amount)}</Typography>
-        )}
-        {openDetail && <Icon name="chevron-forward" size={16} />}
-      </Row>
+          {agreement.cancelledAt && <StatusBadge tone="danger" label={t('agreements.cancelled')} />}
+          {!agreement.cancelledAt && amount && (
+            <Typography variant="bodyStrong">{formatter.formatMoney(amount)}</Typography>
+          )}
+        </Row>
+      </Column>
       {variance && <VarianceSummary variance={variance} />}
       {agreement.notes ? (
         <Typography variant="small" tone="muted">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/design-system';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { FORCED_BACK_ACTION, useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMutationAction } from '@/hooks/use-mutations';
 
 export function DeleteExpenseButton({ id }: { id: string }): ReactElement {
@@ -18,7 +18,9 @@ export function DeleteExpenseButton({ id }: { id: string }): ReactElement {
       isDestructive: true,
     };
     const options = { confirmation, successMessage: t('ledger.expenses.deleted') };
-    if (await runMutation('deleteExpense', { id }, options)) navigation.goBack();
+    if (await runMutation('deleteExpense', { id }, options)) {
+      navigation.dispatch(FORCED_BACK_ACTION);
+    }
   }
 
   return (

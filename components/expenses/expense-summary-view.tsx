@@ -27,7 +27,7 @@ export function ExpenseSummaryView({ summary }: { summary: ExpenseSummary }): Re
             });
             return (
               <Column key={category} gap="xs">
-                <Row isSpread>
+                <Row isSpread isWrapping>
                   <Typography variant="small">{label}</Typography>
                   <Typography variant="smallStrong">
                     {joinDetails(formatter.formatMoney(amount), percent)}

@@ -41,7 +41,9 @@ export function AmendmentForm({
     <FormScreen submission={submission} submitLabel={submitLabel}>
       <PartyHeading party={party} />
       <Notice tone="info" text={explanation} />
-      <BalancePreview balance={party.balance} balanceChange={balanceChange} />
+      {!submission.isSaved && (
+        <BalancePreview balance={party.balance} balanceChange={balanceChange} />
+      )}
       <TextField
         control={control}
         name="reason"

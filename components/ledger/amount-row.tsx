@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   Card,
@@ -14,17 +15,18 @@ import type { Tone } from '@/constants/palettes';
 interface AmountRowProps {
   icon: IconName;
   title: string;
-  amountText: string;
+  amountText?: string;
   tone?: Tone | 'muted';
   badge?: ReactNode;
   /** Full-width lines under the title. Empty ones are skipped. */
-  details: (string | null | false)[];
+  details: (string | null | undefined | false)[];
   dateText: string;
   /** Shown opposite the date. */
   caption?: string;
-  onPress: (() => void) | undefined;
+  onPress?: () => void;
 }
 
+/** A dated amount of money or stock. An `amountText` that does not fit wraps under `title`. */
 export function AmountRow({
   icon,
   title,
@@ -39,14 +41,12 @@ export function AmountRow({
   const card = (
     <Card>
       <Column gap="xs">
-        <Row>
-          <Icon name={icon} size={18} />
-          <Column isFlexible>
-            <Typography variant="bodyStrong" numberOfLines={2}>
-              {title}
-            </Typography>
-          </Column>
-          <Typography variant="bodyStrong" tone={tone}>
+        <Row isSpread isWrapping gap="xs">
+          <Row style={styles.title}>
+            <Icon name={icon} size={18} />
+            <Typography variant="bodyStrong">{title}</Typography>
+          </Row>
+          <Typography variant="bodyStrong" tone={tone} style={styles.amount}>
             {amountText}
           </Typography>
         </Row>
@@ -69,3 +69,8 @@ export function AmountRow({
   );
   return onPress ? <Touchable onPress={onPress}>{card}</Touchable> : card;
 }
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexBasis: '45%' },
+  amount: { marginLeft: 'auto' },
+});

@@ -1,4 +1,4 @@
-import { getMoneySign, type LedgerEntryKind } from '@windrow/domain';
+import type { LedgerEntryKind } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,9 @@ import { useFormatter } from '@/contexts/session-context';
 import { useMemberNames } from '@/hooks/use-members';
 import { useRecordLinks } from '@/hooks/use-record-links';
 import { joinDetails } from '@/lib/formatter';
+import { formatPlate } from '@/lib/plates';
 import { getEntryLink } from '@/lib/record-links';
+import { formatMoneyChange } from '@/lib/signed-amounts';
 import type { LedgerItem } from '@/services/database/queries/ledger-queries';
 
 import { AmendmentBadge } from './amendment-badge';
@@ -34,7 +36,7 @@ export function LedgerEntryRow({ entry }: { entry: LedgerItem }): ReactElement {
     <AmountRow
       icon={amendmentStatus === 'reversal' ? 'arrow-undo-outline' : ENTRY_ICONS[entry.kind]}
       title={t(`ledger.kinds.${entry.kind}`)}
-      amountText={`${getMoneySign(amount) > 0 ? '+' : ''}${formatter.formatMoney(amount)}`}
+      amountText={formatMoneyChange(amount, formatter)}
       tone={amendmentStatus === 'reversed' ? 'muted' : undefined}
       badge={amendmentStatus && <AmendmentBadge status={amendmentStatus} />}
       details={[
@@ -43,7 +45,7 @@ export function LedgerEntryRow({ entry }: { entry: LedgerItem }): ReactElement {
           chequeNo && t('ledger.cheques.number', { chequeNo }),
           dueDate && t('ledger.cheques.dueOn', { date: formatter.formatDate(dueDate) }),
         ),
-        joinDetails(qtyText, shipment?.plate),
+        joinDetails(qtyText, product?.name, shipment && formatPlate(shipment.plate)),
         entry.note,
         amendmentStatus &&
           joinDetails(getMemberName(entry.createdBy), formatter.formatDateTime(entry.createdAt)),

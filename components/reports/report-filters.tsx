@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/design-system';
 import { DateField } from '@/components/forms';
-import { RecordFilterStrip } from '@/components/ledger/record-filter-strip';
+import { SeasonFilterStrip } from '@/components/ledger/record-filter-strips';
 import type { ReportFilter } from '@/services/reports/report-types';
 
 export interface FilterForm {
@@ -18,12 +18,9 @@ export function useFilterForm(defaultValues: ReportFilter): FilterForm {
 }
 
 export function SeasonFilter({ control }: Pick<FilterForm, 'control'>): ReactElement {
-  const { t } = useTranslation();
   const { field } = useController({ control, name: 'seasonId' });
   return (
-    <RecordFilterStrip
-      collection="seasons"
-      allLabel={t('ledger.allSeasons')}
+    <SeasonFilterStrip
       value={field.value ?? undefined}
       onChange={(seasonId) => field.onChange(seasonId ?? null)}
     />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, Icon, Row, Touchable, Typography } from '@/components/design-system';
+import { SPACING } from '@/constants/design-tokens';
 import { useTheme } from '@/contexts/theme-context';
 import { useRecordLinks } from '@/hooks/use-record-links';
 import { joinDetails } from '@/lib/formatter';
@@ -30,6 +31,10 @@ export function ReportRowCard({
   const getSlotText = (slot: ReportColumn['slot']): string =>
     joinDetails(...cells.filter((cell) => cell.slot === slot).map(({ text }) => text));
   const subtitle = getSlotText('subtitle');
+  const labelledHeadline = cells
+    .filter(({ slot }) => slot === 'labelledHeadline')
+    .map(({ title, text }) => `${title} ${text}`)
+    .join('\n');
   const labelledCells = cells.filter(({ slot }) => !slot);
 
   const card = (
@@ -38,8 +43,12 @@ export function ReportRowCard({
         <Row>
           <Row isFlexible isSpread isWrapping gap="xs">
             <Typography variant="bodyStrong">{getSlotText('title')}</Typography>
-            <Typography variant="bodyStrong" tone={row.isWarning ? 'warning' : undefined}>
-              {getSlotText('headline')}
+            <Typography
+              variant="bodyStrong"
+              tone={row.isWarning ? 'warning' : undefined}
+              style={styles.headline}
+            >
+              {getSlotText('headline') || labelledHeadline}
             </Typography>
           </Row>
           {onPress && <Icon name="chevron-forward" size={16} color={colors.faintIcon} />}
@@ -71,4 +80,7 @@ export function ReportRowCard({
   );
 }
 
-const styles = StyleSheet.create({ cell: { minWidth: '30%' } });
+const styles = StyleSheet.create({
+  headline: { marginLeft: 'auto', textAlign: 'right' },
+  cell: { minWidth: '30%', paddingRight: SPACING.sm },
+});

@@ -15,6 +15,7 @@ import {
 } from '@/components/design-system';
 import { SPACING } from '@/constants/design-tokens';
 import { useReportContext } from '@/hooks/use-reports';
+import { useManualSync } from '@/hooks/use-sync';
 import { isRangeInverted } from '@/services/reports/report-scope';
 import type { Report } from '@/services/reports/report-types';
 
@@ -46,11 +47,7 @@ function ReportHeader({ report, emptyHint }: { report: Report; emptyHint: string
       ) : (
         <>
           <ReportOverview report={report} />
-          <Section title={t('reports.details')}>
-            <Typography variant="caption" tone="muted">
-              {report.explanation}
-            </Typography>
-          </Section>
+          <Section title={t('reports.details')} />
         </>
       )}
     </>
@@ -67,6 +64,7 @@ export function ReportView({
 }: ReportViewProps): ReactElement {
   const { t } = useTranslation();
   const context = useReportContext();
+  const { isSyncing, runSync } = useManualSync();
   const hasRangeError = hasDateFilter && isRangeInverted(form.filter);
   const report =
     result.isSuccess && !hasRangeError && result.data?.rows.length ? result.data : null;
@@ -101,6 +99,15 @@ export function ReportView({
             )}
           </Column>
         }
+        ListFooterComponent={
+          report && (
+            <Typography variant="caption" tone="muted">
+              {report.explanation}
+            </Typography>
+          )
+        }
+        refreshing={isSyncing}
+        onRefresh={runSync}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
       />

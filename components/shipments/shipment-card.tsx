@@ -1,3 +1,4 @@
+import { isShipmentVoid } from '@windrow/domain';
 import type { ReactElement } from 'react';
 
 import { Card, Column, Icon, Row, Touchable, Typography } from '@/components/design-system';
@@ -14,7 +15,7 @@ export function ShipmentCard({ shipment }: { shipment: ShipmentItem }): ReactEle
   const formatter = useFormatter();
   const getLink = useLinks();
   const { product } = shipment;
-  const charge = calculateCustomerCharge(shipment, product.unit);
+  const charge = !isShipmentVoid(shipment) && calculateCustomerCharge(shipment, product.unit);
   return (
     <Card>
       <Touchable onPress={getLink('ShipmentDetail', { id: shipment.id })}>
@@ -32,9 +33,13 @@ export function ShipmentCard({ shipment }: { shipment: ShipmentItem }): ReactEle
             {joinDetails(formatter.formatQuantity(shipment.qty, product.unit), product.name)}
           </Typography>
           <Row>
-            <Typography variant="small">{shipment.sourceName}</Typography>
+            <Typography variant="small" numberOfLines={2}>
+              {shipment.sourceName}
+            </Typography>
             <Icon name="arrow-forward" size={14} />
-            <Typography variant="small">{shipment.destName}</Typography>
+            <Typography variant="small" numberOfLines={2}>
+              {shipment.destName}
+            </Typography>
           </Row>
           <Typography variant="small" tone="muted">
             {joinDetails(

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, RowGroup, ValueRow } from '@/components/design-system';
 import { useFormatter } from '@/contexts/session-context';
 import { useMemberNames } from '@/hooks/use-members';
+import { formatQuantityChange } from '@/lib/signed-amounts';
 import type { MovementItem } from '@/services/database/queries/stock-queries';
-
-import { QuantityChange } from './quantity-change';
 
 interface AdjustmentSheetProps {
   movement: MovementItem;
@@ -29,7 +28,7 @@ export function AdjustmentSheet({ movement, unit, onClose }: AdjustmentSheetProp
       <RowGroup>
         <ValueRow
           label={t('fields.qtyDelta')}
-          value={<QuantityChange qtyDelta={qtyDelta} unit={unit} />}
+          value={formatQuantityChange(qtyDelta, unit, formatter)}
         />
         <ValueRow label={t('stock.stockAfter')} value={formatter.formatQuantity(qtyAfter, unit)} />
         <ValueRow label={t('ledger.entry.createdBy')} value={getMemberName(createdBy)} />

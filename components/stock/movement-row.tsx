@@ -2,12 +2,12 @@ import { isShipmentVoid, type ProductUnit } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordRow, Typography } from '@/components/design-system';
+import { AmountRow } from '@/components/ledger/amount-row';
 import { ShipmentStateBadge } from '@/components/shipments/shipment-state-badge';
 import { useFormatter } from '@/contexts/session-context';
+import { joinDetails } from '@/lib/formatter';
+import { formatQuantityChange } from '@/lib/signed-amounts';
 import type { MovementItem } from '@/services/database/queries/stock-queries';
-
-import { QuantityChange } from './quantity-change';
 
 export const ADJUSTMENT_ICONS = {
   opening: 'flag-outline',
@@ -25,29 +25,28 @@ export function MovementRow({ movement, unit, onPress }: MovementRowProps): Reac
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { shipment, stackId, reason, qtyDelta, qtyAfter, at, note } = movement;
+  const isIncrease = qtyDelta > 0;
 
-  function getTitle(): string {
+  function describeCause(): string {
     if (!shipment) return t(reason ? `stock.reasons.${reason}` : 'shipments.detailTitle');
-    if (shipment.destId === stackId) return t('stock.from', { name: shipment.sourceName });
-    return t(shipment.sourceId === stackId ? 'stock.to' : 'stock.redirected', {
-      name: shipment.destName,
-    });
+    if (shipment.sourceId === stackId) return t('stock.to', { name: shipment.destName });
+    return shipment.destId === stackId || isIncrease
+      ? t('stock.from', { name: shipment.sourceName })
+      : t('stock.redirected', { name: shipment.destName });
   }
 
+  // A movement against the direction of its shipment undoes an earlier one.
+  const isUndo = shipment !== null && isIncrease === (shipment.sourceId === stackId);
   return (
-    <RecordRow
+    <AmountRow
       icon={reason ? ADJUSTMENT_ICONS[reason] : 'truck-outline'}
-      title={getTitle()}
-      details={[shipment?.plate, formatter.formatDateTime(at), note]}
-      trailing={
-        <>
-          <QuantityChange qtyDelta={qtyDelta} unit={unit} />
-          <Typography variant="caption" tone="muted">
-            {t('stock.runningTotal', { qty: formatter.formatNumber(qtyAfter) })}
-          </Typography>
-          {shipment && isShipmentVoid(shipment) && <ShipmentStateBadge shipment={shipment} />}
-        </>
-      }
+      title={isUndo ? t(isIncrease ? 'stock.returned' : 'stock.withdrawn') : describeCause()}
+      amountText={formatQuantityChange(qtyDelta, unit, formatter)}
+      tone={isIncrease ? 'success' : 'accent'}
+      badge={shipment && isShipmentVoid(shipment) && <ShipmentStateBadge shipment={shipment} />}
+      details={[isUndo && describeCause(), note]}
+      dateText={joinDetails(formatter.formatDateTime(at), shipment?.plate)}
+      caption={t('stock.runningTotal', { qty: formatter.formatNumber(qtyAfter) })}
       onPress={onPress}
     />
   );

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, RecordRow, Section, Typography } from '@/components/design-system';
+import { QueryView, Section } from '@/components/design-system';
+import { AmountRow } from '@/components/ledger/amount-row';
 import { ShipmentStateBadge } from '@/components/shipments/shipment-state-badge';
 import { useFormatter } from '@/contexts/session-context';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { useOpenStackShipments } from '@/hooks/use-shipments';
+import { joinDetails } from '@/lib/formatter';
 import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
 
 /** The undelivered loads of a stack. It is not rendered when there are none. */
@@ -18,22 +20,16 @@ export function OpenShipmentsSection({ stackId }: { stackId: string }): ReactEle
     const { id, destId, sourceName, destName, plate, qty, product } = shipment;
     const isIncoming = destId === stackId;
     return (
-      <RecordRow
+      <AmountRow
         key={id}
         icon="truck-outline"
-        tone="info"
         title={
           isIncoming ? t('stock.from', { name: sourceName }) : t('stock.to', { name: destName })
         }
-        details={[plate, t(isIncoming ? 'stock.incoming' : 'stock.outgoing')]}
-        trailing={
-          <>
-            <Typography variant="bodyStrong">
-              {formatter.formatQuantity(qty, product.unit)}
-            </Typography>
-            <ShipmentStateBadge shipment={shipment} />
-          </>
-        }
+        amountText={formatter.formatQuantity(qty, product.unit)}
+        badge={<ShipmentStateBadge shipment={shipment} />}
+        details={[t(isIncoming ? 'stock.incoming' : 'stock.outgoing')]}
+        dateText={joinDetails(formatter.formatDateTime(shipment.loadedAt), plate)}
         onPress={getLink('ShipmentDetail', { id })}
       />
     );

@@ -10,7 +10,7 @@ export const ledger = {
     customer: 'Deliver a shipment or add a payment.',
     farmer: 'Add an agreement or a payment.',
   },
-  addPayment: 'Add payment',
+  addPayment: { customer: 'Add payment', farmer: 'Add payment' },
   paymentKind: 'Direction',
   method: 'Method',
   kinds: {

@@ -46,7 +46,7 @@ export const reports = {
     hint: 'Opening, in, out and closing',
     emptyHint: 'Deliver a load to a stack, or choose another season or other dates.',
     explanation:
-      'A load leaves a stack when it is loaded and enters one when it is delivered, with its quantity as last corrected. In and out include opening counts, recounts and losses. Cancelled and reversed loads do not count. Choosing a season shows all stock of its product, from any season.',
+      'A load leaves a stack when it is loaded and enters one when it is delivered, with its quantity as last corrected. In and out include opening stock, recounts and write-offs. Cancelled and reversed loads do not count. Choosing a season shows all stock of its product, from any season.',
   },
   balances: {
     title: 'Receivables and payables',
@@ -151,7 +151,6 @@ export const reports = {
     loadedAt: 'Loaded',
     startedAt: 'Departed',
     deliveredAt: 'Delivered',
-    netKg: 'Net (kg)',
     waybillNo: 'Official waybill number',
     deliveredBy: 'Delivered by',
     receivedBy: 'Received by',

@@ -34,7 +34,7 @@ export const shipments = {
   cannotSell:
     'You cannot sell, because a sale needs a price and you do not have permission to see prices. Ask the owner for it. You can still move loads into a stack.',
   inStock: '{{qty}} in stock',
-  priceUnit: 'Priced',
+  priceUnit: 'Pricing',
   priceUnits: {
     bale: 'Per bale',
     tonne: 'Per tonne',
@@ -72,6 +72,7 @@ export const shipments = {
     action: 'Weigh load',
     correct: 'Correct weight',
     net: 'Net weight',
+    netKg: 'Net (kg)',
     kilograms: '{{value}} kg',
     lastTare: 'Last tare of {{plate}}: {{value}} kg',
     required: 'This load must be weighed before it is delivered.',

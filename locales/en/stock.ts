@@ -4,6 +4,7 @@ export const stock = {
   noStock: 'No stock',
   inStock: 'In stock',
   location: 'Location',
+  directions: 'Directions',
   mapHint:
     'Tap the map where the warehouse is, or type its latitude and longitude, such as 37.6012, 32.8123.',
   noMapHint:
@@ -19,6 +20,8 @@ export const stock = {
   from: 'From {{name}}',
   to: 'To {{name}}',
   redirected: 'Load redirected to {{name}}',
+  returned: 'Put back in stock',
+  withdrawn: 'Taken off the stock',
   runningTotal: 'Stock {{qty}}',
   stockAfter: 'Stock afterwards',
   reasons: {

@@ -12,9 +12,9 @@ export const ledger: typeof en.ledger = {
     customer: 'Bir sevkiyat teslim edin ya da tahsilat ekleyin.',
     farmer: 'Anlaşma, tahsilat ya da ödeme ekleyin.',
   },
-  addPayment: 'Tahsilat / ödeme ekle',
+  addPayment: { customer: 'Tahsilat ekle', farmer: 'Tahsilat / ödeme ekle' },
   paymentKind: 'İşlem',
-  method: 'Şekli',
+  method: 'Ödeme şekli',
   kinds: {
     shipment_charge: 'Teslimat',
     agreement_charge: 'Anlaşma',

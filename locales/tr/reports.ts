@@ -152,7 +152,6 @@ export const reports: typeof en.reports = {
     loadedAt: 'Yükleme',
     startedAt: 'Yola çıkış',
     deliveredAt: 'Teslim',
-    netKg: 'Net (kg)',
     waybillNo: 'Sevk irsaliyesi no',
     deliveredBy: 'Teslim eden',
     receivedBy: 'Teslim alan',

@@ -56,7 +56,7 @@ export const shipments: typeof en.shipments = {
   cancel: {
     action: 'Yükü iptal et',
     title: 'Bu yük iptal edilsin mi?',
-    message: '{{qty}} yerine dönecek: {{source}}.',
+    message: '{{qty}} yüklendiği yere geri dönecek: {{source}}.',
     confirm: 'Evet, yükü iptal et',
   },
   reverse: {
@@ -74,6 +74,7 @@ export const shipments: typeof en.shipments = {
     action: 'Yükü tart',
     correct: 'Tartımı düzelt',
     net: 'Net ağırlık',
+    netKg: 'Net (kg)',
     kilograms: '{{value}} kg',
     lastTare: '{{plate}} için son dara: {{value}} kg',
     required: 'Bu yük teslimden önce tartılmalı.',

@@ -6,6 +6,7 @@ export const stock: typeof en.stock = {
   noStock: 'Stok yok',
   inStock: 'Stokta',
   location: 'Konum',
+  directions: 'Yol tarifi',
   mapHint:
     'Haritada deponun yerine dokunun ya da enlem ve boylamını yazın. Örnek: 37.6012, 32.8123',
   noMapHint:
@@ -21,6 +22,8 @@ export const stock: typeof en.stock = {
   from: 'Giriş: {{name}}',
   to: 'Çıkış: {{name}}',
   redirected: 'Yönlendirilen yük: {{name}}',
+  returned: 'Stoka geri eklendi',
+  withdrawn: 'Stoktan düşüldü',
   runningTotal: 'Stok {{qty}}',
   stockAfter: 'İşlemden sonra stok',
   reasons: {

@@ -52,7 +52,7 @@ export async function buildDeliverySlip(
     [t('fields.qty'), formatter.formatQuantity(shipment.qty, product.unit)],
     [t('fields.grossKg'), formatWeight(grossKg)],
     [t('fields.tareKg'), formatWeight(tareKg)],
-    [t('reports.slip.netKg'), formatWeight(netKg)],
+    [t('shipments.weighing.netKg'), formatWeight(netKg)],
     [t('fields.ticketNo'), shipment.ticketNo],
     [t('reports.slip.waybillNo'), ''],
   ].map(([label, value]) => buildMarkup`<tr><th>${label}</th><td>${value}</td></tr>`);

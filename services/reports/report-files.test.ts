@@ -115,11 +115,14 @@ describe('the data archive', () => {
     textByFileName = Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]));
   });
 
-  it('has a CSV file for each collection and the parcels as GeoJSON', () => {
+  it('has a file for each collection', () => {
     expect(Object.keys(textByFileName)).toEqual([
       ...COLLECTIONS.map((name) => `${name}.csv`),
       'parcels.geojson',
     ]);
+  });
+
+  it('writes the parcels as GeoJSON', () => {
     expect(JSON.parse(textByFileName['parcels.geojson']).features).toMatchObject([
       {
         properties: { name: 'North field', farmer: 'Ali Farmer', status: 'active' },
@@ -128,8 +131,11 @@ describe('the data archive', () => {
     ]);
   });
 
-  it('writes amounts as numbers and keeps the leading zero of a tax number', () => {
+  it('writes amounts as numbers', () => {
     expect(textByFileName['ledgerEntries.csv']).toContain('1234,50');
+  });
+
+  it('keeps the leading zero of a tax number', () => {
     expect(textByFileName['customers.csv']).toContain('Çağrı;0123 456789');
   });
 

@@ -38,7 +38,7 @@ export interface ReportColumn<Row = ReportRow> {
   title: string;
   type: ValueType;
   /** The position in a row's card on screen. By default the value is listed under its title. */
-  slot?: 'title' | 'subtitle' | 'headline' | 'none';
+  slot?: 'title' | 'subtitle' | 'headline' | 'labelledHeadline' | 'none';
   /** Returns the value in API format. It runs only for rows that are displayed or exported. */
   getValue(row: Row): string | null | undefined;
 }

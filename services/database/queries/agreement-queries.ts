@@ -1,4 +1,9 @@
-import { calculateAreaVariances, type Agreement, type AreaVariance } from '@windrow/domain';
+import {
+  calculateAreaVariances,
+  type Agreement,
+  type AreaVariance,
+  type Parcel,
+} from '@windrow/domain';
 import { desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { LocalOrm } from '../local-database';
@@ -16,7 +21,7 @@ export interface AgreementItem extends Agreement {
 
 export interface AgreementDetail extends AgreementItem {
   farmer: Party;
-  parcelNames: string[];
+  parcels: Pick<Parcel, 'id' | 'name' | 'areaM2'>[];
 }
 
 /** Returns the agreements of a farmer, newest first. */
@@ -60,10 +65,10 @@ export const agreementDetailQuery: LocalQuery<string, AgreementDetail | null> = 
     const agreement = items.find((item) => item.id === id);
     if (!farmer || !agreement) return null;
     const parcelRows = await orm
-      .select({ name: parcels.name })
+      .select({ id: parcels.id, name: parcels.name, areaM2: parcels.areaM2 })
       .from(parcels)
       .where(inArray(parcels.id, record.parcelIds))
       .orderBy(parcels.sortKey);
-    return { ...agreement, farmer, parcelNames: parcelRows.map(({ name }) => name) };
+    return { ...agreement, farmer, parcels: parcelRows };
   },
 };

@@ -4,7 +4,7 @@ import { desc, eq, sql } from 'drizzle-orm';
 
 import type { LocalListQuery, LocalQuery } from '../local-query';
 import { buildFilterCondition } from '../record-rows';
-import { expenses, machines, seasons } from '../schema';
+import { expenses, machines, products, seasons } from '../schema';
 import { sumHundredths } from './decimal-sums';
 
 export interface ExpenseFilter {
@@ -13,6 +13,7 @@ export interface ExpenseFilter {
 }
 
 export interface ExpenseItem extends Expense {
+  productName: string | null;
   seasonName: string | null;
   machineName: string | null;
 }
@@ -26,12 +27,18 @@ export interface ExpenseSummary {
 /** Newest first. */
 export const expenseListQuery: LocalListQuery<ExpenseFilter, ExpenseItem> = {
   name: 'expenseList',
-  tables: ['expenses', 'seasons', 'machines'],
+  tables: ['expenses', 'seasons', 'products', 'machines'],
   async readResult(orm, { limit, ...filter }) {
     const rows = await orm
-      .select({ expense: expenses.data, seasonName: seasons.name, machineName: machines.name })
+      .select({
+        expense: expenses.data,
+        productName: products.name,
+        seasonName: seasons.name,
+        machineName: machines.name,
+      })
       .from(expenses)
       .leftJoin(seasons, eq(seasons.id, expenses.seasonId))
+      .leftJoin(products, eq(products.id, seasons.productId))
       .leftJoin(machines, eq(machines.id, sql`${expenses.data} ->> 'machineId'`))
       .where(buildFilterCondition('expenses', filter))
       .orderBy(desc(expenses.date), expenses.id)

@@ -45,7 +45,7 @@ it('labels both entries of a reversed delivery', async () => {
   ]);
 });
 
-it('counts a cheque on its due date and omits a bounced one', async () => {
+it('sums the unreversed cheques that are due today', async () => {
   const cheque = { method: 'cheque', dueDate: '2026-09-01' };
   await recordPayment(phone, shipment.destId, { ...cheque, amount: '300' });
   const { id } = await recordPayment(phone, shipment.destId, cheque);

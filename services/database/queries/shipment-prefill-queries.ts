@@ -7,7 +7,7 @@ import type { LocalOrm } from '../local-database';
 import type { LocalQuery } from '../local-query';
 import { findRecords } from '../record-rows';
 import { shipments } from '../schema';
-import { buildPlateKey, isNotVoid } from './shipment-queries';
+import { buildPlateKey, NOT_VOID_CONDITION } from './shipment-queries';
 
 export type Vehicle = Pick<Shipment, 'plate' | 'driverId'>;
 export type ShipmentPrice = Pick<Shipment, 'unitPrice' | 'priceUnit'>;
@@ -23,7 +23,7 @@ async function selectLatestShipments(
   const rows = await orm
     .select({ shipment: shipments.data })
     .from(shipments)
-    .where(and(isNotVoid, condition))
+    .where(and(NOT_VOID_CONDITION, condition))
     .orderBy(desc(shipments.loadedAt))
     .limit(limit);
   return rows.map(({ shipment }) => shipment);

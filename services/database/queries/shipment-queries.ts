@@ -1,5 +1,18 @@
-import type { Instant, Product, Shipment, ShipmentState } from '@windrow/domain';
-import { and, desc, eq, gte, inArray, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { SHIPMENT_STATES, type Instant, type Product, type Shipment } from '@windrow/domain';
+import {
+  and,
+  desc,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  lte,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { formatPlate } from '@/lib/plates';
@@ -17,9 +30,13 @@ export interface ShipmentItem extends Shipment {
   product: Product;
 }
 
+/** A reversed shipment keeps its `state`, but is listed only as `reversed`. */
+export const LISTED_STATES = [...SHIPMENT_STATES, 'reversed'] as const;
+export type ListedState = (typeof LISTED_STATES)[number];
+
 export interface ShipmentFilter {
   searchText: string;
-  state?: ShipmentState;
+  state?: ListedState;
   driverId?: string;
   destId?: string;
   /** Inclusive bounds on the delivery time, or on the loading time before delivery. */
@@ -39,7 +56,10 @@ export const SHIPMENT_ITEM_TABLES = [
 const sourceStacks = alias(stacks, 'source_stacks');
 const destStacks = alias(stacks, 'dest_stacks');
 
-export const isNotVoid = and(ne(shipments.state, 'cancelled'), isNull(shipments.reversedAt));
+export const NOT_VOID_CONDITION = and(
+  ne(shipments.state, 'cancelled'),
+  isNull(shipments.reversedAt),
+);
 
 /** Removes spaces, hyphens and case from `plate`, which defaults to the shipment's own. */
 export function buildPlateKey(plate: SQL | string = sql`${shipments.data} ->> 'plate'`): SQL {
@@ -76,10 +96,16 @@ export async function selectShipmentItems(
   }));
 }
 
+function buildStateCondition(state: ListedState): SQL | undefined {
+  return state === 'reversed'
+    ? isNotNull(shipments.reversedAt)
+    : and(eq(shipments.state, state), isNull(shipments.reversedAt));
+}
+
 export const shipmentListQuery: LocalListQuery<ShipmentFilter, ShipmentItem> = {
   name: 'shipmentList',
   tables: SHIPMENT_ITEM_TABLES,
-  readResult(orm, { searchText, limit, startAt, endAt, ...filter }) {
+  readResult(orm, { searchText, state, limit, startAt, endAt, ...filter }) {
     const listedAt = sql`coalesce(${shipments.deliveredAt}, ${shipments.loadedAt})`;
     const searchKeys = [
       buildPlateKey(),
@@ -93,6 +119,7 @@ export const shipmentListQuery: LocalListQuery<ShipmentFilter, ShipmentItem> = {
       orm,
       and(
         buildFilterCondition('shipments', filter),
+        state && buildStateCondition(state),
         startAt ? gte(listedAt, startAt) : undefined,
         endAt ? lte(listedAt, endAt) : undefined,
         buildSearchCondition(searchText, ...searchKeys),
@@ -118,7 +145,7 @@ export const openStackShipmentsQuery: LocalQuery<string, ShipmentItem[]> = {
       orm,
       and(
         inArray(shipments.state, ['loaded', 'in_transit']),
-        isNotVoid,
+        NOT_VOID_CONDITION,
         or(eq(shipments.sourceId, stackId), eq(shipments.destId, stackId)),
       ),
       NO_LIMIT,
@@ -133,7 +160,7 @@ export const loadedQtyQuery: LocalQuery<string, number> = {
     const [{ qty }] = await orm
       .select({ qty: sumHundredths(shipments.qtyHundredths) })
       .from(shipments)
-      .where(and(eq(shipments.sourceId, sourceId), isNotVoid));
+      .where(and(eq(shipments.sourceId, sourceId), NOT_VOID_CONDITION));
     return Number(qty);
   },
 };

@@ -98,8 +98,18 @@ function buildColumns(context: ReportContext): ReportColumn<StatementRow>[] {
       getValue: (row) => describeEntry(row, context),
     },
     { title: t('fields.dueDate'), type: 'date', getValue: (row) => row.entry?.dueDate },
-    { title: t('reports.columns.debit'), type: 'money', getValue: (row) => row.debit },
-    { title: t('reports.columns.credit'), type: 'money', getValue: (row) => row.credit },
+    {
+      title: t('reports.columns.debit'),
+      type: 'money',
+      slot: 'labelledHeadline',
+      getValue: (row) => row.debit,
+    },
+    {
+      title: t('reports.columns.credit'),
+      type: 'money',
+      slot: 'labelledHeadline',
+      getValue: (row) => row.credit,
+    },
     { title: t('reports.columns.balance'), type: 'balance', getValue: (row) => row.balance },
   ];
 }

@@ -38,6 +38,10 @@ export async function readBalanceReport(
     .map(buildRow)
     .filter((row) => AMOUNT_FIELDS.some((field) => getMoneySign(row[field]) !== 0));
   const total = { id: 'total', name: t('reports.total'), ...sumFields(rows, AMOUNT_FIELDS) };
+  // Without opening balances, the change would repeat the balance on every card.
+  const changeSlot = rows.some(({ openingBalance }) => getMoneySign(openingBalance) !== 0)
+    ? undefined
+    : 'none';
   const isNetPayable = getMoneySign(total.closingBalance) < 0;
 
   return {
@@ -73,10 +77,16 @@ export async function readBalanceReport(
         slot: 'subtitle',
         getValue: ({ partyType }) => partyType && t(`fields.${partyType}Id`),
       },
-      { title: t('reports.broughtForward'), type: 'money', getValue: (row) => row.openingBalance },
+      {
+        title: t('reports.broughtForward'),
+        type: 'money',
+        slot: changeSlot,
+        getValue: (row) => row.openingBalance,
+      },
       {
         title: t('reports.columns.change'),
         type: 'money',
+        slot: changeSlot,
         getValue: (row) => subtractDecimals(row.closingBalance, row.openingBalance),
       },
       {
