@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { createExpense, createMachine, createSeason } from '@/test/support/builders';
 import { renderApp } from '@/test/support/render-app';
@@ -43,9 +43,9 @@ it('totals the expenses that match both the season and the machine', async () =>
   await createExpense(owner, { amount: '3', machineId });
   await openExpenses();
 
-  await pressControl('Round bale · Summer');
+  await userEvent.press(await screen.findByRole('radio', { name: 'Round bale · Summer' }));
   await screen.findByLabelText('Total expenses ₺120.00');
-  await pressControl('Baler 1');
+  await userEvent.press(await screen.findByRole('radio', { name: 'Baler 1' }));
 
   expect(await screen.findByLabelText('Total expenses ₺100.00')).toBeOnTheScreen();
 });

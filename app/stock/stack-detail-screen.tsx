@@ -142,7 +142,7 @@ function StackDetail({ stack }: { stack: StackItem }): ReactElement {
   );
 }
 
-export function StackDetailScreen({ route }: ScreenProps<'StackDetail'>): ReactElement {
+export function StackDetailScreen({ route }: ScreenProps<'StackDetail'>): ReactElement | null {
   const result = useStackDetail(route.params.id);
   const { isDeleted } = useCloseOnDeletion(result);
   if (isDeleted) return null;

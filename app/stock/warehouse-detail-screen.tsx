@@ -93,7 +93,9 @@ function WarehouseDetail({ warehouse }: { warehouse: WarehouseItem }): ReactElem
   );
 }
 
-export function WarehouseDetailScreen({ route }: ScreenProps<'WarehouseDetail'>): ReactElement {
+export function WarehouseDetailScreen({
+  route,
+}: ScreenProps<'WarehouseDetail'>): ReactElement | null {
   const result = useWarehouseDetail(route.params.id);
   const { isDeleted } = useCloseOnDeletion(result);
   if (isDeleted) return null;
