@@ -123,13 +123,13 @@ export class MemberSession {
   }
 
   private invalidateQueries(changedTables: ReadonlySet<TableName>): void {
-    const predicate = ({ meta }: { meta?: { tables?: TableName[] } }): boolean =>
+    const isAffectedQuery = ({ meta }: { meta?: { tables?: TableName[] } }): boolean =>
       meta?.tables?.some((table) => changedTables.has(table)) ?? false;
     // Unobserved results are removed, or a form could open with outdated default values.
-    this.queryClient.removeQueries({ predicate, type: 'inactive' });
+    this.queryClient.removeQueries({ predicate: isAffectedQuery, type: 'inactive' });
     // Invalidation alone would reuse a first read that is in flight and predates the change.
     void this.queryClient
-      .cancelQueries({ predicate })
-      .then(() => this.queryClient.invalidateQueries({ predicate }));
+      .cancelQueries({ predicate: isAffectedQuery })
+      .then(() => this.queryClient.invalidateQueries({ predicate: isAffectedQuery }));
   }
 }

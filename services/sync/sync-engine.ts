@@ -1,4 +1,4 @@
-import { DomainError, type SyncReply, type SyncRequest } from '@windrow/domain';
+import { DomainError, type SyncCursor, type SyncReply, type SyncRequest } from '@windrow/domain';
 import { Mutex } from 'async-mutex';
 
 import type { SyncFailure, SyncStatusStore } from '@/stores/sync-status-store';
@@ -8,6 +8,7 @@ import { ConnectionError, hasErrorCode } from '../api/api-errors';
 import { sendSyncRequest } from '../api/sync-api';
 import type { Clock } from '../app-services';
 import type { LocalDatabase } from '../database/local-database';
+import type { SyncState } from '../database/schema';
 import { countUploadableMutations, recordResults, selectUploadBatch } from './outbox';
 import { commitStagedPages, stagePage } from './staged-pull';
 import { getSyncState } from './sync-state';
@@ -66,9 +67,9 @@ export class SyncEngine {
     }
   }
 
-  /** Sends one batch and stores one page. Returns true when nothing is left to send or receive. */
+  /** Sends one batch and stores the reply. Returns true when nothing is left to send or receive. */
   private async exchangePage(): Promise<boolean> {
-    const { database, memberId, clock, statusStore } = this.options;
+    const { database, memberId, clock } = this.options;
     const { state, batch, backlogCount } = await database.runRead(async (orm) => ({
       state: await getSyncState(orm),
       batch: await selectUploadBatch(orm, this.transferSize.batchSize),
@@ -76,18 +77,37 @@ export class SyncEngine {
     }));
 
     this.isPanicPending = batch.isPanic;
-    const reply = await this.sendRequest({
-      cursor: state.stagedCursor ?? state.cursor,
-      sentAt: clock.getCurrentTime().toISOString(),
-      clientId: state.clientId,
-      memberId,
-      deferOnReset: !batch.isPanic,
-      // The confirmation of a panic must not wait for a large page.
-      pageSize: batch.isPanic ? 1 : this.transferSize.pageSize,
-      mutations: batch.mutations,
-    });
-    if (!reply || this.isStopped) return false;
+    const requestPage = (cursor: SyncCursor | null): Promise<SyncReply | null> =>
+      this.sendRequest({
+        cursor,
+        sentAt: clock.getCurrentTime().toISOString(),
+        clientId: state.clientId,
+        memberId,
+        deferOnReset: !batch.isPanic,
+        // The confirmation of a panic must not wait for a large page.
+        pageSize: batch.isPanic ? 1 : this.transferSize.pageSize,
+        mutations: batch.mutations,
+      });
 
+    let reply = await requestPage(state.stagedCursor ?? state.cursor);
+    // The first pull has no outbox, so each page can download while the previous one is stored.
+    while (state.cursor === null && reply?.hasMore && !this.isStopped) {
+      const nextReply = requestPage(reply.cursor);
+      // Marks a rejection as handled until it is awaited below.
+      nextReply.catch(() => undefined);
+      await this.storeReply(reply, state, backlogCount);
+      reply = await nextReply;
+    }
+    return reply !== null && !this.isStopped && this.storeReply(reply, state, backlogCount);
+  }
+
+  /** `state` and `backlogCount` precede the request. Returns true when the phone is up to date. */
+  private async storeReply(
+    reply: SyncReply,
+    state: SyncState,
+    backlogCount: number,
+  ): Promise<boolean> {
+    const { database, memberId, clock, statusStore } = this.options;
     const { isCommitted, remainingCount } = await database.runWrite(async (transaction) => {
       await recordResults(transaction, reply.results);
       await stagePage(transaction, reply);

@@ -7,6 +7,9 @@ import { pinoHttp } from 'pino-http';
 export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp({
     logger,
+    // Every sharing phone sends a position each 15 seconds, which would flood the log.
+    customLogLevel: ({ url }, { statusCode }) =>
+      url === '/positions' && statusCode < 300 ? 'debug' : 'info',
     serializers: {
       req: ({ method, url }: { method: string; url: string }) => ({
         method,
