@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
+  type ErrorOption,
   type FieldValues,
   type Path,
   type UseFormReturn,
@@ -16,6 +17,9 @@ import { useServices } from '@/contexts/services-context';
 import { reportUnexpectedError } from '@/services/crash/crash-reporter';
 
 import { useErrorText } from './use-error-text';
+
+/** The `type` of a field error whose `message` is display text instead of a `FieldErrorCode`. */
+export const TRANSLATED_ERROR_TYPE = 'translated';
 
 interface SchemaFormOptions<Input extends FieldValues, Output extends FieldValues> {
   /** A schema from the domain, so that the form and the server share each rule. */
@@ -41,6 +45,14 @@ export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
   unknown,
   Output
 > & { submission: FormSubmission };
+
+function getFieldErrors(error: unknown, errorText: string): [string, ErrorOption][] {
+  if (!(error instanceof DomainError)) return [];
+  if (error.code === 'insufficient_stock') {
+    return [['qty', { type: TRANSLATED_ERROR_TYPE, message: errorText }]];
+  }
+  return Object.entries(error.fieldErrors ?? {}).map(([field, code]) => [field, { message: code }]);
+}
 
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>({
   schema,
@@ -76,15 +88,14 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
       setIsSaved(true);
     } catch (error) {
       reportUnexpectedError(crashReporter, error);
-      const fieldErrors =
-        error instanceof DomainError ? Object.entries(error.fieldErrors ?? {}) : [];
-      const visibleErrors = fieldErrors.filter(
+      const text = await loadErrorText(error);
+      const visibleErrors = getFieldErrors(error, text).filter(
         ([field]) => visibleFields?.includes(field) ?? field in values,
       );
-      for (const [index, [field, code]] of visibleErrors.entries()) {
-        form.setError(field as Path<Input>, { message: code }, { shouldFocus: index === 0 });
+      for (const [index, [field, fieldError]] of visibleErrors.entries()) {
+        form.setError(field as Path<Input>, fieldError, { shouldFocus: index === 0 });
       }
-      showError(visibleErrors.length > 0 ? t('errors.checkFields') : await loadErrorText(error));
+      showError(visibleErrors.length > 0 ? t('errors.checkFields') : text);
     }
   }
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { Formatter, joinDetails } from './formatter';
+import { Formatter, joinDetails, protectShortDetails } from './formatter';
 import { createI18n } from './i18n';
 
 function createFormatter(language, groupOverrides = {}) {
@@ -61,4 +61,10 @@ it.each([
 
 it('omits empty parts in joinDetails', () => {
   expect(joinDetails('Truck', null, '', false, '42 AB 1')).toBe('Truck · 42 AB 1');
+});
+
+it('leaves no break inside a date or a plate in protectShortDetails', () => {
+  const line = protectShortDetails('Wrapped round bale · 28 Sept 2026 · 42 ABC 123');
+
+  expect(line.replaceAll('\u00a0', '_')).toBe('Wrapped round bale_· 28_Sept_2026_· 42_ABC_123');
 });

@@ -20,6 +20,9 @@ export const SQUARE_METRES_PER_UNIT: Record<AreaUnit, number> = {
   hectare: 10_000,
 };
 
+const DETAIL_SEPARATOR = ' · ';
+/** Fits `28 Sept 2026` and `42 ABC 12345`. */
+const MAX_UNBROKEN_LENGTH = 12;
 const CURRENCY_SYMBOLS: Partial<Record<string, string>> = {
   TRY: '₺',
   EUR: '€',
@@ -139,5 +142,13 @@ export class Formatter {
 
 /** Joins the non-empty `parts` of a detail line. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
+}
+
+/** Makes the short parts of a detail line, such as a date or a plate, wrap as a whole on screen. */
+export function protectShortDetails(line: string): string {
+  return line
+    .split(DETAIL_SEPARATOR)
+    .map((part) => (part.length > MAX_UNBROKEN_LENGTH ? part : part.replaceAll(' ', '\u00a0')))
+    .join(DETAIL_SEPARATOR.replace(' ', '\u00a0'));
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, MenuRow, QueryView, RowGroup, ScrollScreen } from '@/components/design-system';
+import { Column, MenuRow, QueryView, RowGroup, RefreshableScreen } from '@/components/design-system';
 import { AccountTotals, LargestBalances } from '@/components/ledger/account-summary-views';
 import { TabHeader } from '@/components/navigation/tab-header';
 import { useLinks } from '@/hooks/use-app-navigation';
@@ -14,7 +14,7 @@ export function AccountsScreen(): ReactElement {
   return (
     <Column isFlexible>
       <TabHeader icon="wallet-outline" title={t('ledger.accounts')} />
-      <ScrollScreen>
+      <RefreshableScreen>
         <QueryView result={result}>{(summary) => <AccountTotals summary={summary} />}</QueryView>
         <RowGroup>
           <MenuRow
@@ -49,7 +49,7 @@ export function AccountsScreen(): ReactElement {
           />
         </RowGroup>
         {result.isSuccess && <LargestBalances summary={result.data} />}
-      </ScrollScreen>
+      </RefreshableScreen>
     </Column>
   );
 }

@@ -7,7 +7,7 @@ import {
   DetailHeading,
   QueryView,
   RowGroup,
-  ScrollScreen,
+  RefreshableScreen,
   Section,
   ValueRow,
 } from '@/components/design-system';
@@ -66,7 +66,7 @@ function LedgerEntryView({ entry }: { entry: LedgerEntryDetail }): ReactElement 
     </>
   );
   return (
-    <ScrollScreen footer={footer}>
+    <RefreshableScreen footer={footer}>
       <DetailHeading
         title={formatter.describeBalance(entry.amount).amount}
         subtitle={t(`ledger.kinds.${entry.kind}`)}
@@ -101,7 +101,7 @@ function LedgerEntryView({ entry }: { entry: LedgerEntryDetail }): ReactElement 
           <AuditRows entry={oppositeEntry} />
         </Section>
       )}
-    </ScrollScreen>
+    </RefreshableScreen>
   );
 }
 

@@ -11,7 +11,7 @@ import {
   Notice,
   QueryView,
   RowGroup,
-  ScrollScreen,
+  RefreshableScreen,
   Section,
   StatusBadge,
   ValueRow,
@@ -32,7 +32,7 @@ function AgreementDetailView({ agreement }: { agreement: AgreementDetail }): Rea
   const blocker = variance && getSettlementBlocker(variance);
   const openSettlement = variance && getLink('SettleAgreement', { id });
   return (
-    <ScrollScreen
+    <RefreshableScreen
       footer={
         openSettlement &&
         !blocker && (
@@ -92,7 +92,7 @@ function AgreementDetailView({ agreement }: { agreement: AgreementDetail }): Rea
           onPress={getLink('CancelAgreement', { id })}
         />
       )}
-    </ScrollScreen>
+    </RefreshableScreen>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 
+import { ToastAnchor } from '@/components/design-system';
 import { PanicBanner } from '@/components/panic/panic-banner';
 import { OfflineBanner } from '@/components/sync/offline-banner';
 import { useRuntime } from '@/contexts/services-context';
@@ -18,7 +19,7 @@ export function MemberFrame({ children }: { children: ReactNode }): ReactElement
 
   return (
     <PanicBanner>
-      <OfflineBanner>{children}</OfflineBanner>
+      <OfflineBanner><ToastAnchor>{children}</ToastAnchor></OfflineBanner>
     </PanicBanner>
   );
 }

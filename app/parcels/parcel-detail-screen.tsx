@@ -8,7 +8,7 @@ import {
   QueryView,
   Row,
   RowGroup,
-  ScrollScreen,
+  RefreshableScreen,
   Section,
   ValueRow,
 } from '@/components/design-system';
@@ -38,7 +38,7 @@ function ParcelDetailView({ parcel }: { parcel: ParcelDetail }): ReactElement {
     ? getLink('AgreementForm', { farmerId, parcelId: id })
     : undefined;
   return (
-    <ScrollScreen
+    <RefreshableScreen
       footer={
         createJob && <Button size="large" icon="add" label={t('jobs.create')} onPress={createJob} />
       }
@@ -102,7 +102,7 @@ function ParcelDetailView({ parcel }: { parcel: ParcelDetail }): ReactElement {
       </Section>
       <MergeHistory title={t('parcels.merge.sources')} parcels={parcel.sources} />
       {!successor && <RemoveRecordButton collection="parcels" record={parcel} />}
-    </ScrollScreen>
+    </RefreshableScreen>
   );
 }
 

@@ -11,7 +11,7 @@ async function addThirdVertexAtFix(fixFields) {
   const { device } = await renderApp({ user: owner });
   device.location.access = 'precise';
   await pressControl('Add parcel');
-  await screen.findByText('Add point');
+  await screen.findByText('Add corner');
   await tapMap([29, 41], [29.001, 41]);
   await act(() => device.location.emitFix({ lat: 41.001, lng: 29.001, ...fixFields }));
   await pressControl('Corner at my position');

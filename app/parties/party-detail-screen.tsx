@@ -12,7 +12,7 @@ import {
   RecordList,
   RowGroup,
   ScreenFooter,
-  ScrollScreen,
+  RefreshableScreen,
   Section,
   ValueRow,
 } from '@/components/design-system';
@@ -73,7 +73,7 @@ function PartyDetail({ partyType, party }: { partyType: PartyType; party: Party 
     </>
   );
 
-  if (!canViewFinance) return <ScrollScreen>{summary}</ScrollScreen>;
+  if (!canViewFinance) return <RefreshableScreen>{summary}</RefreshableScreen>;
   return (
     <Column isFlexible>
       <RecordList

@@ -7,10 +7,10 @@ import {
   Notice,
   QueryView,
   RowGroup,
-  ScrollScreen,
+  RefreshableScreen,
   ValueRow,
 } from '@/components/design-system';
-import { HeaderAction } from '@/components/navigation/header-action';
+import { PanicActionRow } from '@/components/panic/panic-action-row';
 import { DeliverySlipButton } from '@/components/reports/export-actions';
 import { getNextAction, NextShipmentAction } from '@/components/shipments/next-shipment-action';
 import { ShipmentActions } from '@/components/shipments/shipment-actions';
@@ -18,7 +18,7 @@ import { ShipmentHistory } from '@/components/shipments/shipment-history';
 import { ShipmentStateBadge } from '@/components/shipments/shipment-state-badge';
 import { ShipmentTimeline } from '@/components/shipments/shipment-timeline';
 import { useFormatter, useMembership } from '@/contexts/session-context';
-import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useMemberNames } from '@/hooks/use-members';
 import { useRecordLinks } from '@/hooks/use-record-links';
 import { useShipmentDetail } from '@/hooks/use-shipments';
@@ -28,20 +28,15 @@ import type { ShipmentItem } from '@/services/database/queries/shipment-queries'
 function ShipmentDetail({ shipment }: { shipment: ShipmentItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const getLink = useLinks();
   const getRecordLink = useRecordLinks();
   const getMemberName = useMemberNames();
   const { member } = useMembership();
   const { product, driverId, unitPrice, grossKg, tareKg, ticketNo } = shipment;
   const nextAction = getNextAction(member, shipment);
   const charge = !isShipmentVoid(shipment) && calculateCustomerCharge(shipment, product.unit);
+  const slipButton = <DeliverySlipButton shipment={shipment} />;
   return (
-    <ScrollScreen footer={nextAction && <NextShipmentAction shipment={shipment} />}>
-      <HeaderAction
-        icon="warning-outline"
-        label={t('crew.panic.title')}
-        onPress={getLink('Panic')}
-      />
+    <RefreshableScreen footer={<PanicActionRow>{nextAction ? <NextShipmentAction shipment={shipment} /> : slipButton}</PanicActionRow>}>
       <DetailHeading
         title={formatter.formatQuantity(shipment.qty, product.unit)}
         subtitle={product.name}
@@ -85,10 +80,10 @@ function ShipmentDetail({ shipment }: { shipment: ShipmentItem }): ReactElement 
           )}
         </RowGroup>
       )}
-      <DeliverySlipButton shipment={shipment} />
+      {nextAction && slipButton}
       <ShipmentActions shipment={shipment} />
       <ShipmentHistory shipment={shipment} />
-    </ScrollScreen>
+    </RefreshableScreen>
   );
 }
 

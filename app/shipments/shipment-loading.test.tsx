@@ -96,7 +96,7 @@ describe('ShipmentDetail', () => {
     await app.setConnected(false);
     await openShipment('42 ABC 123', 'My Loads');
 
-    await pressControl('Panic');
+    await pressControl('Panic button');
 
     await expectTexts('Hold SOS for 3 seconds');
   });

@@ -8,7 +8,7 @@ import {
   DetailHeading,
   MessageView,
   QueryView,
-  ScrollScreen,
+  RefreshableScreen,
   Section,
   StatusBadge,
   Typography,
@@ -49,7 +49,7 @@ function MemberDetail({ storedMember }: { storedMember: Member }): ReactElement 
   }
 
   return (
-    <ScrollScreen footer={isOffline && <ConnectionNotice />}>
+    <RefreshableScreen footer={isOffline && <ConnectionNotice />}>
       <DetailHeading
         title={name}
         subtitle={member.phone}
@@ -78,7 +78,7 @@ function MemberDetail({ storedMember }: { storedMember: Member }): ReactElement 
         isDisabled={isOffline}
         onPress={removeMember}
       />
-    </ScrollScreen>
+    </RefreshableScreen>
   );
 }
 

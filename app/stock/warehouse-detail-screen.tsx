@@ -8,7 +8,7 @@ import {
   QueryView,
   RecordRow,
   RowGroup,
-  ScrollScreen,
+  RefreshableScreen,
   Section,
   Typography,
   ValueRow,
@@ -33,7 +33,7 @@ function WarehouseDetail({ warehouse }: { warehouse: WarehouseItem }): ReactElem
   const { openDirections } = useExternalApps();
   const { id, name, location, stacks, totals } = warehouse;
   return (
-    <ScrollScreen
+    <RefreshableScreen
       footer={
         canManage && (
           <Button
@@ -89,7 +89,7 @@ function WarehouseDetail({ warehouse }: { warehouse: WarehouseItem }): ReactElem
           />
         ))}
       </Section>
-    </ScrollScreen>
+    </RefreshableScreen>
   );
 }
 

@@ -5,6 +5,7 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
 import type { Tone } from '@/constants/palettes';
 import { useServices } from '@/contexts/services-context';
 import { createStyleHook, useTheme } from '@/contexts/theme-context';
+import { protectShortDetails } from '@/lib/formatter';
 
 import { Icon, IconTile, type IconName } from './icon';
 import { Column, Row } from './layout';
@@ -41,17 +42,24 @@ interface ItemRowProps {
   onPress?: () => void;
 }
 
-function RowText({ title, details = [] }: Pick<ItemRowProps, 'title' | 'details'>): ReactElement {
+/** The muted lines under a title. Empty ones are skipped. */
+export function DetailLines({ details = [] }: Pick<ItemRowProps, 'details'>): ReactNode {
+  return details.map((line, index) =>
+    line ? (
+      <Typography key={index} variant="small" tone="muted">
+        {protectShortDetails(line)}
+      </Typography>
+    ) : null,
+  );
+}
+
+function RowText({ title, details }: Pick<ItemRowProps, 'title' | 'details'>): ReactElement {
   return (
     <Column style={useStyles().text}>
       <Typography variant="bodyStrong" numberOfLines={3}>
         {title}
       </Typography>
-      {details.filter(Boolean).map((line, index) => (
-        <Typography key={index} variant="small" tone="muted">
-          {line}
-        </Typography>
-      ))}
+      <DetailLines details={details} />
     </Column>
   );
 }

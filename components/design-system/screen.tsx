@@ -44,16 +44,16 @@ export function ScrollScreen({
 }
 
 /** A `ScrollScreen` that syncs on pull to refresh. */
-export function RefreshableScreen({ children }: { children: ReactNode }): ReactElement {
+export function RefreshableScreen({ children, footer }: { children: ReactNode; footer?: ReactNode }): ReactElement {
   const { isSyncing, runSync } = useManualSync();
   return (
-    <ScrollScreen refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={runSync} />}>
+    <ScrollScreen footer={footer} refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={runSync} />}>
       {children}
     </ScrollScreen>
   );
 }
 
-/** The first element of a detail screen. */
+/** The first element of a detail screen. `badge` moves below a `title` that needs the width. */
 export function DetailHeading({
   title,
   subtitle,
@@ -65,7 +65,7 @@ export function DetailHeading({
 }): ReactElement {
   return (
     <Column gap="xs">
-      <Row isSpread>
+      <Row isSpread isWrapping>
         <Typography
           role="heading"
           variant={title.length > LONG_TITLE_LENGTH ? 'sheetTitle' : 'pageTitle'}

@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, RADII, SHADOWS, SPACING } from '@/constants/design-tokens';
 import { ToastContext, type ToastTone } from '@/contexts/feedback-context';
+import { createRequiredContext } from '@/contexts/required-context';
 import { useServices } from '@/contexts/services-context';
 import { useTheme } from '@/contexts/theme-context';
 
@@ -17,16 +18,41 @@ const TOAST_STYLES: Record<ToastTone, { icon: IconName; durationMs: number }> = 
   danger: { icon: 'alert-circle', durationMs: 6_000 },
 };
 
+/** Clears the tallest header: a tab's title, or the buttons on the map. */
+const HEADER_CLEARANCE = 72;
+
 interface Toast {
   message: string;
   tone: ToastTone;
 }
 
+const [ToastOffsetContext, useToastOffsetSetter] =
+  createRequiredContext<(offset: number) => void>('ToastOffsetContext');
+
+/** Positions toasts from the top of `children`, so that they stay clear of the banners above. */
+export function ToastAnchor({ children }: { children: ReactNode }): ReactElement {
+  const setAnchorOffset = useToastOffsetSetter();
+  const viewRef = useRef<View>(null);
+  useEffect(() => () => setAnchorOffset(0), [setAnchorOffset]);
+
+  function measureOffset(): void {
+    viewRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setAnchorOffset(pageY));
+  }
+
+  return (
+    <View ref={viewRef} style={styles.anchor} onLayout={measureOffset}>
+      {children}
+    </View>
+  );
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const { triggerHaptic } = useServices();
   const { tones } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [anchorOffset, setAnchorOffset] = useState(0);
+  const top = Math.max(insets.top, anchorOffset) + HEADER_CLEARANCE;
 
   const showToast = useCallback(
     (message: string, tone: ToastTone = 'success') => {
@@ -45,14 +71,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <ToastOffsetContext value={setAnchorOffset}>{children}</ToastOffsetContext>
       {toast && (
         <Animated.View
           key={toast.message}
           entering={FadeInUp.duration(DURATIONS_MS.normal)}
           style={[
             styles.toast,
-            { top: top + SPACING.md, backgroundColor: tones[toast.tone].solid },
+            { top, backgroundColor: tones[toast.tone].solid },
           ]}
         >
           <Icon name={TOAST_STYLES[toast.tone].icon} color={tones[toast.tone].onSolid} />
@@ -66,6 +92,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  anchor: { flex: 1 },
   toast: {
     ...SHADOWS.floating,
     position: 'absolute',
@@ -76,7 +103,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADII.card,
-    // The header under a toast stays usable.
+    // The content under a toast stays usable.
     pointerEvents: 'none',
   },
 });

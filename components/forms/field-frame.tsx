@@ -7,13 +7,14 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import type { Control, FieldError, FieldValues, Path } from 'react-hook-form';
+import type { Control, ErrorOption, FieldValues, Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/design-system';
 import { SPACING } from '@/constants/design-tokens';
 import { ScrollIntoViewContext } from '@/contexts/scroll-context';
 import { useErrorText } from '@/hooks/use-error-text';
+import { TRANSLATED_ERROR_TYPE } from '@/hooks/use-schema-form';
 
 export interface FieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -25,8 +26,8 @@ export interface FieldProps<Values extends FieldValues, Output> {
 
 interface FieldFrameProps {
   field: Pick<FieldProps<FieldValues, unknown>, 'name' | 'label' | 'hint' | 'isRequired'>;
-  /** Its `message` is a `FieldErrorCode`. */
-  error: Pick<FieldError, 'message'> | undefined;
+  /** Its `message` is a `FieldErrorCode`, unless its `type` is `TRANSLATED_ERROR_TYPE`. */
+  error: ErrorOption | undefined;
   /** The form's ref of a field without a text input. Focusing it scrolls the field into view. */
   ref?: Ref<{ focus(): void }>;
   children: ReactNode;
@@ -40,7 +41,9 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const { getFieldErrorText } = useErrorText();
-  const note = error ? getFieldErrorText(name, error.message as FieldErrorCode) : hint;
+  const describeError = ({ type, message }: ErrorOption): string | undefined =>
+    type === TRANSLATED_ERROR_TYPE ? message : getFieldErrorText(name, message as FieldErrorCode);
+  const note = error ? describeError(error) : hint;
   const frameRef = useRef<View>(null);
   const scrollIntoView = useContext(ScrollIntoViewContext);
   useImperativeHandle(ref, () => ({ focus: () => scrollIntoView?.(frameRef) }), [scrollIntoView]);

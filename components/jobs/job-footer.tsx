@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, ScreenFooter } from '@/components/design-system';
+import { Button, ScreenFooter } from '@/components/design-system';
 import { DirectionsButton } from '@/components/map/directions-button';
-import { PanicButton } from '@/components/panic/panic-button';
+import { PanicActionRow } from '@/components/panic/panic-action-row';
 import { useToast } from '@/contexts/feedback-context';
 import { useFormatter } from '@/contexts/session-context';
 import { useMutationAction } from '@/hooks/use-mutations';
@@ -38,7 +38,6 @@ function NextStateButton({ job, unloggedQty }: NextStateButtonProps): ReactEleme
 
   return job.state === 'planned' ? (
     <Button
-      isFlexible
       size="extraLarge"
       icon="play"
       label={t('jobs.start')}
@@ -46,7 +45,6 @@ function NextStateButton({ job, unloggedQty }: NextStateButtonProps): ReactEleme
     />
   ) : (
     <Button
-      isFlexible
       size="large"
       kind="outline"
       icon="flag-outline"
@@ -64,19 +62,17 @@ export function JobFooter({
 }: NextStateButtonProps & { canAdvance: boolean }): ReactElement {
   return (
     <ScreenFooter>
-      <Row gap="lg">
-        <PanicButton />
+      <PanicActionRow>
         {canAdvance ? (
           <NextStateButton job={job} unloggedQty={unloggedQty} />
         ) : (
           <DirectionsButton
-            isFlexible
             size="large"
             kind="tinted"
             destination={getInteriorPoint(job.geometry)}
           />
         )}
-      </Row>
+      </PanicActionRow>
     </ScreenFooter>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   Column,
+  DetailLines,
   Icon,
   Row,
   Touchable,
@@ -51,11 +52,7 @@ export function AmountRow({
           </Typography>
         </Row>
         {badge ? <Row>{badge}</Row> : null}
-        {details.filter(Boolean).map((line, index) => (
-          <Typography key={index} variant="small" tone="muted">
-            {line}
-          </Typography>
-        ))}
+        <DetailLines details={details} />
         <Row isSpread isWrapping>
           <Typography variant="caption" tone="muted">
             {dateText}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, Touchable, Typography } from '@/components/design-system';
+import { Column, Icon, Row, Touchable, Typography } from '@/components/design-system';
 import { BannerFrame } from '@/components/navigation/banner-frame';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
 import { useSession } from '@/contexts/session-context';
@@ -23,26 +23,34 @@ function PanicBannerRow({ panic }: { panic: PanicItem }): ReactElement {
   const getLink = useLinks();
   const getMemberName = useMemberNames();
   const formatEventTime = useEventTimeFormat();
-  const [title, detail] =
-    panic.memberId === useSession().memberId
-      ? [t('crew.panic.ownTitle'), t(panic.isSent ? 'crew.panic.sent' : 'crew.panic.notSent')]
-      : [
-          t('crew.notifications.types.panic_raised', { name: getMemberName(panic.memberId) }),
-          t('crew.panic.bannerHint'),
-        ];
+  const isOwn = panic.memberId === useSession().memberId;
+  const name = getMemberName(panic.memberId);
+  const [title, hint] = isOwn
+    ? [t('crew.panic.ownTitle'), t(panic.isSent ? 'crew.panic.sent' : 'crew.panic.notSent')]
+    : [t('crew.notifications.types.panic_raised', { name }), t('crew.panic.bannerHint')];
+  const detail = joinDetails(formatEventTime(panic.at), hint);
   return (
     <Touchable
+      aria-label={joinDetails(title, detail)}
       aria-live="assertive"
       style={styles.row}
       onPress={getLink('PanicDetail', { id: panic.id })}
     >
       <Icon name="warning" size={24} color={color} />
       <Column isFlexible>
-        <Typography variant="bodyStrong" numberOfLines={2} style={{ color }}>
-          {title}
-        </Typography>
+        {/* Only the name is truncated. */}
+        <Row gap="xs">
+          <Typography variant="bodyStrong" numberOfLines={1} style={{ color }}>
+            {isOwn ? title : name}
+          </Typography>
+          {!isOwn && (
+            <Typography variant="bodyStrong" style={{ color, flexShrink: 0 }}>
+              {t('crew.panic.bannerSuffix')}
+            </Typography>
+          )}
+        </Row>
         <Typography variant="small" style={{ color }}>
-          {joinDetails(formatEventTime(panic.at), detail)}
+          {detail}
         </Typography>
       </Column>
       <Icon name="chevron-forward" color={color} />

@@ -6,7 +6,7 @@ import {
   Button,
   DetailHeading,
   Notice,
-  ScrollScreen,
+  RefreshableScreen,
   StatusBadge,
 } from '@/components/design-system';
 import { DirectionsButton } from '@/components/map/directions-button';
@@ -44,7 +44,7 @@ export function RecipientView({ panic }: { panic: PanicItem }): ReactElement {
   const { at, accuracyM } = fallbackFix ?? panic;
 
   return (
-    <ScrollScreen
+    <RefreshableScreen
       footer={
         <>
           {phone ? (
@@ -96,7 +96,7 @@ export function RecipientView({ panic }: { panic: PanicItem }): ReactElement {
       <PanicResponse panic={panic} />
       {phone ? <EmergencyCallButton /> : null}
       <ResolvePanicButton panic={panic} />
-    </ScrollScreen>
+    </RefreshableScreen>
   );
 }
 

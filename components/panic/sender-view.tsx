@@ -5,7 +5,7 @@ import {
   Button,
   DetailHeading,
   Notice,
-  ScrollScreen,
+  RefreshableScreen,
   StatusBadge,
 } from '@/components/design-system';
 import { useFormatter, useMembership } from '@/contexts/session-context';
@@ -61,7 +61,7 @@ export function SenderView({ panic }: { panic: PanicItem }): ReactElement {
     : t('crew.panic.sms', { name });
 
   return (
-    <ScrollScreen
+    <RefreshableScreen
       footer={
         !panic.resolvedAt && (
           <>
@@ -99,6 +99,6 @@ export function SenderView({ panic }: { panic: PanicItem }): ReactElement {
       {!coordinate && !panic.resolvedAt && <FindPositionButton />}
       <PanicResponse panic={panic} />
       <ResolvePanicButton panic={panic} />
-    </ScrollScreen>
+    </RefreshableScreen>
   );
 }

@@ -90,7 +90,7 @@ export function BoundaryEditorPanel({
             isFlexible
             isDisabled={!MapComponent}
             kind="outline"
-            label={t('parcels.addPoint')}
+            label={t('parcels.addVertex')}
             onPress={onPlaceAtCrosshair}
           />
           <Button

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 
 import { Card, Column, Row, Touchable, Typography } from '@/components/design-system';
@@ -55,9 +55,10 @@ function HorizontalBars({ chart }: ChartProps): ReactElement[] {
   ));
 }
 
-/** Pressing a column shows its figures. The latest is selected at first. */
+/** Pressing a column shows its figures. The latest is selected and in view at first. */
 function VerticalBars({ chart }: ChartProps): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [selectedLabel, setSelectedLabel] = useState<string>();
   const { categories } = chart;
   const selectedCategory =
@@ -65,7 +66,7 @@ function VerticalBars({ chart }: ChartProps): ReactElement {
   const getLength = createChartScale(chart);
   return (
     <>
-      <ScrollView horizontal role="radiogroup" contentContainerStyle={styles.columns}>
+      <ScrollView ref={scrollViewRef} horizontal role="radiogroup" contentContainerStyle={styles.columns} onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
         {categories.map((category) => (
           <Touchable
             key={category.label}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Icon, Row, Touchable, Typography } from '@/components/design-system';
+import { Card, Column, DetailLines, Icon, Row, Touchable, Typography } from '@/components/design-system';
 import { SPACING } from '@/constants/design-tokens';
 import { useTheme } from '@/contexts/theme-context';
 import { useRecordLinks } from '@/hooks/use-record-links';
@@ -30,7 +30,6 @@ export function ReportRowCard({
     .filter(({ text }) => text);
   const getSlotText = (slot: ReportColumn['slot']): string =>
     joinDetails(...cells.filter((cell) => cell.slot === slot).map(({ text }) => text));
-  const subtitle = getSlotText('subtitle');
   const labelledHeadline = cells
     .filter(({ slot }) => slot === 'labelledHeadline')
     .map(({ title, text }) => `${title} ${text}`)
@@ -53,11 +52,7 @@ export function ReportRowCard({
           </Row>
           {onPress && <Icon name="chevron-forward" size={16} color={colors.faintIcon} />}
         </Row>
-        {subtitle ? (
-          <Typography variant="small" tone="muted">
-            {subtitle}
-          </Typography>
-        ) : null}
+        <DetailLines details={[getSlotText('subtitle')]} />
         {labelledCells.length > 0 && (
           <Row isWrapping>
             {labelledCells.map(({ title, text }) => (

@@ -78,6 +78,7 @@ export const crew = {
     noFixYet: 'No position yet. You can still send the alert.',
     ownTitle: 'You asked for help',
     needsHelp: 'Needs help',
+    bannerSuffix: 'needs help',
     bannerHint: 'See the place and call',
     notSent: 'Not sent yet',
     notSentHint: 'Keep Windrow open: it keeps trying. A call or text may get through sooner.',

@@ -79,6 +79,7 @@ export const crew: typeof en.crew = {
     noFixYet: 'Henüz konum yok. Çağrıyı yine de gönderebilirsiniz.',
     ownTitle: 'Yardım istediniz',
     needsHelp: 'Yardım istiyor',
+    bannerSuffix: 'yardım istiyor',
     bannerHint: 'Yerini gör ve ara',
     notSent: 'Henüz gönderilmedi',
     notSentHint: 'Windrow’u açık tutun, denemeyi sürdürüyor. Arama veya SMS daha önce ulaşabilir.',

@@ -179,6 +179,12 @@ describe('variance', () => {
     ]);
   });
 
+  it('does not highlight a total within 5% when one row is beyond it', async () => {
+    const { netResult } = await readReport('variance', { seasonId });
+
+    expect(netResult).toMatchObject({ value: '+3.4%', caption: '1 of 2 beyond ±5%', tone: 'success' });
+  });
+
   it('keeps agreements together when the range covers only one of them', async () => {
     const { rows } = await readReport('variance', { endDate: '2026-06-01' });
 

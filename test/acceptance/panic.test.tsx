@@ -98,7 +98,7 @@ it('leads a recipient from the banner to the call, directions and resolution', a
     'tel:05320000002',
     expect.stringContaining('37.601,32.813'),
   ]);
-  expect(screen.queryByText('Okan Operator needs help')).toBeNull();
+  expect(screen.queryByLabelText(/^Okan Operator needs help/)).toBeNull();
   expect(await operator.getRecord('panicEvents', panic.id)).toMatchObject({
     acknowledgedMemberIds: [owner.member.id],
   });

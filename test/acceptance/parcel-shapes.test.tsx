@@ -28,7 +28,7 @@ async function drawParcel(vertices, createRecords = createFarmer) {
   await createRecords(owner);
   const app = await renderApp({ user: owner });
   await pressControl('Add parcel');
-  await screen.findByText('Add point');
+  await screen.findByText('Add corner');
   await tapMap(...vertices);
   return { owner, app };
 }
@@ -119,7 +119,7 @@ it('deletes a vertex in Edit shape and keeps the hole', async () => {
   });
   const app = await renderApp({ user: owner });
   await pressControls('More', 'Parcels', 'North field', 'Edit shape');
-  await screen.findByText('Add point');
+  await screen.findByText('Add corner');
   await findMap();
 
   fireEvent.press(await screen.findByLabelText('Corner 4'), {

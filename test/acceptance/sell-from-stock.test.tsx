@@ -20,7 +20,9 @@ it('check 7: refuses a sale of 60 from a stack of 50, and leaves 20 after a sale
   await typeText('Plate', '42 ABC 123');
   await pressControl('Save');
 
-  await expectTexts('There is not enough stock. The stack holds 50.');
+  await expectTexts('Only 50 bales are left in North stack.');
+  // The error replaces the hint of the Quantity field.
+  expect(screen.queryByText('50 bales in stock')).toBeNull();
   await app.runSync();
   expect(await owner.getRecord('stacks', stack.id)).toMatchObject({ qty: 50 });
   expect(await owner.listRecords('shipments')).toEqual([]);

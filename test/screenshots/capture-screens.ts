@@ -110,4 +110,8 @@ test('captures the alert screens', async ({ app, context }) => {
   await app.pressLabels('map.title');
   await app.getText(app.t('common.saved')).waitFor({ state: 'hidden' });
   await app.captureScreens(tables.ALERT_SCREENS);
+
+  await app.pressLabels('sync.title', 'sync.syncNow');
+  await app.closeScreen();
+  await app.captureScreens({ 'Map-toast': [] });
 });

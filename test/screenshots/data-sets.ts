@@ -31,6 +31,7 @@ async function openDemoGroup() {
     product: CROPS.straw.product.name,
     warehouse: WAREHOUSES[0].name,
     stack: CROPS.hay.stack.name,
+    inTransitStack: CROPS.silage.stack.name,
     member: CREW.operator.displayName,
     season: CURRENT_SEASON.name,
     plate: MACHINES.truck.plate,

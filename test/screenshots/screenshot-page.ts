@@ -25,11 +25,13 @@ export class ScreenshotPage extends PreviewPage {
     await ((await exactMatches.count()) > 0 ? exactMatches : partialMatches).first().click();
   }
 
-  /** A label is matched by its longest part without placeholders. */
+  /** A placeholder in a label matches any text. */
   async pressLabels(...keys: string[]) {
     for (const key of keys) {
-      const parts = this.t(key).split(/{{\w+}}/);
-      await this.pressText(parts.sort((first, second) => second.length - first.length)[0]);
+      const label = this.t(key);
+      const pattern = label.replace(/{{\w+}}/g, '.+');
+      if (pattern === label) await this.pressText(label);
+      else await this.pressControls(new RegExp(pattern));
     }
   }
 

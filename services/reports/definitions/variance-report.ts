@@ -1,5 +1,4 @@
-import { calculateAreaVariances } from '@windrow/domain';
-import Big from 'big.js';
+import { calculateAreaVariances, type AreaVariance } from '@windrow/domain';
 
 import { joinDetails } from '@/lib/formatter';
 import type { LocalOrm } from '@/services/database/local-database';
@@ -81,6 +80,14 @@ function getDifference({
   return subtractDecimals(markedM2, contractedM2);
 }
 
+/** Compares the totals as one agreement, so that the domain's rounding and tolerance apply. */
+function calculateTotalVariance(contractedM2: number, markedM2: number): AreaVariance | undefined {
+  if (contractedM2 === 0) return undefined;
+  const id = 'total';
+  const agreement = { id, seasonId: id, parcelIds: [id], contractedM2, cancelledAt: null };
+  return calculateAreaVariances([agreement], new Map([[id, markedM2]])).get(id);
+}
+
 export async function readVarianceReport(
   orm: LocalOrm,
   scope: ReportScope,
@@ -88,10 +95,8 @@ export async function readVarianceReport(
 ): Promise<ReportContent<VarianceRow>> {
   const rows = sortRows(await readRows(orm, scope), (row) => `${row.name} ${row.parcelNames}`);
   const areas = sumFields(rows, AREA_FIELDS);
-  const percent =
-    rows.length === 0
-      ? '0'
-      : new Big(getDifference(areas)).times(100).div(areas.contractedM2).round(1).toFixed(1);
+  const totalVariance = calculateTotalVariance(Number(areas.contractedM2), Number(areas.markedM2));
+  const percent = totalVariance?.percent.toFixed(1) ?? '0';
   const warningCount = rows.filter(({ isWarning }) => isWarning).length;
 
   return {
@@ -104,7 +109,7 @@ export async function readVarianceReport(
       label: t('agreements.variance'),
       value: formatter.formatSignedPercent(Number(percent)),
       caption: t('reports.variance.warningCount', { warningCount, rowCount: rows.length }),
-      tone: warningCount > 0 ? 'warning' : 'success',
+      tone: totalVariance?.isBeyondTolerance ? 'warning' : 'success',
     },
     charts: [
       {
