@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, MenuRow, QueryView, RowGroup, RefreshableScreen } from '@/components/design-system';
+import {
+  Column,
+  MenuRow,
+  QueryView,
+  RowGroup,
+  RefreshableScreen,
+} from '@/components/design-system';
 import { AccountTotals, LargestBalances } from '@/components/ledger/account-summary-views';
 import { TabHeader } from '@/components/navigation/tab-header';
 import { useLinks } from '@/hooks/use-app-navigation';

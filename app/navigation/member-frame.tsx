@@ -19,7 +19,9 @@ export function MemberFrame({ children }: { children: ReactNode }): ReactElement
 
   return (
     <PanicBanner>
-      <OfflineBanner><ToastAnchor>{children}</ToastAnchor></OfflineBanner>
+      <OfflineBanner>
+        <ToastAnchor>{children}</ToastAnchor>
+      </OfflineBanner>
     </PanicBanner>
   );
 }

@@ -36,7 +36,13 @@ function ShipmentDetail({ shipment }: { shipment: ShipmentItem }): ReactElement 
   const charge = !isShipmentVoid(shipment) && calculateCustomerCharge(shipment, product.unit);
   const slipButton = <DeliverySlipButton shipment={shipment} />;
   return (
-    <RefreshableScreen footer={<PanicActionRow>{nextAction ? <NextShipmentAction shipment={shipment} /> : slipButton}</PanicActionRow>}>
+    <RefreshableScreen
+      footer={
+        <PanicActionRow>
+          {nextAction ? <NextShipmentAction shipment={shipment} /> : slipButton}
+        </PanicActionRow>
+      }
+    >
       <DetailHeading
         title={formatter.formatQuantity(shipment.qty, product.unit)}
         subtitle={product.name}

@@ -30,7 +30,7 @@ it.each([
     },
   ],
   ['date', () => pressControls('Start date', 'Today', 'End date', 'Today')],
-  ['plate', () => typeText('Search plate, place or customer', '06xy99')],
+  ['plate', () => typeText('Plate, place or customer', '06xy99')],
 ])('filters by %s', async (_, applyFilter) => {
   const { id } = await createDeliveredShipment(owner, { source: job });
   await owner.submitMutation('updateShipment', {

@@ -44,10 +44,19 @@ export function ScrollScreen({
 }
 
 /** A `ScrollScreen` that syncs on pull to refresh. */
-export function RefreshableScreen({ children, footer }: { children: ReactNode; footer?: ReactNode }): ReactElement {
+export function RefreshableScreen({
+  children,
+  footer,
+}: {
+  children: ReactNode;
+  footer?: ReactNode;
+}): ReactElement {
   const { isSyncing, runSync } = useManualSync();
   return (
-    <ScrollScreen footer={footer} refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={runSync} />}>
+    <ScrollScreen
+      footer={footer}
+      refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={runSync} />}
+    >
       {children}
     </ScrollScreen>
   );

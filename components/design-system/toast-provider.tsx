@@ -76,10 +76,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         <Animated.View
           key={toast.message}
           entering={FadeInUp.duration(DURATIONS_MS.normal)}
-          style={[
-            styles.toast,
-            { top, backgroundColor: tones[toast.tone].solid },
-          ]}
+          style={[styles.toast, { top, backgroundColor: tones[toast.tone].solid }]}
         >
           <Icon name={TOAST_STYLES[toast.tone].icon} color={tones[toast.tone].onSolid} />
           <Typography variant="smallStrong" style={{ color: tones[toast.tone].onSolid }}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, Row, Typography, type IconName } from '@/components/design-system';
+import { Column, DetailLines, Icon, Row, Typography, type IconName } from '@/components/design-system';
 import { SPACING } from '@/constants/design-tokens';
 import { useTheme } from '@/contexts/theme-context';
 
@@ -27,11 +27,7 @@ export function PickerOptionContent({
       <Icon name={icon} size={24} color={useTheme().tones.brand.text} />
       <Column isFlexible>
         <Typography variant="bodyStrong">{option.label}</Typography>
-        {option.detail ? (
-          <Typography variant="small" tone="muted">
-            {option.detail}
-          </Typography>
-        ) : null}
+        <DetailLines details={[option.detail]} />
       </Column>
     </Row>
   );

@@ -24,10 +24,8 @@ export function JobRow({ job, onOpen }: { job: JobItem; onOpen?: () => void }): 
       title={job.parcelName}
       details={[
         job.farmerName,
-        joinDetails(
-          job.product.name,
-          job.plannedDate ? formatter.formatDate(job.plannedDate) : job.seasonName,
-        ),
+        joinDetails(job.product.name, !job.plannedDate && job.seasonName),
+        job.plannedDate && formatter.formatDate(job.plannedDate),
       ]}
       trailing={
         <>

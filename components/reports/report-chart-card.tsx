@@ -66,7 +66,13 @@ function VerticalBars({ chart }: ChartProps): ReactElement {
   const getLength = createChartScale(chart);
   return (
     <>
-      <ScrollView ref={scrollViewRef} horizontal role="radiogroup" contentContainerStyle={styles.columns} onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="radiogroup"
+        contentContainerStyle={styles.columns}
+        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      >
         {categories.map((category) => (
           <Touchable
             key={category.label}

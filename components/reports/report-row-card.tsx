@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, DetailLines, Icon, Row, Touchable, Typography } from '@/components/design-system';
+import {
+  Card,
+  Column,
+  DetailLines,
+  Icon,
+  Row,
+  Touchable,
+  Typography,
+} from '@/components/design-system';
 import { SPACING } from '@/constants/design-tokens';
 import { useTheme } from '@/contexts/theme-context';
 import { useRecordLinks } from '@/hooks/use-record-links';

@@ -32,7 +32,7 @@ export const reports = {
     hint: 'Quantity and yield of each field',
     emptyHint: 'Log production on a job, or choose another season or other dates.',
     explanation:
-      'Production counts on the day it was logged. Voided entries do not count; what was made before a job was cancelled does. A merged parcel includes the parcels it was made from. Yield uses the whole marked area of the parcels that were worked.',
+      'Production counts on the day it was logged. Undone entries do not count; what was made before a job was cancelled does. A merged parcel includes the parcels it was made from. Yield uses the whole marked area of the parcels that were worked.',
   },
   shipments: {
     title: 'Shipments by customer',
@@ -70,14 +70,14 @@ export const reports = {
     hint: 'What each person logged',
     emptyHint: 'Log production on a job, or choose another season or other dates.',
     explanation:
-      'Production counts for the person who logged it, on the day it was logged. Voided entries do not count; what was made before a job was cancelled does.',
+      'Production counts for the person who logged it, on the day it was logged. Undone entries do not count; what was made before a job was cancelled does.',
   },
   machines: {
     title: 'Output by machine',
     hint: 'What each machine made',
     emptyHint: 'Log production on a job, or choose another season or other dates.',
     explanation:
-      'Production counts for the machine chosen when it was logged, on that day. Voided entries do not count; what was made before a job was cancelled does.',
+      'Production counts for the machine chosen when it was logged, on that day. Undone entries do not count; what was made before a job was cancelled does.',
   },
   statement: {
     title: 'Account statement',

@@ -2,7 +2,7 @@ export const shipments = {
   title: 'Shipments',
   ownTitle: 'My Loads',
   detailTitle: 'Shipment',
-  search: 'Search plate, place or customer',
+  search: 'Plate, place or customer',
   empty: 'No shipments yet – add one',
   ownEmpty: 'No loads yet – ask a manager to assign one',
   create: 'New shipment',

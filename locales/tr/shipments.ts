@@ -4,7 +4,7 @@ export const shipments: typeof en.shipments = {
   title: 'Sevkiyat',
   ownTitle: 'Seferlerim',
   detailTitle: 'Sevkiyat',
-  search: 'Plaka, yer ya da müşteri ara',
+  search: 'Plaka, yer ya da müşteri',
   empty: 'Henüz sevkiyat yok – ekleyin',
   ownEmpty: 'Henüz seferiniz yok – yöneticiden isteyin',
   create: 'Yeni sevkiyat',

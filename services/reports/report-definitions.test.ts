@@ -182,7 +182,11 @@ describe('variance', () => {
   it('does not highlight a total within 5% when one row is beyond it', async () => {
     const { netResult } = await readReport('variance', { seasonId });
 
-    expect(netResult).toMatchObject({ value: '+3.4%', caption: '1 of 2 beyond ±5%', tone: 'success' });
+    expect(netResult).toMatchObject({
+      value: '+3.4%',
+      caption: '1 of 2 beyond ±5%',
+      tone: 'success',
+    });
   });
 
   it('keeps agreements together when the range covers only one of them', async () => {

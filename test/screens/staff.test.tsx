@@ -94,7 +94,9 @@ describe('staff', () => {
   it('deletes the group only after its name is typed', async () => {
     const { app, owner } = await renderStaff();
     await pressControl('Delete the group');
-    expect(await screen.findByRole('button', { name: 'Delete group and all records' })).toBeDisabled();
+    expect(
+      await screen.findByRole('button', { name: 'Delete group and all records' }),
+    ).toBeDisabled();
 
     await typeText('Type “Test Baling” to confirm', 'test baling ');
     await pressControl('Delete group and all records');

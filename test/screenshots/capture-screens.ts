@@ -48,11 +48,11 @@ test('captures the owner screens', async ({ app }) => {
 });
 
 test('captures the operator screens', async ({ app }) => {
-  const { operator } = await loadDataSet();
+  const { operator, recordNames } = await loadDataSet();
   test.skip(!operator, 'the data set has no operator');
   await app.signIn(operator.credentials);
   await app.pressLabels('map.title');
-  await app.captureScreens(tables.OPERATOR_SCREENS);
+  await app.captureScreens(tables.OPERATOR_SCREENS, recordNames);
 });
 
 test('captures the signed-out screens', async ({ app }) => {

@@ -77,7 +77,7 @@ export const OWNER_SCREENS: ScreenTable = {
   Parcels: ['More', 'parcels.title'],
   ParcelForm: ['Parcels', 'records.add.parcels'],
   ImportParcels: ['Parcels', 'parcels.import.action'],
-  'ParcelForm-draw': ['Parcels', 'records.add.parcels', 'parcels.tabs.draw'],
+  'ParcelForm-registry': ['Parcels', 'records.add.parcels', 'parcels.tabs.registry'],
   ParcelDetail: ['Parcels', '@parcel'],
   EditParcel: ['ParcelDetail', 'common.edit'],
   EditShape: ['ParcelDetail', 'parcels.editShape'],
@@ -102,12 +102,15 @@ export const OWNER_SCREENS: ScreenTable = {
   ProfileForm: ['Profile', 'common.edit'],
   ChangePassword: ['Profile', 'profile.changePassword'],
   DeleteAccount: ['Profile', 'profile.deletion.title'],
+
+  'Map-filters': ['Map', 'map.title', 'map.expandPanel'],
 };
 
 export const OPERATOR_SCREENS: ScreenTable = {
   'Map-operator': [],
   'Jobs-operator': ['Map-operator', 'jobs.ownTitle'],
   'Shipments-operator': ['Map-operator', 'shipments.ownTitle'],
+  'ShipmentDetail-operator': ['Shipments-operator', '@stack'],
   ProfileTab: ['Map-operator', 'profile.title'],
 };
 

@@ -63,7 +63,11 @@ export class ScreenshotPage extends PreviewPage {
     const control = this.getControls(hasSheet ? this.t('common.close') : BACK_BUTTON_NAME)
       .or(this.getText(this.t('common.close')))
       .last();
-    if (await control.isVisible()) await control.click();
+    if (!(await control.isVisible())) return;
+    const element = await control.elementHandle();
+    await element.click();
+    // Until the screen unmounts, the next call would find the same control.
+    await element.waitForElementState('hidden');
   }
 
   /** Saves a second image when the screen scrolls. */
