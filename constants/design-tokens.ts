@@ -4,6 +4,8 @@ export const RADII = { sm: 6, input: 8, card: 12, sheet: 20, pill: 999 } as cons
 
 export const TOUCH_TARGET_SIZE = 48;
 export const MAX_FONT_SCALE = 1.4;
+/** A title with more characters needs the full width of its row. */
+export const LONG_TITLE_LENGTH = 40;
 
 export const DURATIONS_MS = { normal: 240 } as const;
 

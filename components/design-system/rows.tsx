@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
+import { LONG_TITLE_LENGTH, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
 import type { Tone } from '@/constants/palettes';
 import { useServices } from '@/contexts/services-context';
 import { createStyleHook, useTheme } from '@/contexts/theme-context';
@@ -54,8 +54,9 @@ export function DetailLines({ details = [] }: Pick<ItemRowProps, 'details'>): Re
 }
 
 function RowText({ title, details }: Pick<ItemRowProps, 'title' | 'details'>): ReactElement {
+  const styles = useStyles();
   return (
-    <Column style={useStyles().text}>
+    <Column style={[styles.text, title.length > LONG_TITLE_LENGTH && styles.longText]}>
       <Typography variant="bodyStrong" numberOfLines={3}>
         {title}
       </Typography>
@@ -179,6 +180,7 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
   },
   // `trailing` wraps below the text when it would leave less than `flexBasis`.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
+  longText: { flexBasis: '100%' },
   trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: SPACING.xs },
   label: { maxWidth: '45%' },
   value: { flex: 1, alignItems: 'flex-end' },

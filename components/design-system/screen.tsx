@@ -2,15 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/design-tokens';
+import { LONG_TITLE_LENGTH, SPACING } from '@/constants/design-tokens';
 import { createStyleHook } from '@/contexts/theme-context';
 import { useManualSync } from '@/hooks/use-sync';
 
 import { FormScrollView } from './form-scroll-view';
 import { Column, Row } from './layout';
 import { Typography } from './typography';
-
-const LONG_TITLE_LENGTH = 40;
 
 /** A bar that pins a screen's main action above the home indicator. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, DetailLines, Icon, Row, Typography, type IconName } from '@/components/design-system';
+import {
+  Column,
+  DetailLines,
+  Icon,
+  Row,
+  Typography,
+  type IconName,
+} from '@/components/design-system';
 import { SPACING } from '@/constants/design-tokens';
 import { useTheme } from '@/contexts/theme-context';
 

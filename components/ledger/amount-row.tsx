@@ -11,6 +11,7 @@ import {
   Typography,
   type IconName,
 } from '@/components/design-system';
+import { LONG_TITLE_LENGTH } from '@/constants/design-tokens';
 import type { Tone } from '@/constants/palettes';
 
 interface AmountRowProps {
@@ -43,7 +44,7 @@ export function AmountRow({
     <Card>
       <Column gap="xs">
         <Row isSpread isWrapping gap="xs">
-          <Row style={styles.title}>
+          <Row style={[styles.title, title.length > LONG_TITLE_LENGTH && styles.longTitle]}>
             <Icon name={icon} size={18} />
             <Typography variant="bodyStrong">{title}</Typography>
           </Row>
@@ -69,5 +70,6 @@ export function AmountRow({
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexBasis: '45%' },
+  longTitle: { flexBasis: '100%' },
   amount: { marginLeft: 'auto' },
 });

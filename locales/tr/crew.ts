@@ -18,7 +18,7 @@ export const crew: typeof en.crew = {
     nothingSent: 'Henüz gönderilmedi',
     consentTitle: 'Konumunuz ekiple paylaşılsın mı?',
     consentMessage:
-      'Windrow, uygulama ekranda değilken veya telefon kilitliyken de konumunuzu alır ve çalışma grubunuza gösterir. Yalnızca son konumunuz saklanır; istediğiniz an durdurabilirsiniz.\n\nUygulamayı tamamen kapatır veya telefonu yeniden başlatırsanız Windrow’u tekrar açın. Uzun günlerde telefonu şarjda, pil tasarrufunu kapalı tutun.',
+      'Windrow, uygulama ekranda değilken veya telefon kilitliyken de konumunuzu alır ve ekibinize gösterir. Yalnızca son konumunuz saklanır; istediğiniz an durdurabilirsiniz.\n\nUygulamayı tamamen kapatır veya telefonu yeniden başlatırsanız Windrow’u tekrar açın. Uzun günlerde telefonu şarjda, pil tasarrufunu kapalı tutun.',
     denied:
       'Windrow’un konum izni olmadığı için ekip sizi göremiyor. Ayarlardan konuma izin verin, sonra paylaşımı açın.',
     serviceTitle: 'Konumunuz paylaşılıyor',
@@ -126,7 +126,7 @@ export const crew: typeof en.crew = {
       shipment_delivered: '{{name}} bir yük teslim etti',
       shipment_conflict_detected: '{{name}} tarafından bildirilen yükü kontrol edin',
       late_production_logged: '{{name}} geç üretim kaydı girdi',
-      member_joined: '{{name}} gruba katıldı',
+      member_joined: '{{name}} ekibe katıldı',
       panic_raised: '{{name}} yardım istiyor',
       panic_resolved: '{{name}} yardım çağrısını kapattı',
     },

@@ -34,7 +34,7 @@ export const reports: typeof en.reports = {
     hint: 'Her tarlanın miktarı ve verimi',
     emptyHint: 'Bir işe üretim girin veya başka sezon ya da tarih seçin.',
     explanation:
-      'Üretim, girildiği gün sayılır. Geçersiz kılınan kayıtlar sayılmaz; iş iptal edilmeden önce yapılan üretim sayılır. Birleştirilmiş parsel, onu oluşturan parselleri de kapsar. Verim, çalışılan parsellerin ölçülen alanının tamamına göre hesaplanır.',
+      'Üretim, girildiği gün sayılır. Geri alınan kayıtlar sayılmaz; iş iptal edilmeden önce yapılan üretim sayılır. Birleştirilmiş parsel, onu oluşturan parselleri de kapsar. Verim, çalışılan parsellerin ölçülen alanının tamamına göre hesaplanır.',
   },
   shipments: {
     title: 'Müşteriye göre sevkiyat',
@@ -72,14 +72,14 @@ export const reports: typeof en.reports = {
     hint: 'Kim ne kadar üretim girdi',
     emptyHint: 'Bir işe üretim girin veya başka sezon ya da tarih seçin.',
     explanation:
-      'Üretim, girildiği gün ve giren kişi adına sayılır. Geçersiz kılınan kayıtlar sayılmaz; iş iptal edilmeden önce yapılan üretim sayılır.',
+      'Üretim, girildiği gün ve giren kişi adına sayılır. Geri alınan kayıtlar sayılmaz; iş iptal edilmeden önce yapılan üretim sayılır.',
   },
   machines: {
     title: 'Makineye göre üretim',
     hint: 'Hangi makine ne kadar üretti',
     emptyHint: 'Bir işe üretim girin veya başka sezon ya da tarih seçin.',
     explanation:
-      'Üretim, girildiği gün ve girilirken seçilen makine adına sayılır. Geçersiz kılınan kayıtlar sayılmaz; iş iptal edilmeden önce yapılan üretim sayılır.',
+      'Üretim, girildiği gün ve girilirken seçilen makine adına sayılır. Geri alınan kayıtlar sayılmaz; iş iptal edilmeden önce yapılan üretim sayılır.',
   },
   statement: {
     title: 'Cari hesap ekstresi',
