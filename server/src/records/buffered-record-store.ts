@@ -104,6 +104,9 @@ export class BufferedRecordStore implements RecordStore {
     const writes = this.getWrites(collection);
     const previousWrite = writes.get(id);
     this.undoSteps.push(() => (previousWrite ? writes.set(id, previousWrite) : writes.delete(id)));
+    // Records are stored in the order of their last write, so that one season is deactivated before
+    // the next is activated.
+    writes.delete(id);
     writes.set(id, write);
   }
 }
