@@ -43,7 +43,7 @@ function LandPreview({
       )}
       <FarmerParcelsSection
         farmerId={farmerId}
-        parcels={activeParcels.slice(0, MAX_PREVIEW_COUNT)}
+        activeParcels={activeParcels.slice(0, MAX_PREVIEW_COUNT)}
       />
       {activeParcels.length > MAX_PREVIEW_COUNT && (
         <Button

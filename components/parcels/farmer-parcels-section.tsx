@@ -9,14 +9,13 @@ import { ParcelRow } from './parcel-row';
 
 export function FarmerParcelsSection({
   farmerId,
-  parcels,
+  activeParcels,
 }: {
   farmerId: string;
-  parcels: ParcelItem[];
+  activeParcels: ParcelItem[];
 }): ReactElement {
   const { t } = useTranslation();
   const getLink = useLinks();
-  const activeParcels = parcels.filter(({ status }) => status === 'active');
   return (
     <>
       <Section
