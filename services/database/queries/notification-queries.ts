@@ -13,7 +13,6 @@ export interface NotificationItem extends Notification {
   recordLabel: string | null;
 }
 
-/** A pending mutation also stores the notifications of its recipients on the author's phone. */
 function buildRecipientCondition(memberId: string): SQL {
   return eq(extractField('memberId'), memberId);
 }
