@@ -7,9 +7,11 @@ function findInteriorPoint(polygon: Polygon): LatLng {
   const crossingLngs: number[] = [];
   for (const ring of polygon.coordinates) {
     for (let index = 1; index < ring.length; index += 1) {
+      const isStartNorth = ring[index - 1][1] > lat;
+      const isEndNorth = ring[index][1] > lat;
+      if (isStartNorth === isEndNorth) continue;
       const [startLng, startLat] = ring[index - 1];
       const [endLng, endLat] = ring[index];
-      if (lat < Math.min(startLat, endLat) || lat >= Math.max(startLat, endLat)) continue;
       crossingLngs.push(startLng + ((endLng - startLng) * (lat - startLat)) / (endLat - startLat));
     }
   }

@@ -1,6 +1,7 @@
 import {
   getBounds,
   getBoundsCenter,
+  getPolygonBounds,
   intersectsBounds,
   type Bounds,
   type LatLng,
@@ -31,7 +32,12 @@ export function getViewportForVertices(vertices: Vertex[]): Bounds {
 }
 
 export function getViewportForPolygons(polygons: Polygon[]): Bounds {
-  return getViewportForVertices(polygons.flatMap(({ coordinates }) => coordinates[0]));
+  return getViewportForVertices(
+    polygons.map(getPolygonBounds).flatMap(({ west, south, east, north }): Vertex[] => [
+      [west, south],
+      [east, north],
+    ]),
+  );
 }
 
 /** Each polygon and marker is a native view, and the map lags with more than about this many. */

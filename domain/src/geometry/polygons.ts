@@ -12,14 +12,17 @@ export interface Bounds {
 
 /** `vertices` must not be empty. */
 export function getBounds(vertices: Vertex[]): Bounds {
-  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
-  for (const [lng, lat] of vertices) {
-    bounds.west = Math.min(bounds.west, lng);
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.east = Math.max(bounds.east, lng);
-    bounds.north = Math.max(bounds.north, lat);
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  // The Map runs this loop for every vertex, and destructuring is slow without a JIT.
+  for (let index = 0; index < vertices.length; index += 1) {
+    const lng = vertices[index][0];
+    const lat = vertices[index][1];
+    if (lng < west) west = lng;
+    if (lng > east) east = lng;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
   }
-  return bounds;
+  return { west, south, east, north };
 }
 
 export function getBoundsCenter({ west, south, east, north }: Bounds): LatLng {
