@@ -1,4 +1,4 @@
-import { serializeGeoJson, serializeKml } from '@windrow/domain';
+import { serializeGeoJson, serializeKml, type Parcel } from '@windrow/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/services-context';
@@ -15,9 +15,15 @@ const EXPORT_FORMATS = {
   geojson: { mimeType: 'application/geo+json', serializeParcels: serializeGeoJson },
 };
 
+export interface PickedImport {
+  plan: ImportPlan;
+  /** The active parcels at the time that `plan` was built. */
+  neighbours: Parcel[];
+}
+
 interface BoundaryFiles {
   /** Resolves with null when the user picks no file. */
-  pickImportPlan(): Promise<ImportPlan | null>;
+  pickImport(): Promise<PickedImport | null>;
   exportParcels(parcels: ParcelItem[], format: keyof typeof EXPORT_FORMATS): Promise<void>;
 }
 
@@ -28,11 +34,14 @@ export function useBoundaryFiles(): BoundaryFiles {
   const { group } = useMembership();
   const today = useToday();
   return {
-    async pickImportPlan() {
+    async pickImport() {
       const pickedFiles = await files.pickFiles();
       if (pickedFiles.length === 0) return null;
       const parcels = await database.runRead((orm) => findRecords(orm, 'parcels', {}));
-      return buildImportPlan(pickedFiles, parcels, generateId);
+      return {
+        plan: await buildImportPlan(pickedFiles, parcels, generateId),
+        neighbours: parcels.filter(({ status }) => status === 'active'),
+      };
     },
     exportParcels(parcels, format) {
       const { mimeType, serializeParcels } = EXPORT_FORMATS[format];

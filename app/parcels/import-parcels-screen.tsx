@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, LoadingView, MessageView, ScrollScreen } from '@/components/design-system';
 import { ImportReview } from '@/components/parcels/import-review';
-import { useBoundaryFiles } from '@/hooks/use-boundary-files';
+import { useBoundaryFiles, type PickedImport } from '@/hooks/use-boundary-files';
 import { usePendingAction } from '@/hooks/use-pending-action';
-import type { ImportPlan } from '@/services/files/boundary-import';
 
 export function ImportParcelsScreen(): ReactElement {
   const { t } = useTranslation();
   const { isPending: isReading, runAction } = usePendingAction();
-  const { pickImportPlan } = useBoundaryFiles();
-  const [plan, setPlan] = useState<ImportPlan | null>(null);
+  const { pickImport } = useBoundaryFiles();
+  const [pickedImport, setPickedImport] = useState<PickedImport | null>(null);
 
   function pickFiles(): void {
-    void runAction(async () => setPlan((await pickImportPlan()) ?? plan));
+    void runAction(async () => setPickedImport((await pickImport()) ?? pickedImport));
   }
 
   if (isReading) return <LoadingView />;
-  if (plan) return <ImportReview plan={plan} onPickFiles={pickFiles} />;
+  if (pickedImport) return <ImportReview {...pickedImport} onPickFiles={pickFiles} />;
   return (
     <ScrollScreen
       footer={

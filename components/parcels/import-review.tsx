@@ -18,6 +18,7 @@ import { buildMapPolygon } from '@/components/map/parcel-shapes';
 import { BatchSubmitButton } from '@/components/records/batch-form';
 import { SPACING } from '@/constants/design-tokens';
 import { MAP_COLORS, PARCEL_COLORS } from '@/constants/map-tokens';
+import type { PickedImport } from '@/hooks/use-boundary-files';
 import { useMutationBatch } from '@/hooks/use-mutation-batch';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSelection } from '@/hooks/use-selection';
@@ -31,11 +32,9 @@ const schema = z.object({ farmerId: idSchema.nullable() });
 
 export function ImportReview({
   plan,
+  neighbours,
   onPickFiles,
-}: {
-  plan: ImportPlan;
-  onPickFiles(): void;
-}): ReactElement {
+}: PickedImport & { onPickFiles(): void }): ReactElement {
   const { t } = useTranslation();
   const { candidates } = plan;
   const [tab, setTab] = useState<keyof ImportPlan>(
@@ -107,6 +106,7 @@ export function ImportReview({
     return (
       <CandidateRow
         candidate={item}
+        neighbours={neighbours}
         selection={selection}
         farmerId={farmerIdById[item.id] ?? defaultFarmerId}
         onFarmerChange={(farmerId) => setFarmerIdById({ ...farmerIdById, [item.id]: farmerId })}

@@ -1,3 +1,4 @@
+import type { Parcel } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,15 +12,19 @@ import { useFormatter } from '@/contexts/session-context';
 import type { Selection } from '@/hooks/use-selection';
 import type { ImportCandidate, SkippedItem } from '@/services/files/boundary-import';
 
+import { OverlapNotice } from './overlap-notice';
+
 interface CandidateRowProps {
   candidate: ImportCandidate;
+  neighbours: Parcel[];
   selection: Selection;
   farmerId: string | undefined;
   onFarmerChange(farmerId: string): void;
 }
 
 export function CandidateRow({
-  candidate: { id, name, areaM2 },
+  candidate: { id, name, geometry, areaM2 },
+  neighbours,
   selection,
   farmerId,
   onFarmerChange,
@@ -35,7 +40,8 @@ export function CandidateRow({
         selection={selection}
       />
       {selection.ids.has(id) && (
-        <Column style={styles.field}>
+        <Column gap="md" style={styles.field}>
+          <OverlapNotice polygon={geometry} neighbours={neighbours} />
           <RecordPickerField
             control={control}
             name="farmerId"

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { encodeText, readBoundaryFixture } from '../support/boundary-fixtures';
-import { createFarmer, createParcel } from '../support/builders';
+import { buildRectangle, createFarmer, createParcel } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { chooseOption, pressControl, pressControls } from '../support/screen-actions';
 import { createTestGroup } from '../support/test-group';
@@ -64,6 +64,18 @@ it('lists skipped placemarks, duplicates and unusable files with their reasons',
   ]) {
     expect(await screen.findByText(reason)).toBeOnTheScreen();
   }
+});
+
+it('names the existing parcel that a boundary partly overlaps', async () => {
+  const { owner } = await createTestGroup();
+  await createParcel(owner);
+  const { files } = (await renderApp({ user: owner })).device;
+  const boundary = JSON.stringify(buildRectangle({ eastM: 50 }));
+  files.filesToPick = [{ name: 'east.geojson', bytes: encodeText(boundary) }];
+
+  await pressControls('More', 'Parcels', 'Import', 'Choose files');
+
+  expect(await screen.findByText(/^Overlaps North field/)).toBeOnTheScreen();
 });
 
 it('saves nothing while a boundary has no farmer', async () => {
