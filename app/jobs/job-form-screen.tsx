@@ -6,6 +6,7 @@ import { QueryView } from '@/components/design-system';
 import { FormScreen, RecordPickerField } from '@/components/forms';
 import { JobAssignmentFields } from '@/components/jobs/job-assignment-fields';
 import { FormRecordLoader, type RecordFormProps } from '@/components/records/form-record-loader';
+import { SeasonPickerField } from '@/components/seasons/season-picker-field';
 import { useAppNavigation, type ScreenProps } from '@/hooks/use-app-navigation';
 import { useAllRecords } from '@/hooks/use-records';
 import { useSaveRecord } from '@/hooks/use-save-record';
@@ -43,13 +44,7 @@ function JobForm({
         label={t('fields.parcelId')}
         isRequired
       />
-      <RecordPickerField
-        control={control}
-        name="seasonId"
-        collection="seasons"
-        label={t('fields.seasonId')}
-        isRequired
-      />
+      <SeasonPickerField control={control} name="seasonId" />
       <JobAssignmentFields control={control} />
     </FormScreen>
   );

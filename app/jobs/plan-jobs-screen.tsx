@@ -4,10 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ComputedValue, Notice, QueryView } from '@/components/design-system';
-import { RecordPickerField, useFormNavigation } from '@/components/forms';
+import { useFormNavigation } from '@/components/forms';
 import { JobAssignmentFields } from '@/components/jobs/job-assignment-fields';
 import { ParcelSelector } from '@/components/parcels/parcel-selector';
 import { BatchForm } from '@/components/records/batch-form';
+import { SeasonPickerField } from '@/components/seasons/season-picker-field';
 import { useServices } from '@/contexts/services-context';
 import { useFormatter } from '@/contexts/session-context';
 import { useOpenJobKeys } from '@/hooks/use-jobs';
@@ -71,13 +72,7 @@ function PlanJobsForm({
       summary={summary}
     >
       {summary}
-      <RecordPickerField
-        control={control}
-        name="seasonId"
-        collection="seasons"
-        label={t('fields.seasonId')}
-        isRequired
-      />
+      <SeasonPickerField control={control} name="seasonId" />
       {plannedCount > 0 && !submission.isSaved && (
         <Notice tone="warning" text={t('jobs.plan.alreadyPlanned', { count: plannedCount })} />
       )}

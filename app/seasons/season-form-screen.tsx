@@ -1,13 +1,15 @@
 import { seasonFieldsSchema } from '@windrow/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice } from '@/components/design-system';
+import { Button, Notice, RowGroup, SwitchRow } from '@/components/design-system';
 import { DateField, FormScreen, RecordPickerField, TextField } from '@/components/forms';
 import { FormRecordLoader, type RecordFormProps } from '@/components/records/form-record-loader';
 import { RemoveRecordButton } from '@/components/records/remove-record-button';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import { useMutationAction } from '@/hooks/use-mutations';
+import { useMutationAction, useMutationQueue } from '@/hooks/use-mutations';
+import { useAllRecords } from '@/hooks/use-records';
 import { useSaveRecord } from '@/hooks/use-save-record';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useToday } from '@/hooks/use-today';
@@ -20,13 +22,28 @@ function SeasonForm({
 }: RecordFormProps<'seasons'> & { productId?: string }): ReactElement {
   const { t } = useTranslation();
   const runMutation = useMutationAction();
+  const queue = useMutationQueue();
+  const saveSeason = useSaveRecord('Season', id, record);
+  const { data: seasons } = useAllRecords('seasons');
+  const [shouldActivate, setShouldActivate] = useState(false);
   const today = useToday();
   const { name, start, end } = record ?? getCalendarYearSeason(today);
   const { control, submission } = useSchemaForm({
     schema: seasonFieldsSchema,
     defaultValues: { productId: record?.productId ?? productId, name, start, end },
-    onSubmit: useSaveRecord('Season', id, record),
+    onSubmit: (values, changedValues) =>
+      shouldActivate
+        ? queue.submitMutations([
+            { name: 'createSeason', input: { id, ...values } },
+            { name: 'activateSeason', input: { id } },
+          ])
+        : saveSeason(values, changedValues),
   });
+  const selectedProductId = useWatch({ control, name: 'productId' });
+  // `createSeason` activates a season only when its product has no active one.
+  const activeSeason = seasons?.find(
+    (season) => season.active && season.productId === selectedProductId,
+  );
   return (
     <FormScreen submission={submission}>
       <RecordPickerField
@@ -45,6 +62,16 @@ function SeasonForm({
       />
       <DateField control={control} name="start" label={t('fields.start')} isRequired />
       <DateField control={control} name="end" label={t('fields.end')} isRequired />
+      {!record && activeSeason && (
+        <RowGroup>
+          <SwitchRow
+            title={t('seasons.activate')}
+            description={t('seasons.currentlyActive', { name: activeSeason.name })}
+            isOn={shouldActivate}
+            onChange={setShouldActivate}
+          />
+        </RowGroup>
+      )}
       {record?.active && <Notice tone="success" text={t('seasons.isActive')} />}
       {record?.status === 'active' && !record.active && (
         <Button

@@ -62,6 +62,21 @@ it('adds a second season and makes it the only active one', async () => {
   expect(seasons.filter(({ active }) => active)).toMatchObject([{ name: 'Autumn' }]);
 });
 
+it('activates a new season from its creation form', async () => {
+  const { owner } = await createTestGroup();
+  await createSeason(owner);
+  const app = await openSeasons(owner);
+
+  await pressControl('Add season');
+  await typeText('Name', 'Autumn');
+  await pressControls('Make this the active season', 'Save');
+  await screen.findByText('Autumn');
+  await app.runSync();
+
+  const seasons = await owner.listRecords('seasons');
+  expect(seasons.filter(({ active }) => active)).toMatchObject([{ name: 'Autumn' }]);
+});
+
 it('rejects a season that ends before it starts', async () => {
   const { owner } = await createTestGroup();
   await createSeason(owner, { start: '2026-05-20', end: '2026-05-25' });
