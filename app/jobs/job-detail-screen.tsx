@@ -1,6 +1,7 @@
 import { canWorkOnJob, isJobOpen } from '@windrow/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -54,7 +55,9 @@ function JobOverview({ job, canAdvance, onQtyChange }: JobOverviewProps): ReactE
       <Card>
         <Row isSpread accessible aria-label={`${t('jobs.produced')} ${producedQty}`}>
           <Typography tone="muted">{t('jobs.produced')}</Typography>
-          <Typography variant="figure">{producedQty}</Typography>
+          <Typography variant="figure" style={styles.producedQty}>
+            {producedQty}
+          </Typography>
         </Row>
         {job.state === 'in_progress' && canAdvance && (
           <ProductionLogger job={job} onQtyChange={onQtyChange} />
@@ -109,3 +112,5 @@ export function JobDetailScreen({ route: { params } }: ScreenProps<'JobDetail'>)
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({ producedQty: { textAlign: 'right' } });

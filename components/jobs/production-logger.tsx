@@ -35,7 +35,6 @@ export function ProductionLogger({
   const showToast = useToast();
   const { unit } = job.product;
   const defaultMachineId = getDefaultMachineId(job, member);
-  const hasMachineChoice = job.machines.length > 1;
   const { control, reset, setValue, submission } = useSchemaForm({
     schema: productionLogFieldsSchema,
     defaultValues: { machineId: defaultMachineId },
@@ -45,8 +44,8 @@ export function ProductionLogger({
         id: generateId(),
         jobId: job.id,
         unit,
-        // The job's machine can change after the form has read its default value.
-        machineId: hasMachineChoice ? values.machineId : defaultMachineId,
+        // `job.machineIds` can change after the form has taken its value.
+        machineId: job.machineIds.find((id) => id === values.machineId) ?? defaultMachineId,
       });
       showToast(t('jobs.logged', { qty: formatter.formatQuantity(values.qty, unit) }));
       reset({ machineId: values.machineId });
@@ -79,7 +78,7 @@ export function ProductionLogger({
           />
         ))}
       </Row>
-      {hasMachineChoice && (
+      {job.machines.length > 1 && (
         <ChoiceField
           control={control}
           name="machineId"

@@ -106,6 +106,26 @@ it('logs on the machine that was assigned while Job Detail was open', async () =
   expect(await owner.listRecords('productionLogs')).toMatchObject([{ machineId: machine.id }]);
 });
 
+it('does not log on a chosen machine that was unassigned while Job Detail was open', async () => {
+  const { owner } = await createTestGroup();
+  const machineIds = [];
+  for (const name of ['Krone', 'Claas', 'Kuhn']) {
+    machineIds.push((await createMachine(owner, { name })).id);
+  }
+  const job = await createStartedJob(owner, { machineIds });
+  const app = await openJob(owner);
+  await pressControls('Krone', '+10');
+  await owner.submitMutation('updateJob', { id: job.id, machineIds: machineIds.slice(1) });
+  await app.runSync();
+  await waitFor(() => expect(screen.queryAllByText(/Krone/).length).toBe(0));
+
+  await pressControl('Log 10 bales');
+  await screen.findByLabelText('Produced 10 bales');
+  await app.runSync();
+
+  expect(await owner.listRecords('productionLogs')).toMatchObject([{ machineId: null }]);
+});
+
 it('creates a missing season from the job form and keeps the chosen parcel', async () => {
   const { owner } = await createTestGroup();
   const parcel = await createParcel(owner);
@@ -127,4 +147,13 @@ it('creates a missing season from the job form and keeps the chosen parcel', asy
   expect(await owner.listRecords('jobs')).toMatchObject([
     { parcelId: parcel.id, seasonId: season.id },
   ]);
+});
+
+it('tells a manager who can add a missing season', async () => {
+  const { addMember } = await createTestGroup();
+  await renderApp({ user: await addMember('manager') });
+
+  await pressControls('Jobs', 'Create job');
+
+  expect(await screen.findByText('No seasons yet – ask the owner to add one')).toBeOnTheScreen();
 });
