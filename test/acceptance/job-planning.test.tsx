@@ -50,6 +50,22 @@ it('warns when a selected parcel has an open job in the season', async () => {
   expect(await screen.findByText(/^1 of these parcels already has an open job/)).toBeOnTheScreen();
 });
 
+it('lists the jobs to reassign by planned date', async () => {
+  const { owner } = await createTestGroup();
+  for (const plannedDate of ['2026-07-06', '2026-07-05', '2026-07-07']) {
+    await createJob(owner, { plannedDate });
+  }
+  await renderApp({ user: owner });
+
+  await pressControls('Jobs', 'Reassign');
+
+  const rows = await screen.findAllByRole('checkbox');
+  expect(rows).toHaveLength(3);
+  for (const [index, day] of [5, 6, 7].entries()) {
+    expect(rows[index]).toHaveTextContent(new RegExp(`${day} Jul`));
+  }
+});
+
 it('reassigns the operators of open jobs and keeps their machines and dates', async () => {
   const { owner, addMember } = await createTestGroup();
   const operator = await addMember('operator');

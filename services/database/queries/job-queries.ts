@@ -91,7 +91,12 @@ export const openJobListQuery: LocalListQuery<Omit<JobFilter, 'state'>, JobItem>
   name: 'openJobList',
   tables: JOB_ITEM_TABLES,
   readResult: (orm, filter) =>
-    selectJobItems(orm, and(IS_OPEN, buildJobCondition(filter)), filter.limit),
+    selectJobItems(
+      orm,
+      and(IS_OPEN, buildJobCondition(filter)),
+      filter.limit,
+      EARLIEST_PLANNED_FIRST,
+    ),
 };
 
 /** The keys of the jobs on all pages of `openJobListQuery`. */
