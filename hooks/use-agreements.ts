@@ -6,14 +6,10 @@ import { useFormatter } from '@/contexts/session-context';
 import { convertRate } from '@/lib/agreement-form';
 import {
   agreementDetailQuery,
+  farmerAgreementListQuery,
   type AgreementDetail,
   type AgreementItem,
 } from '@/services/database/queries/agreement-queries';
-import {
-  farmerAgreementListQuery,
-  farmerParcelListQuery,
-} from '@/services/database/queries/farmer-land-queries';
-import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 
 import { useLocalList, useLocalQuery, type LocalList } from './use-local-query';
 import { useSetting } from './use-settings';
@@ -24,10 +20,6 @@ export function useAgreementDetail(id: string): UseQueryResult<AgreementDetail |
 
 export function useFarmerAgreementList(farmerId: string): LocalList<AgreementItem> {
   return useLocalList(farmerAgreementListQuery, { farmerId });
-}
-
-export function useFarmerParcelList(farmerId: string): LocalList<ParcelItem> {
-  return useLocalList(farmerParcelListQuery, { farmerId });
 }
 
 /** Formats `pricePerM2` in the unit that the user types agreements in. Null when it is redacted. */

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AgreementCard } from '@/components/agreements/agreement-card';
 import { RecordList } from '@/components/design-system';
 import { ParcelRow } from '@/components/parcels/parcel-row';
-import { useFarmerAgreementList, useFarmerParcelList } from '@/hooks/use-agreements';
+import { useFarmerAgreementList } from '@/hooks/use-agreements';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useParcelList } from '@/hooks/use-parcels';
 
 export function FarmerAgreementsScreen({ route }: ScreenProps<'FarmerAgreements'>): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function FarmerParcelsScreen({ route }: ScreenProps<'FarmerParcels'>): Re
   const { t } = useTranslation();
   return (
     <RecordList
-      list={useFarmerParcelList(route.params.farmerId)}
+      list={useParcelList({ searchText: '', status: 'active', farmerId: route.params.farmerId })}
       renderItem={(parcel) => <ParcelRow parcel={parcel} />}
       emptyState={{ icon: 'vector-polygon', title: t('records.empty.parcels') }}
     />

@@ -7,7 +7,7 @@ import {
 import { desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { LocalOrm } from '../local-database';
-import type { LocalQuery } from '../local-query';
+import type { LocalListQuery, LocalQuery } from '../local-query';
 import { getRecord } from '../record-rows';
 import { agreements, parcels, products, seasons } from '../schema';
 import { partyQuery, type Party } from './ledger-queries';
@@ -23,6 +23,8 @@ export interface AgreementDetail extends AgreementItem {
   farmer: Party;
   parcels: Pick<Parcel, 'id' | 'name' | 'areaM2'>[];
 }
+
+const AGREEMENT_ITEM_TABLES = ['agreements', 'parcels', 'seasons', 'products'] as const;
 
 /** Returns the agreements of a farmer, newest first. */
 export async function selectFarmerAgreements(
@@ -51,9 +53,17 @@ export async function selectFarmerAgreements(
   }));
 }
 
+export const farmerAgreementListQuery: LocalListQuery<{ farmerId: string }, AgreementItem> = {
+  name: 'farmerAgreementList',
+  tables: AGREEMENT_ITEM_TABLES,
+  // A variance depends on the farmer's other agreements, so `limit` applies after it is computed.
+  readResult: async (orm, { farmerId, limit }) =>
+    (await selectFarmerAgreements(orm, farmerId)).slice(0, limit),
+};
+
 export const agreementDetailQuery: LocalQuery<string, AgreementDetail | null> = {
   name: 'agreementDetail',
-  tables: [...partyQuery.tables, 'agreements', 'parcels', 'seasons', 'products'],
+  tables: [...partyQuery.tables, ...AGREEMENT_ITEM_TABLES],
   async readResult(orm, id) {
     const record = await getRecord(orm, 'agreements', id);
     if (!record) return null;
