@@ -8,6 +8,7 @@ import { useFormatter } from '@/contexts/session-context';
 import { useAgreementDetail } from '@/hooks/use-agreements';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useMutationQueue } from '@/hooks/use-mutations';
+import { joinDetails } from '@/lib/formatter';
 import type { AgreementDetail } from '@/services/database/queries/agreement-queries';
 
 function SettlementForm({ agreement }: { agreement: AgreementDetail }): ReactElement {
@@ -50,7 +51,9 @@ export function CancelAgreementScreen({ route }: ScreenProps<'CancelAgreement'>)
       {(agreement) => (
         <AmendmentForm
           party={agreement.farmer}
-          explanation={t('agreements.cancellation.explanation')}
+          explanation={t('agreements.cancellation.explanation', {
+            name: joinDetails(agreement.productName, agreement.seasonName),
+          })}
           balanceChange={calculateChargeDifference(agreement, null)}
           submitLabel={t('agreements.cancellation.confirm')}
           onSubmit={(reason) => queue.submitMutation('cancelAgreement', { id, reason })}

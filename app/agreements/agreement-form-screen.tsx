@@ -23,10 +23,12 @@ import {
 } from '@/components/forms';
 import { PartyHeading } from '@/components/ledger/party-heading';
 import { FormRecordLoader, type RecordFormProps } from '@/components/records/form-record-loader';
+import { SeasonPickerField } from '@/components/seasons/season-picker-field';
 import { useFormatter } from '@/contexts/session-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useParty } from '@/hooks/use-ledger';
 import { useMutationQueue } from '@/hooks/use-mutations';
+import { useFarmerLand } from '@/hooks/use-parcels';
 import { useAllRecords } from '@/hooks/use-records';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSetting } from '@/hooks/use-settings';
@@ -54,9 +56,10 @@ function AgreementForm({
   seasons,
 }: AgreementFormProps): ReactElement {
   const { t } = useTranslation();
-  const { currencySymbol } = useFormatter();
+  const formatter = useFormatter();
   const queue = useMutationQueue();
   const { data: farmer } = useParty({ partyType: 'farmer', partyId: farmerId });
+  const { data: land } = useFarmerLand(farmerId);
   const [lastDirection, setLastDirection] = useSetting('lastPaymentDirection');
   const [unit, setUnit] = useSetting('agreementAreaUnit');
   // A sync can change `record` while the form is open. Only the user's own edits are sent.
@@ -87,6 +90,9 @@ function AgreementForm({
     },
   });
   const draft = useWatch({ control });
+  const selectedAreaM2 = (land?.parcels ?? [])
+    .filter((parcel) => draft.parcelIds?.includes(parcel.id))
+    .reduce((total, { areaM2 }) => total + areaM2, 0);
 
   function changeUnit(nextUnit: AreaUnit): void {
     const { contractedM2: area, pricePerM2: rate } = draft;
@@ -98,13 +104,7 @@ function AgreementForm({
   return (
     <FormScreen submission={submission}>
       {farmer && <PartyHeading party={farmer} />}
-      <RecordPickerField
-        control={control}
-        name="seasonId"
-        collection="seasons"
-        label={t('fields.seasonId')}
-        isRequired
-      />
+      <SeasonPickerField control={control} name="seasonId" />
       <RecordPickerField
         control={control}
         name="parcelIds"
@@ -140,6 +140,11 @@ function AgreementForm({
         name="contractedM2"
         kind={unit === 'm2' ? 'quantity' : 'areaRate'}
         label={t('agreements.contractedM2')}
+        hint={
+          selectedAreaM2 > 0
+            ? t('agreements.areaHint', { area: formatter.formatArea(selectedAreaM2) })
+            : undefined
+        }
         unit={t(`common.areaSymbol.${unit}`)}
         isRequired
       />
@@ -148,7 +153,7 @@ function AgreementForm({
         name="pricePerM2"
         kind={unit === 'm2' ? 'areaRate' : 'money'}
         label={t(`agreements.rateLabels.${unit}`)}
-        unit={currencySymbol}
+        unit={formatter.currencySymbol}
         isRequired
       />
       <AgreementPreview

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAgreement, createParcel, createSeason } from '@/test/support/builders';
+import { createAgreement, createFarmer, createParcel, createSeason } from '@/test/support/builders';
 import { renderApp } from '@/test/support/render-app';
 import { pressControl, pressControls, typeText } from '@/test/support/screen-actions';
 import { createTestGroup } from '@/test/support/test-group';
 
 let owner;
+let addMember;
 beforeEach(async () => {
-  ({ owner } = await createTestGroup());
+  ({ owner, addMember } = await createTestGroup());
 });
 
 async function openFarmer() {
@@ -29,6 +30,17 @@ async function openAgreement() {
   await pressControl('Round bale · Summer');
   return app;
 }
+
+it('suggests adding an agreement or a parcel only to a member who may add it', async () => {
+  await createFarmer(owner);
+  const accountant = await addMember('operator', { permissions: ['view_finance'] });
+  await renderApp({ user: accountant });
+
+  await pressControls('Accounts', 'Farmers', 'Ali Farmer');
+
+  expect(await screen.findByText('No agreements')).toBeOnTheScreen();
+  expect(screen.getByText('No parcels')).toBeOnTheScreen();
+});
 
 describe('new agreement', () => {
   it('reads 0,5 per m² for 9.000 m² as 4,500.00 in Turkish', async () => {
@@ -58,19 +70,36 @@ describe('new agreement', () => {
     expect(await screen.findByLabelText('Owes you ₺69,120.00')).toBeOnTheScreen();
   });
 
-  it('stores 375 per decare as 0.375 per m² and reopens in decares', async () => {
+  it('stores 375 per decare as 0.375 per m²', async () => {
     const app = await openNewAgreement();
 
     await pressControl('Decares');
     await typeText('Contracted area', '9.343');
     await typeText('Price per decare', '375');
-    await pressControls('Save', 'Add agreement');
+    await pressControl('Save');
+    await screen.findByLabelText('Owes you ₺3,503.63');
     await app.runSync();
 
-    expect(await screen.findByLabelText('Price per decare')).toBeOnTheScreen();
     expect(await owner.listRecords('agreements')).toMatchObject([
       { contractedM2: 9343, pricePerM2: '0.375', amount: '3503.63' },
     ]);
+  });
+
+  it('opens in the area unit of the previous agreement', async () => {
+    await openNewAgreement();
+    await pressControl('Decares');
+    await typeText('Contracted area', '9');
+    await typeText('Price per decare', '375');
+
+    await pressControls('Save', 'Add agreement');
+
+    expect(await screen.findByLabelText('Price per decare')).toBeOnTheScreen();
+  });
+
+  it('shows the area of the selected parcels before an area is typed', async () => {
+    await openNewAgreement();
+
+    expect(await screen.findByText(/^Marked on the map: 10,000 m²/)).toBeOnTheScreen();
   });
 
   it('requires the area and the rate', async () => {
@@ -173,6 +202,17 @@ describe('existing agreement of 9,000 m² at 0.5', () => {
     expect(await screen.findByRole('button', { name: 'Reversal' })).toHaveTextContent(
       /-₺4,500\.00.*Hail/,
     );
+  });
+
+  it('shows its parcel count in Parcel Detail when it covers several parcels', async () => {
+    const { id, farmerId, parcelIds } = agreement;
+    const parcel = await createParcel(owner, { farmerId, name: 'South field' });
+    await owner.submitMutation('updateAgreement', { id, parcelIds: [...parcelIds, parcel.id] });
+    await renderApp({ user: owner });
+
+    await pressControls('More', 'Parcels', 'South field');
+
+    expect(await screen.findByText('Covers 2 parcels')).toBeOnTheScreen();
   });
 
   it('shows two parcels above the ledger and the others on request', async () => {

@@ -88,14 +88,14 @@ function ParcelDetailView({ parcel }: { parcel: ParcelDetail }): ReactElement {
       {successor && <MergeHistory title={t('parcels.merge.successor')} parcels={[successor]} />}
       <Section
         title={t('agreements.title')}
-        emptyText={t(isActive ? 'agreements.empty' : 'parcels.noAgreements')}
+        emptyText={t(createAgreement ? 'agreements.empty' : 'parcels.noAgreements')}
         action={{ label: t('agreements.add'), onPress: createAgreement }}
       >
         {parcel.agreements.map((agreement) => (
           <AgreementCard key={agreement.id} agreement={agreement} />
         ))}
       </Section>
-      <Section title={t('jobs.title')} emptyText={t(isActive ? 'jobs.empty' : 'parcels.noJobs')}>
+      <Section title={t('jobs.title')} emptyText={t(createJob ? 'jobs.empty' : 'parcels.noJobs')}>
         {parcel.jobs.map((job) => (
           <JobRow key={job.id} job={job} />
         ))}

@@ -21,7 +21,7 @@ import { VarianceSummary } from './variance-summary';
 export function AgreementCard({ agreement }: { agreement: AgreementItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { amount, pricePerM2, variance } = agreement;
+  const { amount, parcelIds, pricePerM2, variance } = agreement;
   const rate = useRateText(pricePerM2);
   const openDetail = useLinks()('AgreementDetail', { id: agreement.id });
   const card = (
@@ -33,9 +33,12 @@ export function AgreementCard({ agreement }: { agreement: AgreementItem }): Reac
           </Typography>
           {openDetail && <Icon name="chevron-forward" size={16} />}
         </Row>
-        <Row isSpread isWrapping gap="xs">
+        <Typography variant="small" tone="muted">
+          {joinDetails(t(`agreements.directions.${agreement.paymentDirection}`), rate)}
+        </Typography>
+        <Row isSpread>
           <Typography variant="small" tone="muted">
-            {joinDetails(t(`agreements.directions.${agreement.paymentDirection}`), rate)}
+            {t('agreements.parcelCount', { count: parcelIds.length })}
           </Typography>
           {agreement.cancelledAt && <StatusBadge tone="danger" label={t('agreements.cancelled')} />}
           {!agreement.cancelledAt && amount && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, QueryView, Section } from '@/components/design-system';
-import { FarmerParcelsSection } from '@/components/parcels/farmer-parcels-section';
+import { ParcelRow } from '@/components/parcels/parcel-row';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { useFarmerLand } from '@/hooks/use-parcels';
 import type { FarmerLand } from '@/services/database/queries/parcel-queries';
@@ -22,12 +22,14 @@ function LandPreview({
   const { t } = useTranslation();
   const getLink = useLinks();
   const activeParcels = parcels.filter(({ status }) => status === 'active');
+  const addAgreement = getLink('AgreementForm', { farmerId });
+  const addParcel = getLink('ParcelForm', { farmerId });
   return (
     <>
       <Section
         title={t('agreements.title')}
-        emptyText={t('agreements.empty')}
-        action={{ label: t('agreements.add'), onPress: getLink('AgreementForm', { farmerId }) }}
+        emptyText={t(addAgreement ? 'agreements.empty' : 'parcels.noAgreements')}
+        action={{ label: t('agreements.add'), onPress: addAgreement }}
       >
         {agreements.slice(0, MAX_PREVIEW_COUNT).map((agreement) => (
           <AgreementCard key={agreement.id} agreement={agreement} />
@@ -41,16 +43,30 @@ function LandPreview({
           onPress={getLink('FarmerAgreements', { farmerId })}
         />
       )}
-      <FarmerParcelsSection
-        farmerId={farmerId}
-        activeParcels={activeParcels.slice(0, MAX_PREVIEW_COUNT)}
-      />
+      <Section
+        title={t('parcels.title')}
+        emptyText={t(addParcel ? 'records.empty.parcels' : 'parcels.noParcels')}
+        action={{ label: t('records.add.parcels'), onPress: addParcel }}
+      >
+        {activeParcels.slice(0, MAX_PREVIEW_COUNT).map((parcel) => (
+          <ParcelRow key={parcel.id} parcel={parcel} />
+        ))}
+      </Section>
       {activeParcels.length > MAX_PREVIEW_COUNT && (
         <Button
           kind="outline"
           size="small"
           label={t('agreements.showAllParcels', { total: activeParcels.length })}
           onPress={getLink('FarmerParcels', { farmerId })}
+        />
+      )}
+      {activeParcels.length > 1 && (
+        <Button
+          kind="outline"
+          size="small"
+          icon="git-merge-outline"
+          label={t('parcels.merge.title')}
+          onPress={getLink('MergeParcels', { farmerId })}
         />
       )}
     </>

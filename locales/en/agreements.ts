@@ -14,7 +14,10 @@ export const agreements = {
   },
   contractedM2: 'Contracted area',
   markedM2: 'Marked area',
+  areaHint: 'Marked on the map: {{area}}',
   variance: 'Difference',
+  parcelCount_one: 'Covers {{count}} parcel',
+  parcelCount_other: 'Covers {{count}} parcels',
   comparedTogether: '{{agreementCount}} agreements share this land, so they are compared together.',
   edit: 'Edit agreement',
   showAllAgreements: 'Show all {{total}} agreements',
@@ -40,6 +43,6 @@ export const agreements = {
     title: 'Cancel agreement',
     confirm: 'Yes, cancel agreement',
     explanation:
-      'Its amount is reversed in the ledger. Payments stay as they are. This cannot be undone.',
+      'The amount of the agreement “{{name}}” is reversed in the ledger. Payments stay as they are. This cannot be undone.',
   },
 };

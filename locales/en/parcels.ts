@@ -10,6 +10,7 @@ export const parcels = {
   registryRef: 'Land registry',
   noAgreements: 'No agreements',
   noJobs: 'No jobs',
+  noParcels: 'No parcels',
   tabs: { registry: 'Registry', draw: 'Draw' },
   registry: {
     province: 'Province',
@@ -17,7 +18,7 @@ export const parcels = {
     neighbourhood: 'Neighbourhood or village',
     block: 'Block',
     parcelNo: 'Parcel number',
-    hints: { block: 'Empty if it has none', parcelNo: 'Digits only' },
+    hints: { block: 'Leave empty if none', parcelNo: 'Digits only' },
     submit: 'Find parcel',
     searchAgain: 'Find another parcel',
     notFound: 'Parcel not found – draw it instead',

@@ -16,7 +16,10 @@ export const agreements: typeof en.agreements = {
   },
   contractedM2: 'Anlaşılan alan',
   markedM2: 'Ölçülen alan',
+  areaHint: 'Haritada ölçülen: {{area}}',
   variance: 'Alan farkı',
+  parcelCount_one: '{{count}} parseli kapsar',
+  parcelCount_other: '{{count}} parseli kapsar',
   comparedTogether: 'Bu arazide {{agreementCount}} anlaşma var; birlikte karşılaştırılır.',
   edit: 'Anlaşmayı düzenle',
   showAllAgreements: '{{total}} anlaşmanın tümünü göster',
@@ -42,6 +45,6 @@ export const agreements: typeof en.agreements = {
     title: 'Anlaşmayı iptal et',
     confirm: 'Evet, iptal et',
     explanation:
-      'Tutarı ters kayıtla geri alınır. Tahsilat ve ödemeler değişmez. Bu işlemden dönülemez.',
+      '“{{name}}” anlaşmasının tutarı ters kayıtla geri alınır. Tahsilat ve ödemeler değişmez. Bu işlemden dönülemez.',
   },
 };

@@ -13,6 +13,7 @@ export const parcels: typeof en.parcels = {
   registryRef: 'Tapu kaydı',
   noAgreements: 'Anlaşma yok',
   noJobs: 'İş yok',
+  noParcels: 'Parsel yok',
   tabs: { registry: 'Parsel sorgu', draw: 'Çizim' },
   registry: {
     province: 'İl',
