@@ -1,4 +1,10 @@
-import { checkPolygonShape, getBoundsCenter, type LatLng, type Polygon } from '@windrow/domain';
+import {
+  checkPolygonShape,
+  getBoundsCenter,
+  type Bounds,
+  type LatLng,
+  type Polygon,
+} from '@windrow/domain';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +21,12 @@ import { useOwnPosition } from '@/hooks/use-own-position';
 import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ShapeDraft } from '@/hooks/use-shape-draft';
 import { useVertexFixRequest } from '@/hooks/use-vertex-fix';
-import { convertVertexToLatLng, getViewportForPolygons, MAX_MAP_SHAPES } from '@/lib/map-bounds';
+import {
+  convertVertexToLatLng,
+  getViewportForPolygons,
+  getViewportForVertices,
+  MAX_MAP_SHAPES,
+} from '@/lib/map-bounds';
 import { snapVertex } from '@/lib/shape-editing';
 import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 import type { MapController } from '@/services/map/map-component';
@@ -32,6 +43,15 @@ interface BoundaryEditorProps {
   /** Shown until the next edit, because it covers part of the map. */
   warningText?: string;
   onComplete(polygon: Polygon): void;
+}
+
+/** Adds a second margin around `polygon`, so that no vertex starts under the map's buttons. */
+function getEditingViewport(polygon: Polygon): Bounds {
+  const { west, south, east, north } = getViewportForPolygons([polygon]);
+  return getViewportForVertices([
+    [west, south],
+    [east, north],
+  ]);
 }
 
 export function BoundaryEditor({
@@ -56,9 +76,9 @@ export function BoundaryEditor({
     [outerRing, outline],
   );
   const [initialBounds] = useState(() =>
-    getViewportForPolygons(
-      outerRing.length > 0 ? [outline] : neighbours.map(({ geometry }) => geometry),
-    ),
+    outerRing.length > 0
+      ? getEditingViewport(outline)
+      : getViewportForPolygons(neighbours.map(({ geometry }) => geometry)),
   );
   const [viewport, setViewport] = useState(initialBounds);
   const visibleNeighbours = useMemo(

@@ -21,7 +21,7 @@ import { findParcelAt } from '@/services/map/parcel-lookup';
 interface ParcelSelectorProps {
   /** All active parcels. */
   parcels: ParcelItem[];
-  /** Limits the list, and the map's initial viewport, to this farmer's parcels. */
+  /** Limits the list to this farmer's parcels. The map opens on them unless some are selected. */
   farmerId?: string;
   selection: Selection;
 }
@@ -31,13 +31,12 @@ function SelectorMap({
   farmerId,
   selection: { ids, toggleId },
 }: ParcelSelectorProps): ReactElement {
-  const [initialBounds] = useState(() =>
-    getViewportForPolygons(
-      parcels
-        .filter((parcel) => !farmerId || parcel.farmerId === farmerId)
-        .map(({ geometry }) => geometry),
-    ),
-  );
+  const [initialBounds] = useState(() => {
+    const initialParcels = parcels.filter((parcel) =>
+      ids.size > 0 ? ids.has(parcel.id) : !farmerId || parcel.farmerId === farmerId,
+    );
+    return getViewportForPolygons(initialParcels.map(({ geometry }) => geometry));
+  });
   const polygons = useMemo(
     () =>
       parcels.map(({ id, geometry }) =>

@@ -8,7 +8,7 @@ import {
   submitWithId,
 } from '../support/builders';
 import { renderApp } from '../support/render-app';
-import { pressControls, tapMap } from '../support/screen-actions';
+import { findMap, pressControls, tapMap } from '../support/screen-actions';
 import { createTestGroup } from '../support/test-group';
 
 /** Creates West of 4,000 m² and, by default, a touching East of 6,000 m² of the same farmer. */
@@ -28,7 +28,7 @@ async function createNeighbours(eastOverrides = {}) {
   return { owner, farmerId, west, east };
 }
 
-it('acceptance check 5: merges 4,000 and 6,000 m² offline into 10,000 m² and archives both sources', async () => {
+it('check 5: merges 4,000 and 6,000 m² offline into 10,000 m² and archives both sources', async () => {
   const { owner } = await createNeighbours();
   const app = await renderApp({ user: owner });
   await app.setConnected(false);
@@ -52,33 +52,45 @@ it('acceptance check 5: merges 4,000 and 6,000 m² offline into 10,000 m² and a
 it.each([
   ['one agreement', 1, ['0.0%', '+150.0%']],
   ['two exact agreements', 2, ['0.0%', '0.0%', '0.0%', '0.0%']],
-])('previews the variance of %s before and after', async (_name, agreementCount, expected) => {
-  const { owner, farmerId, west, east } = await createNeighbours();
-  const { id: seasonId } = await createSeason(owner);
-  const terms = [
-    { parcelIds: [west.id], contractedM2: 4_000 },
-    { parcelIds: [east.id], contractedM2: 6_000 },
-  ];
-  for (const term of terms.slice(0, agreementCount)) {
-    await createAgreement(owner, { farmerId, seasonId, ...term });
-  }
+])(
+  'previews the variance of %s before and after',
+  async (_name, agreementCount, expectedPercents) => {
+    const { owner, farmerId, west, east } = await createNeighbours();
+    const { id: seasonId } = await createSeason(owner);
+    const terms = [
+      { parcelIds: [west.id], contractedM2: 4_000 },
+      { parcelIds: [east.id], contractedM2: 6_000 },
+    ];
+    for (const term of terms.slice(0, agreementCount)) {
+      await createAgreement(owner, { farmerId, seasonId, ...term });
+    }
+    await renderApp({ user: owner });
+
+    await pressControls(
+      'Accounts',
+      'Farmers',
+      'Ali Farmer',
+      'Merge parcels',
+      /^West/,
+      /^East/,
+      'Next',
+    );
+
+    const badges = await screen.findAllByText(/%$/);
+    expect(badges.map(({ props }) => props.children)).toEqual(expectedPercents);
+  },
+);
+
+it('opens the map on the selected parcel when the farmer has a distant one', async () => {
+  const { owner } = await createNeighbours({ geometry: buildRectangle({ eastM: 20_000 }) });
   await renderApp({ user: owner });
 
-  await pressControls(
-    'Accounts',
-    'Farmers',
-    'Ali Farmer',
-    'Merge parcels',
-    /^West/,
-    /^East/,
-    'Next',
-  );
+  await pressControls('More', 'Parcels', 'West', 'Merge', 'On the map');
 
-  const badges = await screen.findAllByText(/%$/);
-  expect(badges.map(({ props }) => props.children)).toEqual(expected);
+  expect((await findMap()).props.initialRegion.longitude).toBeCloseTo(29, 2);
 });
 
-it('refuses parcels that share only a corner', async () => {
+it('rejects parcels that share only a corner', async () => {
   const { owner } = await createNeighbours({
     geometry: buildRectangle({ eastM: 40, northM: 100 }),
   });
@@ -90,7 +102,7 @@ it('refuses parcels that share only a corner', async () => {
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
 });
 
-it('refuses parcels of different farmers', async () => {
+it('rejects parcels of different farmers', async () => {
   const { owner } = await createTestGroup();
   await createParcel(owner, { name: 'West' });
   await createParcel(owner, { geometry: buildRectangle({ eastM: 100 }) });
@@ -102,14 +114,20 @@ it('refuses parcels of different farmers', async () => {
   expect(screen.getByText('The parcels must belong to the same farmer.')).toBeOnTheScreen();
 });
 
-it('links a merged source to its successor and does not offer to restore it', async () => {
-  const { owner, west, east } = await createNeighbours();
-  await submitWithId(owner, 'mergeParcels', { name: 'Whole', parcelIds: [west.id, east.id] });
-  await renderApp({ user: owner });
+describe('Parcel Detail of a merged source', () => {
+  beforeEach(async () => {
+    const { owner, west, east } = await createNeighbours();
+    await submitWithId(owner, 'mergeParcels', { name: 'Whole', parcelIds: [west.id, east.id] });
+    await renderApp({ user: owner });
+    await pressControls('More', 'Parcels', 'Archived', 'West');
+    await screen.findByText('Merged into');
+  });
 
-  await pressControls('More', 'Parcels', 'Archived', 'West');
+  it('links to the successor', () => {
+    expect(screen.getByRole('button', { name: 'Whole' })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Merged into')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Whole' })).toBeOnTheScreen();
-  expect(screen.queryByText('Take out of the archive')).toBeNull();
+  it('does not offer to restore the source', () => {
+    expect(screen.queryByText('Take out of the archive')).toBeNull();
+  });
 });
