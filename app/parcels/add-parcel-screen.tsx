@@ -1,11 +1,12 @@
-import { parcelFieldsSchema, type Parcel, type Polygon } from '@windrow/domain';
+import type { Parcel, Polygon } from '@windrow/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, QueryView, ScrollScreen, SegmentedTabs } from '@/components/design-system';
-import { RecordPickerField, SubmitButton, TextField, useFormNavigation } from '@/components/forms';
+import { SubmitButton, useFormNavigation } from '@/components/forms';
 import { BoundaryEditor } from '@/components/parcels/boundary-editor';
 import { BoundarySummary } from '@/components/parcels/boundary-summary';
+import { ParcelFormFields, parcelFormSchema } from '@/components/parcels/parcel-form-fields';
 import { RegistryTab } from '@/components/parcels/registry-tab';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useMutationQueue } from '@/hooks/use-mutations';
@@ -32,8 +33,6 @@ type AddParcelFormProps = ScreenProps<'ParcelForm'> & {
   parcels: Parcel[];
 };
 
-const schema = parcelFieldsSchema.pick({ name: true, farmerId: true });
-
 /** Two steps: the boundary from either tab, then the farmer and name. */
 function AddParcelForm({
   navigation,
@@ -51,7 +50,7 @@ function AddParcelForm({
   const [boundary, setBoundary] = useState<Boundary | null>(null);
   const [defaultName, setDefaultName] = useState('');
   const { control, getValues, setValue, submission } = useSchemaForm({
-    schema,
+    schema: parcelFormSchema,
     defaultValues: { name: '', farmerId: params?.farmerId },
     async onSubmit(values) {
       if (!boundary) throw new Error('boundary is null on submit');
@@ -115,14 +114,7 @@ function AddParcelForm({
             neighbours={neighbours.filter((parcel) => parcel.id !== id)}
             onRemoveRegistryRef={tab === 'draw' ? () => removeRegistryRef(boundary) : undefined}
           />
-          <RecordPickerField
-            control={control}
-            name="farmerId"
-            collection="farmers"
-            label={t('fields.farmerId')}
-            isRequired
-          />
-          <TextField control={control} name="name" label={t('parcels.name')} isRequired />
+          <ParcelFormFields control={control} />
           <Button
             kind="outline"
             icon="vector-polygon"

@@ -62,7 +62,7 @@ it.each([
   ['A parcel needs at least 3 different corners.', [A, B, A]],
   ['The corners enclose no area.', [A, B, [29.002, 41]]],
   ['The boundary crosses itself.', [A, C, B, D]],
-])('refuses a drawing with "%s"', async (reason, taps) => {
+])('rejects a drawing with "%s"', async (reason, taps) => {
   await drawParcel(taps);
 
   expect(screen.getByText(reason)).toBeOnTheScreen();

@@ -50,7 +50,7 @@ async function saveParcel(app, expectedName) {
   await app.runSync();
 }
 
-it('acceptance check 4: shows the not-found message and opens Draw for an invalid parcel', async () => {
+it('check 4: shows the not-found message and opens Draw for an invalid parcel', async () => {
   await openRegistryTab();
 
   await submitLookup('999');
@@ -72,15 +72,22 @@ it.each([
   expect(await screen.findByText(NOT_FOUND_TEXT)).toBeOnTheScreen();
 });
 
-it('keeps the reference of an offline lookup in the form and on the drawn parcel', async () => {
+it('keeps the input of a failed lookup in the form', async () => {
+  await openRegistryTab();
+  await submitLookup('999');
+  await screen.findByText(NOT_FOUND_TEXT);
+
+  await pressControl('Registry');
+
+  expect(screen.getByLabelText('Parcel number')).toHaveDisplayValue('999');
+});
+
+it('saves the reference of an offline lookup on the drawn parcel', async () => {
   const { owner, app } = await openRegistryTab();
   await app.setConnected(false);
   await submitLookup('7');
   await screen.findByText(NOT_FOUND_TEXT);
 
-  await pressControl('Registry');
-  expect(screen.getByLabelText('Parcel number')).toHaveDisplayValue('7');
-  await pressControl('Draw');
   await tapMap(...TRIANGLE);
   await pressControl('Next');
   await app.setConnected(true);
