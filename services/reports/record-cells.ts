@@ -16,10 +16,15 @@ const DIGIT_FIELDS = new Set(['phone', 'taxNo']);
 
 export type RecordCells = Map<string, { type: CsvColumnType; value: string }>;
 
+/** Ids and permissions are separated by spaces. An array of objects is written as JSON. */
+function serializeArray(items: unknown[]): string {
+  return typeof items[0] === 'object' ? JSON.stringify(items) : items.join(' ');
+}
+
 function addCell(cells: RecordCells, field: string, value: unknown): void {
   if (value === null || OMITTED_FIELDS.has(field)) return;
   if (Array.isArray(value)) {
-    cells.set(field, { type: 'text', value: value.join(' ') });
+    if (value.length > 0) cells.set(field, { type: 'text', value: serializeArray(value) });
   } else if (typeof value === 'object') {
     for (const [key, nestedValue] of Object.entries(value)) {
       addCell(cells, `${field}.${key}`, nestedValue);

@@ -109,7 +109,8 @@ it('prints a delivery slip with its disclaimer and without prices', async () => 
 describe('the data archive', () => {
   let textByFileName;
   beforeEach(async () => {
-    await createSale('Çağrı', { taxNo: '0123456789' });
+    const { id } = await createSale('Çağrı', { taxNo: '0123456789' });
+    await testGroup.owner.submitMutation('updateShipment', { id, qty: 9, reason: 'Miscount' });
     const { database, context } = await openReports(testGroup, 'tr');
     const entries = Object.entries(unzipSync((await buildDataArchive(database, context)).content));
     textByFileName = Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]));
@@ -137,6 +138,14 @@ describe('the data archive', () => {
 
   it('keeps the leading zero of a tax number', () => {
     expect(textByFileName['customers.csv']).toContain('Çağrı;0123 456789');
+  });
+
+  it('writes the corrections of a shipment as JSON', () => {
+    expect(textByFileName['shipments.csv']).toContain('""reason"":""Miscount""');
+  });
+
+  it('omits a column whose arrays are all empty', () => {
+    expect(textByFileName['parcels.csv']).not.toContain('mergedFrom');
   });
 
   it('omits the invite code', async () => {
