@@ -17,8 +17,9 @@ import { DateRangeFilter, SeasonFilter, useFilterForm } from '@/components/repor
 import { useLinks } from '@/hooks/use-app-navigation';
 import { useAllRecords } from '@/hooks/use-records';
 import { getDefaultSeasonId } from '@/lib/seasons';
-import type { ReportName } from '@/services/reports/report-definitions';
+import { REPORT_DEFINITIONS, type ReportName } from '@/services/reports/report-definitions';
 import { EMPTY_FILTER, isRangeInverted } from '@/services/reports/report-scope';
+import type { ReportFilter } from '@/services/reports/report-types';
 
 const SECTIONS = [
   { section: 'money', names: ['summary', 'shipments', 'balances'] },
@@ -37,9 +38,27 @@ const REPORT_ICONS: Record<ReportName, IconName> = {
   machines: 'tractor',
 };
 
-function ReportList({ seasons }: { seasons: Season[] }): ReactElement {
+/** Says so when `filter` has a season or dates that the report ignores. */
+function ReportMenuRow({ name, filter }: { name: ReportName; filter: ReportFilter }): ReactElement {
   const { t } = useTranslation();
   const getLink = useLinks();
+  const { hasSeasonFilter, hasDateFilter } = REPORT_DEFINITIONS[name];
+  return (
+    <MenuRow
+      icon={REPORT_ICONS[name]}
+      title={t(`reports.${name}.title`)}
+      details={[
+        t(`reports.${name}.hint`),
+        !hasSeasonFilter && filter.seasonId && t('reports.ignoresSeason'),
+        !hasDateFilter && (filter.startDate ?? filter.endDate) && t('reports.ignoresDates'),
+      ]}
+      onPress={getLink('Report', { name, filter })}
+    />
+  );
+}
+
+function ReportList({ seasons }: { seasons: Season[] }): ReactElement {
+  const { t } = useTranslation();
   const { control, filter } = useFilterForm({
     ...EMPTY_FILTER,
     seasonId: getDefaultSeasonId(seasons) ?? null,
@@ -54,13 +73,7 @@ function ReportList({ seasons }: { seasons: Season[] }): ReactElement {
           <Section key={section} title={t(`reports.sections.${section}`)}>
             <RowGroup>
               {names.map((name) => (
-                <MenuRow
-                  key={name}
-                  icon={REPORT_ICONS[name]}
-                  title={t(`reports.${name}.title`)}
-                  details={[t(`reports.${name}.hint`)]}
-                  onPress={getLink('Report', { name, filter })}
-                />
+                <ReportMenuRow key={name} name={name} filter={filter} />
               ))}
             </RowGroup>
           </Section>

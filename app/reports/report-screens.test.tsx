@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createDeliveredShipment, createFarmer } from '@/test/support/builders';
+import { createDeliveredShipment, createFarmer, createSeason } from '@/test/support/builders';
 import { renderApp } from '@/test/support/render-app';
 import { pressControl, pressControls } from '@/test/support/screen-actions';
 import { createTestGroup } from '@/test/support/test-group';
@@ -22,6 +22,20 @@ it('shares a report offline and opens the record of a row', async () => {
 
   expect(content).toContain('Valley Dairy,Round bale,bales,100.00,1,2000.00');
   expect(await screen.findByLabelText('Owes you ₺2,000.00')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Stock', 'Always covers all seasons'],
+  ['Receivables and payables', 'Always covers all seasons'],
+  ['Season summary', 'Always covers all dates'],
+])('names the selected filter that %s ignores', async (name, expectedText) => {
+  const { owner } = await createTestGroup();
+  await createSeason(owner);
+  await renderApp({ user: owner });
+
+  await pressControls('Accounts', 'Reports', 'Start date', 'Today');
+
+  expect(screen.getByRole('button', { name })).toHaveTextContent(expectedText, { exact: false });
 });
 
 it('shares the statement of a customer as a PDF', async () => {

@@ -16,6 +16,8 @@ export const reports = {
   balanceLegend: '(Dr): owed to us. (Cr): owed by us.',
   empty: 'Nothing to report',
   invertedRange: 'The end date is before the start date. Change one of them.',
+  ignoresSeason: 'Always covers all seasons',
+  ignoresDates: 'Always covers all dates',
   period: { all: 'All dates', from: 'From {{date}}', until: 'Up to {{date}}' },
   sharePdf: 'Share PDF',
   shareCsv: 'Share CSV',
@@ -44,9 +46,9 @@ export const reports = {
   stock: {
     title: 'Stock',
     hint: 'Opening, in, out and closing',
-    emptyHint: 'Deliver a load to a stack, or choose another season or other dates.',
+    emptyHint: 'Deliver a load to a stack, or choose other dates.',
     explanation:
-      'A load leaves a stack when it is loaded and enters one when it is delivered, with its quantity as last corrected. In and out include opening stock, recounts and write-offs. Cancelled and reversed loads do not count. Choosing a season shows all stock of its product, from any season.',
+      'A load leaves a stack when it is loaded and enters one when it is delivered, with its quantity as last corrected. In and out include opening stock, recounts and write-offs. Cancelled and reversed loads do not count. Stock from every season is included.',
   },
   balances: {
     title: 'Receivables and payables',

@@ -18,6 +18,8 @@ export const reports: typeof en.reports = {
   balanceLegend: '(B): bize borcu. (A): bizim borcumuz.',
   empty: 'Raporlanacak kayıt yok',
   invertedRange: 'Bitiş tarihi başlangıçtan önce. Tarihlerden birini değiştirin.',
+  ignoresSeason: 'Her zaman tüm sezonları kapsar',
+  ignoresDates: 'Her zaman tüm tarihleri kapsar',
   period: { all: 'Tüm tarihler', from: '{{date}} ve sonrası', until: '{{date}} ve öncesi' },
   sharePdf: 'PDF paylaş',
   shareCsv: 'CSV paylaş',
@@ -46,9 +48,9 @@ export const reports: typeof en.reports = {
   stock: {
     title: 'Stok',
     hint: 'Devir, giriş, çıkış ve kalan',
-    emptyHint: 'İstife yük teslim edin veya başka sezon ya da tarih seçin.',
+    emptyHint: 'İstife yük teslim edin ya da başka tarih seçin.',
     explanation:
-      'Yük, yüklendiğinde istiften çıkar ve teslim edildiğinde istife girer; son düzeltilmiş miktarıyla sayılır. Giriş ve çıkışa açılış stoku, sayım farkı ve fire dahildir. İptal edilen ve geri alınan yükler sayılmaz. Sezon seçilince, hangi sezondan kalmış olursa olsun o ürünün bütün stoku gösterilir.',
+      'Yük, yüklendiğinde istiften çıkar ve teslim edildiğinde istife girer; son düzeltilmiş miktarıyla sayılır. Giriş ve çıkışa açılış stoku, sayım farkı ve fire dahildir. İptal edilen ve geri alınan yükler sayılmaz. Bütün sezonlardan kalan stok dahildir.',
   },
   balances: {
     title: 'Alacaklar ve borçlar',

@@ -18,7 +18,8 @@ export const REPORT_DEFINITIONS = {
   summary: { ...BOTH_FILTERS, hasDateFilter: false, readContent: readSummaryReport },
   production: { ...BOTH_FILTERS, readContent: readProductionReport },
   shipments: { ...BOTH_FILTERS, readContent: readShipmentReport },
-  stock: { ...BOTH_FILTERS, readContent: readStockReport },
+  // A stack mixes the loads of several seasons.
+  stock: { ...BOTH_FILTERS, hasSeasonFilter: false, readContent: readStockReport },
   // Payments have no season, so a balance has none.
   balances: { ...BOTH_FILTERS, hasSeasonFilter: false, readContent: readBalanceReport },
   variance: { ...BOTH_FILTERS, readContent: readVarianceReport },
@@ -37,9 +38,11 @@ export async function readReport(
   const { t, formatter, groupName } = context;
   const { hasSeasonFilter, hasDateFilter, readContent }: ReportDefinition =
     REPORT_DEFINITIONS[name];
-  const filter = hasDateFilter
-    ? requestedFilter
-    : { ...requestedFilter, startDate: null, endDate: null };
+  const filter = {
+    ...requestedFilter,
+    ...(!hasSeasonFilter && { seasonId: null }),
+    ...(!hasDateFilter && { startDate: null, endDate: null }),
+  };
   const scope = await resolveScope(orm, filter, formatter.group.timeZone);
   const content = await readContent(orm, scope, context);
 

@@ -174,7 +174,7 @@ export interface StackTurnover extends ProductFields {
  */
 export function selectStackTurnover(
   orm: LocalOrm,
-  { season, startAt, endAt }: ReportScope,
+  { startAt, endAt }: ReportScope,
 ): Promise<StackTurnover[]> {
   const changes = orm
     .select({
@@ -205,6 +205,5 @@ export function selectStackTurnover(
     .innerJoin(warehouses, eq(warehouses.id, stacks.warehouseId))
     .innerJoin(products, eq(products.id, stacks.productId))
     .leftJoin(shipments, eq(shipments.id, changes.refId))
-    .where(season ? eq(stacks.productId, season.productId) : undefined)
     .groupBy(stacks.id);
 }
