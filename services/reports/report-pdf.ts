@@ -1,4 +1,5 @@
 import { buildFileName } from '@/lib/file-names';
+import { protectShortDetails } from '@/lib/formatter';
 
 import type { PdfDocument } from '../files/file-service';
 import { mapChunks, type ProgressListener } from './chunks';
@@ -54,6 +55,12 @@ function getCellClass(column: ReportColumn): string {
   return isNumericColumn(column) ? 'numeric' : column.type;
 }
 
+/** A plate in a description wraps as a whole. */
+function formatCell(column: ReportColumn, row: ReportRow, context: ReportContext): string {
+  const text = formatTableValue(column, row, context);
+  return column.slot === 'subtitle' ? protectShortDetails(text) : text;
+}
+
 function renderRow({ cells, className }: TableRow, columns: ReportColumn[]): Markup {
   const cellElements = columns.map(
     (column, index) => buildMarkup`<td class="${getCellClass(column)}">${cells[index]}</td>`,
@@ -75,7 +82,7 @@ async function renderTables(
 ): Promise<{ tables: Markup[]; isLandscape: boolean }> {
   const { columns, totals } = report;
   const formatRow = (row: ReportRow): TableRow => ({
-    cells: columns.map((column) => formatTableValue(column, row, context)),
+    cells: columns.map((column) => formatCell(column, row, context)),
     className: row.isWarning ? 'warning' : '',
   });
   const rowChunks = await mapChunks(

@@ -8,6 +8,7 @@ const LONG_SIDE = 842 - 2 * PDF_MARGIN_POINTS;
 const PAGE_FILL_FRACTION = 0.92;
 const DIGIT_WIDTH = 5.4;
 const AVERAGE_CHARACTER_WIDTH = 4.7;
+const UPPERCASE_WIDTH_RATIO = 1.3;
 const LINE_HEIGHT = 12.2;
 const CELL_PADDING = { horizontal: 10, vertical: 8 };
 const TEXT_CHARACTER_COUNTS = { min: 11, max: 50 };
@@ -54,11 +55,17 @@ export function calculateLayout(columns: LayoutColumn[], rows: { cells: string[]
   };
 }
 
+/** Returns the width of `word` in average characters. Company names are often in uppercase. */
+function estimateWordLength(word: string): number {
+  const isUppercase = word.length > 3 && word === word.toUpperCase() && word !== word.toLowerCase();
+  return isUppercase ? word.length * UPPERCASE_WIDTH_RATIO : word.length;
+}
+
 function countLines(text: string, columnWidth: number): number {
   const maxLength = Math.round((columnWidth - CELL_PADDING.horizontal) / AVERAGE_CHARACTER_WIDTH);
   let lineCount = 0;
   let lineLength = maxLength;
-  for (const { length } of text.split(' ')) {
+  for (const length of text.split(' ').map(estimateWordLength)) {
     if (lineLength + 1 + length <= maxLength) {
       lineLength += 1 + length;
     } else {
