@@ -86,6 +86,7 @@ export const reports = {
     open: 'Statement',
     hint: 'For any dates, as PDF or CSV',
     emptyHint: 'This account has no entries on these dates. Add a payment or choose other dates.',
+    currentPricing: 'Now {{pricing}}',
     partyOwes: 'Closing balance, owed to us',
     groupOwes: 'Closing balance, owed by us',
     explanation:

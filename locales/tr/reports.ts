@@ -88,6 +88,7 @@ export const reports: typeof en.reports = {
     open: 'Ekstre',
     hint: 'PDF ya da CSV olarak',
     emptyHint: 'Bu tarihlerde hesap hareketi yok. Tahsilat ekleyin ya da başka tarih seçin.',
+    currentPricing: 'Son hali {{pricing}}',
     partyOwes: 'Dönem sonu bakiyesi, bize borcu',
     groupOwes: 'Dönem sonu bakiyesi, bizim borcumuz',
     explanation:
@@ -147,7 +148,7 @@ export const reports: typeof en.reports = {
       'Dahil değil: bu sezonun tarihlerinde, sezonu olmayan {{amount}} tutarında gider. Tüm sezonlar seçilince sayılır.',
   },
   slip: {
-    title: 'Teslim Fişi',
+    title: 'Teslim fişi',
     reference: 'Referans {{reference}}',
     disclaimer: 'Bilgi amaçlıdır. Sevk irsaliyesi, e-İrsaliye veya fatura yerine geçmez.',
     sender: 'Gönderen',

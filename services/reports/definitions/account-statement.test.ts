@@ -27,6 +27,30 @@ it('brings the balance forward and lists amendments on their own dates', async (
   ]);
 });
 
+it('states the current pricing of a corrected delivery on its correction', async () => {
+  const filter = { startDate: '2026-08-02', endDate: '2026-08-02' };
+
+  const statement = await reports.readStatement('customer', sample.ranch.id, filter);
+
+  expect(listCells(statement)[1][3]).toBe(
+    'Round bale · Now 30 bales × ₺25.00 · 42 ABC 123 · Miscounted',
+  );
+});
+
+it('states no pricing for a delivery that moved to another customer', async () => {
+  await sample.getOwnerOn('2026-08-20').submitMutation('updateShipment', {
+    id: sample.corrected.id,
+    destType: 'customer',
+    destId: sample.dairy.id,
+    reason: 'Wrong customer',
+  });
+  const { readStatement } = await openReports(sample.testGroup);
+
+  const statement = await readStatement('customer', sample.ranch.id, { startDate: '2026-08-20' });
+
+  expect(listCells(statement)[1][3]).toBe('Round bale · 42 ABC 123 · Wrong customer');
+});
+
 it('credits a crop purchase and debits a payment to the farmer', async () => {
   const statement = await reports.readStatement('farmer', sample.veli.id, {
     startDate: '2026-06-02',

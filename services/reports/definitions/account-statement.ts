@@ -54,6 +54,19 @@ function describePricing(
   return shipment && product ? formatPricing(shipment, product.unit, { t, formatter }) : null;
 }
 
+/** An amended entry may have been posted for other terms, so a correction states the current ones. */
+function describeTerms(row: StatementRow, context: ReportContext): string | null {
+  const { amendmentStatus, shipment, partyId } = row.entry ?? {};
+  const pricing = describePricing(row, context);
+  if (!amendmentStatus) return pricing;
+  const isStillCharged = shipment
+    ? !shipment.reversedAt && shipment.destId === partyId
+    : !row.agreement?.cancelledAt;
+  return pricing && amendmentStatus === 'correction' && isStillCharged
+    ? context.t('reports.statement.currentPricing', { pricing })
+    : null;
+}
+
 function getRowTitle({ name, entry }: StatementRow, { t }: ReportContext): string | undefined {
   if (!entry) return name;
   const { kind, amendmentStatus } = entry;
@@ -65,11 +78,10 @@ function getRowTitle({ name, entry }: StatementRow, { t }: ReportContext): strin
 
 function describeEntry(row: StatementRow, context: ReportContext): string | null {
   if (!row.entry) return null;
-  const { product, shipment, method, amendmentStatus, note } = row.entry;
+  const { product, shipment, method, note } = row.entry;
   return joinDetails(
     product?.name,
-    // An amended entry may have been posted for terms other than the current ones.
-    !amendmentStatus && describePricing(row, context),
+    describeTerms(row, context),
     shipment && formatPlate(shipment.plate),
     method && context.t(`ledger.methods.${method}`),
     note,
