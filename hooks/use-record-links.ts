@@ -10,6 +10,7 @@ const ROUTE_NAMES = {
   stack: 'StackDetail',
   agreement: 'AgreementDetail',
   machine: 'MachineForm',
+  member: 'MemberDetail',
   shipment: 'ShipmentDetail',
   ledgerEntry: 'LedgerEntry',
 } as const satisfies Record<RecordLink['recordType'], RouteName>;

@@ -9,6 +9,7 @@ export interface RecordLink {
     | 'stack'
     | 'agreement'
     | 'machine'
+    | 'member'
     | 'shipment'
     | 'ledgerEntry';
   id: string;

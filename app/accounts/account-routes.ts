@@ -22,7 +22,7 @@ export interface AccountRouteParams {
   LedgerEntry: { id: string };
   ReversalForm: { id: string; isBounced?: boolean };
   Cheques: undefined;
-  Expenses: undefined;
+  Expenses: Pick<ExpenseFilter, 'seasonId'> | undefined;
   ExpenseForm: (RecordFormParams & ExpenseFilter) | undefined;
   Reports: undefined;
   Report: { name: ReportName; filter: ReportFilter };

@@ -7,15 +7,15 @@ import { ExpenseSummaryView } from '@/components/expenses/expense-summary-view';
 import { AmountRow } from '@/components/ledger/amount-row';
 import { MachineFilterStrip, SeasonFilterStrip } from '@/components/ledger/record-filter-strips';
 import { useFormatter } from '@/contexts/session-context';
-import { useLinks } from '@/hooks/use-app-navigation';
+import { useLinks, type ScreenProps } from '@/hooks/use-app-navigation';
 import { useExpenseList, useExpenseSummary } from '@/hooks/use-expenses';
 import { joinDetails } from '@/lib/formatter';
 
-export function ExpenseListScreen(): ReactElement {
+export function ExpenseListScreen({ route }: ScreenProps<'Expenses'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getLink = useLinks();
-  const [seasonId, setSeasonId] = useState<string>();
+  const [seasonId, setSeasonId] = useState(route.params?.seasonId);
   const [machineId, setMachineId] = useState<string>();
   const filter = { seasonId, machineId };
   const { data: summary } = useExpenseSummary(filter);

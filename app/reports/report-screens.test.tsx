@@ -1,8 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createDeliveredShipment, createFarmer, createSeason } from '@/test/support/builders';
+import {
+  createDeliveredShipment,
+  createExpense,
+  createFarmer,
+  createSeason,
+  createStartedJob,
+  logProduction,
+} from '@/test/support/builders';
 import { renderApp } from '@/test/support/render-app';
-import { pressControl, pressControls } from '@/test/support/screen-actions';
+import { pressBackButton, pressControls } from '@/test/support/screen-actions';
 import { createTestGroup } from '@/test/support/test-group';
 
 async function findSharedFile(sharedFiles) {
@@ -10,18 +17,56 @@ async function findSharedFile(sharedFiles) {
   return sharedFiles[0];
 }
 
-it('shares a report offline and opens the record of a row', async () => {
+it('shares a report offline', async () => {
   const { owner } = await createTestGroup();
   await createDeliveredShipment(owner);
   const { device, setConnected } = await renderApp({ user: owner });
   await setConnected(false);
 
   await pressControls('Accounts', 'Reports', 'Shipments by customer', 'Share CSV');
-  const { content } = await findSharedFile(device.files.sharedFiles);
-  await pressControl('Valley Dairy');
 
+  const { content } = await findSharedFile(device.files.sharedFiles);
   expect(content).toContain('Valley Dairy,Round bale,bales,100.00,1,2000.00');
-  expect(await screen.findByLabelText('Owes you ₺2,000.00')).toBeOnTheScreen();
+});
+
+describe('a row', () => {
+  beforeEach(async () => {
+    const { owner } = await createTestGroup();
+    const job = await createStartedJob(owner);
+    await logProduction(owner, job.id, 100);
+    await createDeliveredShipment(owner, { source: job });
+    await createExpense(owner, { amount: '700', seasonId: job.seasonId });
+    await createExpense(owner, { amount: '90' });
+    await renderApp({ user: owner });
+    await pressControls('Accounts', 'Reports');
+  });
+
+  it('of Shipments by customer opens the customer', async () => {
+    await pressControls('Shipments by customer', 'Valley Dairy');
+
+    expect(await screen.findByLabelText('Owes you ₺2,000.00')).toBeOnTheScreen();
+  });
+
+  it('of Output by operator opens the member', async () => {
+    await pressControls('Output by operator', 'Olivia Owner');
+
+    expect(await screen.findByRole('heading', { name: 'Olivia Owner' })).toBeOnTheScreen();
+  });
+
+  it('of Season summary opens the expenses of the season', async () => {
+    await pressControls('Season summary', 'Expenses');
+
+    expect(await screen.findByLabelText('Total expenses ₺700.00')).toBeOnTheScreen();
+  });
+
+  it('of Season summary opens the sales as a separate screen', async () => {
+    await pressControls('Season summary', 'Sales');
+    await screen.findByText('Largest customers');
+
+    pressBackButton();
+
+    expect(await screen.findByText('Month by month')).toBeOnTheScreen();
+  });
 });
 
 it.each([

@@ -12,8 +12,10 @@ import {
 } from '@/components/design-system';
 import { SPACING } from '@/constants/design-tokens';
 import { useTheme } from '@/contexts/theme-context';
+import { useAppNavigation, useLinks } from '@/hooks/use-app-navigation';
 import { useRecordLinks } from '@/hooks/use-record-links';
 import { joinDetails } from '@/lib/formatter';
+import { EMPTY_FILTER } from '@/services/reports/report-scope';
 import type { ReportColumn, ReportContext, ReportRow } from '@/services/reports/report-types';
 import { formatScreenValue } from '@/services/reports/report-values';
 
@@ -24,6 +26,19 @@ interface ReportRowCardProps {
   context: ReportContext;
 }
 
+function useRowLink({ link }: ReportRow): (() => void) | undefined {
+  const navigation = useAppNavigation();
+  const getLink = useLinks();
+  const getRecordLink = useRecordLinks();
+  if (!link) return undefined;
+  if ('recordType' in link) return getRecordLink(link);
+  const { breakdown, seasonId } = link;
+  if (breakdown === 'expenses') return getLink('Expenses', { seasonId: seasonId ?? undefined });
+  // Navigating to the current route would replace its params instead of opening a screen.
+  return () =>
+    navigation.push('Report', { name: breakdown, filter: { ...EMPTY_FILTER, seasonId } });
+}
+
 export function ReportRowCard({
   row,
   columns,
@@ -31,8 +46,7 @@ export function ReportRowCard({
   context,
 }: ReportRowCardProps): ReactElement {
   const { colors } = useTheme();
-  const getRecordLink = useRecordLinks();
-  const onPress = row.link && getRecordLink(row.link);
+  const onPress = useRowLink(row);
   const cells = columns
     .map((column) => ({ ...column, text: formatScreenValue(column, row, context) }))
     .filter(({ text }) => text);

@@ -24,9 +24,15 @@ export interface ReportContext {
 
 export type ValueType = 'text' | 'date' | 'number' | 'quantity' | 'money' | 'balance' | 'percent';
 
+/** The report or list that itemises a season's total. */
+export interface BreakdownLink {
+  breakdown: 'shipments' | 'production' | 'expenses';
+  seasonId: string | null;
+}
+
 export interface ReportRow {
   id: string;
-  link?: RecordLink;
+  link?: RecordLink | BreakdownLink;
   /** The unit of the row's `quantity` values. */
   unit?: ProductUnit;
   /** Replaces the type of the `number` columns, in a report whose rows are different measures. */

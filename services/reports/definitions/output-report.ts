@@ -23,6 +23,7 @@ const TEXT_KEYS = {
   operator: { column: 'common.roles.operator', missingName: 'common.formerMember' },
   machine: { column: 'fields.machineId', missingName: 'reports.noMachine' },
 } as const;
+const RECORD_TYPES = { operator: 'member', machine: 'machine' } as const;
 
 export async function readOutputReport(
   source: OutputSource,
@@ -36,7 +37,7 @@ export async function readOutputReport(
       ...output,
       id: `${sourceId}:${output.productId}`,
       name: name ?? t(TEXT_KEYS[source].missingName),
-      link: source === 'machine' && sourceId ? { recordType: 'machine', id: sourceId } : undefined,
+      link: sourceId && name ? { recordType: RECORD_TYPES[source], id: sourceId } : undefined,
     }),
   );
   const rows = sortRows(outputs, (row) => `${row.name} ${row.productName}`);

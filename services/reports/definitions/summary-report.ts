@@ -18,6 +18,7 @@ import {
 
 import { buildMoneyBar, subtractDecimals, sumFields } from '../report-builders';
 import type {
+  BreakdownLink,
   ReportChart,
   ReportColumn,
   ReportContent,
@@ -40,6 +41,17 @@ interface SeasonResult extends Record<MoneyMeasure, Money> {
 interface MeasureRow extends ReportRow {
   id: MoneyMeasure | 'producedQty' | 'unitCost';
   name: string;
+}
+
+const BREAKDOWNS: Partial<Record<MeasureRow['id'], BreakdownLink['breakdown']>> = {
+  sales: 'shipments',
+  expenses: 'expenses',
+  producedQty: 'production',
+};
+
+function addBreakdownLink(row: MeasureRow, { season }: ReportScope): MeasureRow {
+  const breakdown = BREAKDOWNS[row.id];
+  return breakdown ? { ...row, link: { breakdown, seasonId: season?.id ?? null } } : row;
 }
 
 function sumAmounts(amounts: MonthlyAmount[]): Money {
@@ -190,6 +202,8 @@ export async function readSummaryReport(
   }
 
   const isEmpty = current.isEmpty && (previous?.isEmpty ?? true);
+  const rows = isEmpty ? [] : (['sales', 'fees', 'purchases', 'expenses'] as const).map(buildRow);
+  const totals = [buildRow('margin'), ...(season ? buildProductionRows(season, context) : [])];
   return {
     figures: [
       { kind: 'income', ...buildFigure('income') },
@@ -202,7 +216,7 @@ export async function readSummaryReport(
     charts: [buildMonthlyChart(current.monthlyAmounts, context)],
     warnings: await readWarnings(orm, scope, context),
     columns,
-    rows: isEmpty ? [] : (['sales', 'fees', 'purchases', 'expenses'] as const).map(buildRow),
-    totals: [buildRow('margin'), ...(season ? buildProductionRows(season, context) : [])],
+    rows: rows.map((row) => addBreakdownLink(row, scope)),
+    totals: totals.map((row) => addBreakdownLink(row, scope)),
   };
 }
