@@ -1,25 +1,17 @@
-import { noteSchema, type Money } from '@windrow/domain';
+import type { Money } from '@windrow/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Notice } from '@/components/design-system';
-import { FormScreen, TextField } from '@/components/forms';
-import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { Party } from '@/services/database/queries/ledger-queries';
 
 import { BalancePreview } from './balance-views';
 import { PartyHeading } from './party-heading';
+import { ReasonForm, type ReasonFormProps } from './reason-form';
 
-const schema = z.object({ reason: noteSchema });
-
-interface AmendmentFormProps {
+interface AmendmentFormProps extends Omit<ReasonFormProps, 'header' | 'preview'> {
   party: Party;
   explanation: string;
   balanceChange: Money;
-  defaultReason?: string;
-  submitLabel: string;
-  onSubmit(reason: string): Promise<unknown>;
 }
 
 /** Confirms a posting whose amount is already known, and asks for its reason. */
@@ -27,30 +19,18 @@ export function AmendmentForm({
   party,
   explanation,
   balanceChange,
-  defaultReason = '',
-  submitLabel,
-  onSubmit,
+  ...formProps
 }: AmendmentFormProps): ReactElement {
-  const { t } = useTranslation();
-  const { control, submission } = useSchemaForm({
-    schema,
-    defaultValues: { reason: defaultReason },
-    onSubmit: ({ reason }) => onSubmit(reason),
-  });
   return (
-    <FormScreen submission={submission} submitLabel={submitLabel}>
-      <PartyHeading party={party} />
-      <Notice tone="info" text={explanation} />
-      {!submission.isSaved && (
-        <BalancePreview balance={party.balance} balanceChange={balanceChange} />
-      )}
-      <TextField
-        control={control}
-        name="reason"
-        label={t('fields.reason')}
-        preset="note"
-        isRequired
-      />
-    </FormScreen>
+    <ReasonForm
+      {...formProps}
+      header={
+        <>
+          <PartyHeading party={party} />
+          <Notice tone="info" text={explanation} />
+        </>
+      }
+      preview={<BalancePreview balance={party.balance} balanceChange={balanceChange} />}
+    />
   );
 }
