@@ -6,7 +6,8 @@ import { DateField, FormScreen, NumberField, TextField } from '@/components/form
 import { FreshQueryView } from '@/components/forms/fresh-query-view';
 import { HeaderTitle } from '@/components/navigation/header-title';
 import { PriceFields } from '@/components/shipments/price-fields';
-import { FixedRouteField, RouteFields } from '@/components/shipments/route-fields';
+import { ReadOnlyField } from '@/components/shipments/read-only-field';
+import { RouteFields } from '@/components/shipments/route-fields';
 import {
   resolvePriceUnit,
   shipmentFormSchema,
@@ -76,13 +77,8 @@ function EditShipmentForm({ shipment }: { shipment: ShipmentItem }): ReactElemen
   const queue = useMutationQueue();
   const { timeZone } = useMembership().group;
   const [initialValues] = useState(() => buildFormValues(shipment, timeZone));
-  const {
-    id,
-    state,
-    deliveredAt,
-    sourceName,
-    product: { unit },
-  } = shipment;
+  const { id, state, deliveredAt, sourceName, product } = shipment;
+  const { unit } = product;
 
   async function saveChanges(values: ShipmentFormValues): Promise<void> {
     const { deliveryDate, reason } = values;
@@ -106,7 +102,8 @@ function EditShipmentForm({ shipment }: { shipment: ShipmentItem }): ReactElemen
       <RouteFields
         form={form}
         shipment={shipment}
-        sourceField={<FixedRouteField name="sourceId" value={sourceName} />}
+        product={product}
+        sourceField={<ReadOnlyField label={t('fields.sourceId')} value={sourceName} />}
       />
       <NumberField
         control={control}

@@ -67,14 +67,13 @@ function NewShipmentForm({
   const id = useRecordId();
   const findProduct = (sourceId?: string): Product | undefined =>
     [...jobs, ...stacks].find((source) => source.id === sourceId)?.product;
-  const getUnit = (sourceId: string): Product['unit'] => findProduct(sourceId)?.unit ?? 'bale';
   const getSourceType = (sourceId: string): ShipmentSourceType =>
     stacks.some((stack) => stack.id === sourceId) ? 'stack' : 'job';
 
   function createShipment({ unitPrice, priceUnit, ...fields }: ShipmentFormValues): Promise<void> {
     const price = fields.destType === 'customer' && {
       unitPrice,
-      priceUnit: resolvePriceUnit(priceUnit, getUnit(fields.sourceId)),
+      priceUnit: resolvePriceUnit(priceUnit, findProduct(fields.sourceId)?.unit),
     };
     return queue.submitMutation('createShipment', { id, ...fields, ...price });
   }
@@ -99,7 +98,7 @@ function NewShipmentForm({
   const [sourceId, qty] = useWatch({ control, name: ['sourceId', 'qty'] });
   const sourceJob = jobs.find((job) => job.id === sourceId);
   const sourceStack = stacks.find((stack) => stack.id === sourceId);
-  const unit = getUnit(sourceId);
+  const product = findProduct(sourceId);
   const sourceOptions = [
     ...jobs.filter(({ state }) => state === 'in_progress').map(buildJobOption),
     ...stacks
@@ -122,21 +121,20 @@ function NewShipmentForm({
     <ScrollScreen
       footer={
         <>
-          <LoadSummary form={form} unit={unit} />
+          {product && <LoadSummary form={form} unit={product.unit} />}
           <SubmitButton submission={form.submission} />
         </>
       }
     >
       <RouteFields
         form={form}
+        product={product}
         sourceField={
           <PickerField
             control={control}
             name="sourceId"
             label={t('fields.sourceId')}
-            hint={
-              sourceOptions.length === 0 ? t('shipments.noSources') : findProduct(sourceId)?.name
-            }
+            hint={sourceOptions.length === 0 ? t('shipments.noSources') : undefined}
             isRequired
             options={sourceOptions}
             onSelectionChange={handleSourceChange}
@@ -148,17 +146,19 @@ function NewShipmentForm({
         name="qty"
         kind="quantity"
         label={t('fields.qty')}
-        unit={t(`common.units.${unit}`)}
+        unit={product && t(`common.units.${product.unit}`)}
         hint={
           sourceStack &&
-          t('shipments.inStock', { qty: formatter.formatQuantity(sourceStack.qty, unit) })
+          t('shipments.inStock', {
+            qty: formatter.formatQuantity(sourceStack.qty, sourceStack.product.unit),
+          })
         }
         isRequired
       />
       {sourceJob && qty > 0 && !form.submission.isSaved && (
         <ExcessLoadNotice job={sourceJob} addedQty={qty} />
       )}
-      <PriceFields form={form} unit={unit} />
+      <PriceFields form={form} unit={product?.unit} />
       <VehicleFields form={form} />
     </ScrollScreen>
   );

@@ -11,10 +11,10 @@ import { pressControl, pressControls, typeText } from '@/test/support/screen-act
 import { expectTexts } from '@/test/support/stock-actions';
 import { createTestGroup } from '@/test/support/test-group';
 
-let owner, job;
+let owner, addMember, job;
 
 beforeEach(async () => {
-  ({ owner } = await createTestGroup());
+  ({ owner, addMember } = await createTestGroup());
   job = await createStartedJob(owner);
 });
 
@@ -41,13 +41,22 @@ it.each([
   const customer = await createCustomer(owner, { name: 'Hill Farm' });
   await createShipment(owner, { source: job, destId: customer.id, plate: '06 XY 999' });
   await renderApp({ user: owner });
-  await pressControls('Shipments', 'Filter by customer or date');
+  await pressControls('Shipments', 'Show filters');
   await screen.findByText('42 ABC 123');
 
   await applyFilter();
 
   await waitFor(() => expect(screen.queryByText('42 ABC 123')).not.toBeOnTheScreen());
   await expectTexts('06 XY 999');
+});
+
+it('offers no customer filter without view_finance', async () => {
+  await renderApp({ user: await addMember('operator') });
+
+  await pressControls('My Loads', 'Show filters');
+
+  expect(await screen.findByRole('button', { name: 'Start date' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Customer' })).toBeNull();
 });
 
 describe('a shipment reversed in transit', () => {

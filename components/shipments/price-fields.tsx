@@ -42,7 +42,8 @@ function useLastPricePrefill({
 
 interface PriceFieldsProps {
   form: ShipmentForm;
-  unit: ProductUnit;
+  /** Undefined until a source is selected. */
+  unit: ProductUnit | undefined;
   /** The saved shipment, when the form edits one. */
   shipment?: Shipment;
 }
@@ -85,16 +86,16 @@ export function PriceFields({ form, unit, shipment }: PriceFieldsProps): ReactEl
           control={control}
           name="unitPrice"
           kind="money"
-          label={t(`shipments.pricePer.${priceUnit}`)}
+          label={t(unit ? `shipments.pricePer.${priceUnit}` : 'fields.unitPrice')}
           unit={formatter.currencySymbol}
           hint={lastPriceHint}
           isRequired
         />
       )}
-      {isSale && priceUnit !== unit && grossKg === null && (
+      {isSale && unit && priceUnit !== unit && grossKg === null && (
         <Notice tone="info" text={t('shipments.weighing.required')} />
       )}
-      {qty > 0 && (
+      {unit && qty > 0 && (
         <ChargePreview
           unit={unit}
           shipment={shipment}

@@ -1,15 +1,12 @@
-import { SHIPMENT_DEST_TYPES, type ShipmentDestType } from '@windrow/domain';
+import { SHIPMENT_DEST_TYPES, type Product, type ShipmentDestType } from '@windrow/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ChipGroup, Notice, Typography } from '@/components/design-system';
-import { FieldFrame, PickerField, RecordPickerField, type PickerOption } from '@/components/forms';
+import { ChipGroup, Notice } from '@/components/design-system';
+import { PickerField, RecordPickerField, type PickerOption } from '@/components/forms';
 import { FromToPair } from '@/components/forms/from-to-pair';
-import { RADII, SPACING } from '@/constants/design-tokens';
 import { useFormatter } from '@/contexts/session-context';
-import { createStyleHook } from '@/contexts/theme-context';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { usePermission } from '@/hooks/use-permission';
 import { useAllStacks } from '@/hooks/use-stock';
@@ -17,6 +14,7 @@ import { joinDetails, type Formatter } from '@/lib/formatter';
 import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
 import type { StackItem } from '@/services/database/queries/stock-queries';
 
+import { ReadOnlyField } from './read-only-field';
 import type { ShipmentForm } from './shipment-form-values';
 
 export function buildStackOption(
@@ -29,24 +27,6 @@ export function buildStackOption(
     formatter.formatQuantity(qty, product.unit),
   );
   return { id, label: name, detail };
-}
-
-/** An end of the route that the form cannot change. */
-export function FixedRouteField({
-  name,
-  value,
-}: {
-  name: 'sourceId' | 'destId';
-  value: string;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <FieldFrame field={{ name, label: t(`fields.${name}`) }} error={undefined}>
-      <View style={useStyles().fixedValue}>
-        <Typography tone="muted">{value}</Typography>
-      </View>
-    </FieldFrame>
-  );
 }
 
 function DestStackField({ form: { control } }: { form: ShipmentForm }): ReactElement {
@@ -82,12 +62,19 @@ function DestStackField({ form: { control } }: { form: ShipmentForm }): ReactEle
 interface RouteFieldsProps {
   form: ShipmentForm;
   sourceField: ReactNode;
+  /** The product of the source, once there is one. */
+  product: Product | undefined;
   /** The saved shipment, when the form edits one. */
   shipment?: ShipmentItem;
 }
 
 /** A member without `view_finance` can keep the customer of a saved sale, but cannot choose one. */
-export function RouteFields({ form, sourceField, shipment }: RouteFieldsProps): ReactElement {
+export function RouteFields({
+  form,
+  sourceField,
+  product,
+  shipment,
+}: RouteFieldsProps): ReactElement {
   const { t } = useTranslation();
   const canSell = usePermission('view_finance');
   const { control, setValue } = form;
@@ -103,7 +90,9 @@ export function RouteFields({ form, sourceField, shipment }: RouteFieldsProps): 
 
   function renderDestField(): ReactElement {
     if (destType === 'stack') return <DestStackField form={form} />;
-    if (!canSell && shipment) return <FixedRouteField name="destId" value={shipment.destName} />;
+    if (!canSell && shipment) {
+      return <ReadOnlyField label={t('fields.destId')} value={shipment.destName} />;
+    }
     return (
       <RecordPickerField
         control={control}
@@ -130,14 +119,14 @@ export function RouteFields({ form, sourceField, shipment }: RouteFieldsProps): 
         />
       )}
       <FromToPair from={sourceField} to={renderDestField()} />
+      <ReadOnlyField
+        label={t('shipments.productAndUnit')}
+        value={
+          product
+            ? joinDetails(product.name, t(`common.units.${product.unit}`))
+            : t('shipments.productPlaceholder')
+        }
+      />
     </>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  fixedValue: {
-    padding: SPACING.md,
-    borderRadius: RADII.input,
-    backgroundColor: colors.mutedSurface,
-  },
-}));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Row } from '@/components/design-system';
 import { DateField, PickerField } from '@/components/forms';
+import { usePermission } from '@/hooks/use-permission';
 import { useRecordOptions } from '@/hooks/use-records';
 
 export interface ShipmentFilterValues {
@@ -19,15 +20,18 @@ export function ShipmentFilterCard({
   control: Control<ShipmentFilterValues>;
 }): ReactElement {
   const { t } = useTranslation();
+  const canViewCustomers = usePermission('view_finance');
   const { data: customers = [] } = useRecordOptions('customers', {});
   return (
     <Card>
-      <PickerField
-        control={control}
-        name="customerId"
-        label={t('fields.customerId')}
-        options={customers}
-      />
+      {canViewCustomers && (
+        <PickerField
+          control={control}
+          name="customerId"
+          label={t('fields.customerId')}
+          options={customers}
+        />
+      )}
       <Row gap="md">
         {(['start', 'end'] as const).map((name) => (
           <Column key={name} isFlexible>

@@ -24,7 +24,7 @@ export type ShipmentForm = SchemaForm<z.input<typeof shipmentFormSchema>, Shipme
 /** Only bales have a choice of price unit. */
 export function resolvePriceUnit(
   selectedPriceUnit: ProductUnit,
-  productUnit: ProductUnit,
+  productUnit: ProductUnit | undefined,
 ): ProductUnit {
-  return productUnit === 'bale' ? selectedPriceUnit : productUnit;
+  return productUnit === 'tonne' ? productUnit : selectedPriceUnit;
 }

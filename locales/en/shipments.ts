@@ -9,6 +9,8 @@ export const shipments = {
   driver: 'Driver',
   total: 'Total',
   noSources: 'Start a job or add a stack first. It then appears here.',
+  productAndUnit: 'Product and unit',
+  productPlaceholder: 'Filled in when you choose “From”',
   pricePer: {
     bale: 'Price per bale',
     tonne: 'Price per tonne',
@@ -82,8 +84,8 @@ export const shipments = {
     reason: 'Reason: {{reason}}',
   },
   filters: {
-    show: 'Filter by customer or date',
-    clear: 'Clear customer and dates',
+    show: 'Show filters',
+    clear: 'Clear filters',
   },
   field: {
     loaded: 'Loaded',

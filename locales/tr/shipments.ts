@@ -11,6 +11,8 @@ export const shipments: typeof en.shipments = {
   driver: 'Şoför',
   total: 'Toplam',
   noSources: 'Önce bir iş başlatın ya da istif ekleyin. Burada görünür.',
+  productAndUnit: 'Ürün ve birim',
+  productPlaceholder: '“Nereden” seçilince dolar',
   pricePer: {
     bale: 'Balya fiyatı',
     tonne: 'Ton fiyatı',
@@ -84,8 +86,8 @@ export const shipments: typeof en.shipments = {
     reason: 'Neden: {{reason}}',
   },
   filters: {
-    show: 'Müşteri ya da tarihe göre filtrele',
-    clear: 'Müşteri ve tarihleri temizle',
+    show: 'Filtreleri göster',
+    clear: 'Filtreleri temizle',
   },
   field: {
     loaded: 'Yüklenen',
