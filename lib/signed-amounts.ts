@@ -1,6 +1,6 @@
 import { getMoneySign, type Money, type ProductUnit } from '@windrow/domain';
 
-import { Formatter } from './formatter';
+import type { Formatter } from './formatter';
 
 export function formatMoneyChange(amount: Money, formatter: Formatter): string {
   return `${getMoneySign(amount) > 0 ? '+' : ''}${formatter.formatMoney(amount)}`;

@@ -8,7 +8,11 @@ import {
   RowGroup,
   RefreshableScreen,
 } from '@/components/design-system';
-import { AccountTotals, LargestBalances } from '@/components/ledger/account-summary-views';
+import {
+  BalanceTotals,
+  ChequeTotals,
+  LargestBalances,
+} from '@/components/ledger/account-summary-views';
 import { TabHeader } from '@/components/navigation/tab-header';
 import { useLinks } from '@/hooks/use-app-navigation';
 import { useAccountSummary } from '@/hooks/use-ledger';
@@ -21,7 +25,7 @@ export function AccountsScreen(): ReactElement {
     <Column isFlexible>
       <TabHeader icon="wallet-outline" title={t('ledger.accounts')} />
       <RefreshableScreen>
-        <QueryView result={result}>{(summary) => <AccountTotals summary={summary} />}</QueryView>
+        <QueryView result={result}>{(summary) => <BalanceTotals summary={summary} />}</QueryView>
         <RowGroup>
           <MenuRow
             icon="storefront-outline"
@@ -54,7 +58,12 @@ export function AccountsScreen(): ReactElement {
             onPress={getLink('Reports')}
           />
         </RowGroup>
-        {result.isSuccess && <LargestBalances summary={result.data} />}
+        {result.isSuccess && (
+          <>
+            <ChequeTotals summary={result.data} />
+            <LargestBalances summary={result.data} />
+          </>
+        )}
       </RefreshableScreen>
     </Column>
   );

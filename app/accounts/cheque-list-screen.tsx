@@ -55,7 +55,9 @@ export function ChequeListScreen(): ReactElement {
         emptyState={{
           icon: 'calendar-outline',
           title: t(`ledger.cheques.empty.${status}`),
-          message: status === 'due' ? t('ledger.cheques.emptyHint') : undefined,
+          message: t(
+            status === 'reversed' ? 'ledger.cheques.reversalHint' : 'ledger.cheques.emptyHint',
+          ),
         }}
       />
     </Column>

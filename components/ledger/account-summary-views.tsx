@@ -28,7 +28,7 @@ function ChequeTile({ label, total }: { label: string; total: ChequeTotal }): Re
   );
 }
 
-export function AccountTotals({ summary }: { summary: AccountSummary }): ReactElement {
+export function BalanceTotals({ summary }: { summary: AccountSummary }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
@@ -45,6 +45,14 @@ export function AccountTotals({ summary }: { summary: AccountSummary }): ReactEl
         label={t('ledger.summary.payable')}
         value={formatter.formatMoney(summary.payable)}
       />
+    </Row>
+  );
+}
+
+export function ChequeTotals({ summary }: { summary: AccountSummary }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row isWrapping>
       <ChequeTile label={t('ledger.summary.chequesDue')} total={summary.receivedCheques} />
       {summary.givenCheques.nextDueDate && (
         <ChequeTile label={t('ledger.summary.chequesToPay')} total={summary.givenCheques} />

@@ -86,6 +86,7 @@ export const ledger = {
       reversed: 'No bounced cheques',
     },
     emptyHint: 'Add a payment by cheque on the page of a customer or farmer.',
+    reversalHint: 'If the bank refuses a cheque, open it and press “Cheque bounced”.',
   },
   expenses: {
     title: 'Expenses',

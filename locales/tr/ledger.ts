@@ -92,6 +92,7 @@ export const ledger: typeof en.ledger = {
       reversed: 'Karşılıksız çek yok',
     },
     emptyHint: 'Müşteri ya da çiftçi sayfasından çekle tahsilat veya ödeme ekleyin.',
+    reversalHint: 'Banka bir çeki ödemezse çeki açın ve “Çek karşılıksız çıktı” düğmesine basın.',
   },
   expenses: {
     title: 'Giderler',
