@@ -39,9 +39,7 @@ function HorizontalBars({ chart }: ChartProps): ReactElement[] {
   return chart.categories.map((category, categoryIndex) => (
     <Column key={categoryIndex} gap="xs" accessible aria-label={describeCategory(category, chart)}>
       <Row isSpread isWrapping gap="xs">
-        <Typography variant="small" numberOfLines={1}>
-          {category.label}
-        </Typography>
+        <Typography variant="small">{category.label}</Typography>
         <Typography variant="smallStrong">
           {category.bars.map(({ text }) => text).join(' / ')}
         </Typography>

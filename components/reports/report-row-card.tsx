@@ -10,6 +10,7 @@ import {
   Touchable,
   Typography,
 } from '@/components/design-system';
+import { BalanceSummary } from '@/components/ledger/balance-views';
 import { SPACING } from '@/constants/design-tokens';
 import { useTheme } from '@/contexts/theme-context';
 import { useAppNavigation, useLinks } from '@/hooks/use-app-navigation';
@@ -56,33 +57,55 @@ export function ReportRowCard({
     .filter(({ slot }) => slot === 'labelledHeadline')
     .map(({ title, text }) => `${title} ${text}`)
     .join('\n');
+  const balance = columns
+    .find(({ slot, type }) => slot === 'headline' && type === 'balance')
+    ?.getValue(row);
   const labelledCells = cells.filter(({ slot }) => !slot);
 
+  const title = <Typography variant="bodyStrong">{getSlotText('title')}</Typography>;
+  const subtitle = <DetailLines details={[getSlotText('subtitle')]} />;
+  const headline = (
+    <Typography
+      variant="bodyStrong"
+      tone={row.isWarning ? 'warning' : undefined}
+      style={styles.headline}
+    >
+      {getSlotText('headline') || labelledHeadline}
+    </Typography>
+  );
   const card = (
     <Card tone={isTotal ? 'brand' : undefined}>
       <Column gap="xs">
         <Row>
           <Row isFlexible isSpread isWrapping gap="xs">
-            <Typography variant="bodyStrong">{getSlotText('title')}</Typography>
-            <Typography
-              variant="bodyStrong"
-              tone={row.isWarning ? 'warning' : undefined}
-              style={styles.headline}
-            >
-              {getSlotText('headline') || labelledHeadline}
-            </Typography>
+            {balance ? (
+              <>
+                <Column style={styles.party}>
+                  {title}
+                  {subtitle}
+                </Column>
+                <Column style={styles.balance}>
+                  <BalanceSummary balance={balance} />
+                </Column>
+              </>
+            ) : (
+              <>
+                {title}
+                {headline}
+              </>
+            )}
           </Row>
           {onPress && <Icon name="chevron-forward" size={16} color={colors.faintIcon} />}
         </Row>
-        <DetailLines details={[getSlotText('subtitle')]} />
+        {!balance && subtitle}
         {labelledCells.length > 0 && (
           <Row isWrapping>
-            {labelledCells.map(({ title, text }) => (
-              <Column key={title} style={styles.cell}>
+            {labelledCells.map((cell) => (
+              <Column key={cell.title} style={styles.cell}>
                 <Typography variant="caption" tone="muted">
-                  {title}
+                  {cell.title}
                 </Typography>
-                <Typography variant="smallStrong">{text}</Typography>
+                <Typography variant="smallStrong">{cell.text}</Typography>
               </Column>
             ))}
           </Row>
@@ -99,5 +122,7 @@ export function ReportRowCard({
 
 const styles = StyleSheet.create({
   headline: { marginLeft: 'auto', textAlign: 'right' },
+  party: { flexGrow: 1, flexBasis: '50%' },
+  balance: { marginLeft: 'auto', alignItems: 'flex-end' },
   cell: { minWidth: '30%', paddingRight: SPACING.sm },
 });

@@ -47,7 +47,7 @@ export const ledger = {
     chequesToPay: 'Cheques to pay',
     nextDue: 'Next on {{date}}',
     largestBalances: 'Largest balances',
-    noBalances: 'Nobody owes anything. Deliveries, agreements and opening balances show here.',
+    noBalances: 'Nobody owes anything. Deliver a load, or add an agreement or an opening balance.',
   },
   entry: {
     title: 'Ledger entry',

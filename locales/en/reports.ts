@@ -1,7 +1,7 @@
 export const reports = {
   title: 'Reports',
   hint: 'Season figures, as PDF or CSV',
-  sections: { money: 'Money', field: 'Field and stock', output: 'Piece pay' },
+  sections: { money: 'Money', field: 'Field and stock', output: 'Crew and machines' },
   details: 'Details',
   total: 'Total',
   grandTotal: 'Total of all products',
@@ -45,7 +45,7 @@ export const reports = {
   },
   stock: {
     title: 'Stock',
-    hint: 'Opening, in, out and closing',
+    hint: 'In, out and closing stock',
     emptyHint: 'Deliver a load to a stack, or choose other dates.',
     explanation:
       'A load leaves a stack when it is loaded and enters one when it is delivered, with its quantity as last corrected. In and out include opening stock, recounts and write-offs. Cancelled and reversed loads do not count. Stock from every season is included.',
@@ -53,7 +53,7 @@ export const reports = {
   balances: {
     title: 'Receivables and payables',
     hint: 'Who owes you, and whom you owe',
-    emptyHint: 'Nobody owes anything on these dates. Choose other dates to see earlier balances.',
+    emptyHint: 'Deliver a load to a customer, add an agreement, or choose other dates.',
     explanation:
       'Balances at the end of the last day, across all seasons, the same as on each statement. A correction or reversal takes effect on the day it was made. A cheque counts on the day it was handed over. A minus sign is in the other party’s favour.',
   },
@@ -109,7 +109,6 @@ export const reports = {
     yield: { decare: 'Yield per decare', hectare: 'Yield per hectare' },
     loadCount: 'Loads',
     logCount: 'Entries',
-    openingQty: 'Opening stock',
     inQty: 'In',
     outQty: 'Out',
     closingQty: 'Closing stock',

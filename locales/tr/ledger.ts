@@ -49,7 +49,7 @@ export const ledger: typeof en.ledger = {
     chequesToPay: 'Ödenecek çekler',
     nextDue: 'İlk vade {{date}}',
     largestBalances: 'En yüksek bakiyeler',
-    noBalances: 'Borç ya da alacak yok. Teslimatlar, anlaşmalar ve devirler burada görünür.',
+    noBalances: 'Borç ya da alacak yok. Yük teslim edin, anlaşma ya da devir bakiyesi ekleyin.',
   },
   entry: {
     title: 'Hesap hareketi',

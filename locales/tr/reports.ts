@@ -3,7 +3,7 @@ import type * as en from '../en';
 export const reports: typeof en.reports = {
   title: 'Raporlar',
   hint: 'Sezon rakamları, PDF ya da CSV',
-  sections: { money: 'Para', field: 'Tarla ve stok', output: 'Parça başı ücret' },
+  sections: { money: 'Para', field: 'Tarla ve stok', output: 'Ekip ve makineler' },
   details: 'Ayrıntılar',
   total: 'Toplam',
   grandTotal: 'Genel toplam',
@@ -55,7 +55,7 @@ export const reports: typeof en.reports = {
   balances: {
     title: 'Alacaklar ve borçlar',
     hint: 'Müşteri ve çiftçi bakiyeleri',
-    emptyHint: 'Bu tarihlerde borç ya da alacak yok. Eski bakiyeler için başka tarih seçin.',
+    emptyHint: 'Müşteriye yük teslim edin, anlaşma ekleyin ya da başka tarih seçin.',
     explanation:
       'Son günün sonundaki bakiyelerdir; bütün sezonları kapsar ve ekstrelerle aynıdır. Fark kaydı ve ters kayıt, yapıldığı gün işler. Çek, alındığı ya da verildiği gün sayılır. Eksi tutar karşı tarafın lehinedir.',
   },
@@ -111,7 +111,6 @@ export const reports: typeof en.reports = {
     yield: { decare: 'Dekara verim', hectare: 'Hektara verim' },
     loadCount: 'Sefer',
     logCount: 'Kayıt sayısı',
-    openingQty: 'Devir',
     inQty: 'Giriş',
     outQty: 'Çıkış',
     closingQty: 'Kalan stok',

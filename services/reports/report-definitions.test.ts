@@ -237,6 +237,12 @@ describe('summary', () => {
 });
 
 describe('output', () => {
+  it('omits the chart of a product with one operator', async () => {
+    expect((await readReport('operators')).charts).toMatchObject([
+      { title: 'Highest production · Round bale' },
+    ]);
+  });
+
   it('sums the logs of each operator by product', async () => {
     expect(await readCells('operators')).toEqual([
       ['Olivia Owner', 'Round bale', 'bales', 130, 2],

@@ -53,7 +53,10 @@ export async function readReport(
   const subject = hasSeasonFilter ? seasonLabel : null;
   return {
     ...content,
-    charts: content.charts.filter(({ categories }) => categories.length > 0),
+    // A single bar compares nothing.
+    charts: content.charts.filter(
+      ({ categories }) => categories.flatMap(({ bars }) => bars).length > 1,
+    ),
     title,
     subject,
     period: describePeriod(filter, context),

@@ -63,6 +63,12 @@ it('credits a crop purchase and debits a payment to the farmer', async () => {
   ]);
 });
 
+it('brings no balance forward without a start date', async () => {
+  const [firstLine] = listLines(await reports.readStatement('customer', sample.dairy.id));
+
+  expect(firstLine).toEqual(['2025-07-01', 'Delivery', 750, null, 750]);
+});
+
 it('keeps the balance of a range without entries', async () => {
   const filter = { startDate: '2026-01-01', endDate: '2026-01-31' };
 

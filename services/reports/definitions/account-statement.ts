@@ -188,7 +188,7 @@ export async function readStatement(
     },
     charts: [],
     columns: buildColumns(context),
-    rows: isEmpty ? [] : [openingRow, ...entryRows],
+    rows: startDate && !isEmpty ? [openingRow, ...entryRows] : entryRows,
     totals: [totalRow],
   };
 }

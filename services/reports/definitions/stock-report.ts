@@ -54,7 +54,7 @@ export async function readStockReport(
       buildProductColumn(context),
       buildUnitColumn(context),
       {
-        title: t('reports.columns.openingQty'),
+        title: t('reports.broughtForward'),
         type: 'quantity',
         getValue: (row) => row.openingQty,
       },

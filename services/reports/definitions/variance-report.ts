@@ -116,7 +116,11 @@ export async function readVarianceReport(
         title: t('reports.charts.differences'),
         seriesNames: [t('agreements.contractedM2'), t('agreements.markedM2')],
         categories: findLargestRows(rows, getDifference).map((row) => ({
-          label: joinDetails(row.name, formatter.formatSignedPercent(Number(row.percent))),
+          label: joinDetails(
+            row.name,
+            !scope.season && row.seasonLabel,
+            formatter.formatSignedPercent(Number(row.percent)),
+          ),
           bars: AREA_FIELDS.map((field) => Number(row[field])).map((value) => ({
             value,
             text: formatter.formatSquareMetres(value),
