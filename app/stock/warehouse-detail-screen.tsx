@@ -46,19 +46,8 @@ function WarehouseDetail({ warehouse }: { warehouse: WarehouseItem }): ReactElem
       }
     >
       <HeaderAction label={t('common.edit')} onPress={getLink('WarehouseForm', { id })} />
-      <DetailHeading
-        title={name}
-
-        badge={<ArchivedBadge record={warehouse} />}
-      />
-      <LocationMap key={formatCoordinates(location)} location={location} />
+      <DetailHeading title={name} badge={<ArchivedBadge record={warehouse} />} />
       <RowGroup>
-        <MenuRow
-          icon="navigate-outline"
-          title={t('stock.directions')}
-          details={[formatCoordinates(location)]}
-          onPress={() => openDirections(location)}
-        />
         {totals.map(({ product, qty }) => (
           <ValueRow
             key={product.id}
@@ -88,6 +77,17 @@ function WarehouseDetail({ warehouse }: { warehouse: WarehouseItem }): ReactElem
             onPress={getLink('StackDetail', { id: stack.id })}
           />
         ))}
+      </Section>
+      <Section title={t('stock.location')}>
+        <LocationMap key={formatCoordinates(location)} location={location} />
+        <RowGroup>
+          <MenuRow
+            icon="navigate-outline"
+            title={t('stock.directions')}
+            details={[formatCoordinates(location)]}
+            onPress={() => openDirections(location)}
+          />
+        </RowGroup>
       </Section>
     </RefreshableScreen>
   );
