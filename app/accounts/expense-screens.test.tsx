@@ -50,17 +50,24 @@ it('totals the expenses that match both the season and the machine', async () =>
   expect(await screen.findByLabelText('Total expenses ₺100.00')).toBeOnTheScreen();
 });
 
-it('previews the new total and saves an edited amount', async () => {
-  await createExpense(owner, { note: 'Diesel' });
-  await createExpense(owner, { amount: '100' });
-  await openExpenses();
+describe('an edited amount', () => {
+  beforeEach(async () => {
+    await createExpense(owner, { note: 'Diesel' });
+    await createExpense(owner, { amount: '100' });
+    await openExpenses();
+    await pressControl('Diesel');
+    await typeText('Amount', '800');
+  });
 
-  await pressControl('Diesel');
-  await typeText('Amount', '800');
-  expect(await screen.findByText('₺900.00')).toBeOnTheScreen();
-  await pressControl('Save');
+  it('replaces the saved amount in the previewed total', async () => {
+    expect(await screen.findByText('₺900.00')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByLabelText('Total expenses ₺900.00')).toBeOnTheScreen();
+  it('changes the total once saved', async () => {
+    await pressControl('Save');
+
+    expect(await screen.findByLabelText('Total expenses ₺900.00')).toBeOnTheScreen();
+  });
 });
 
 it('deletes an expense with unsaved edits and shows no discard warning', async () => {

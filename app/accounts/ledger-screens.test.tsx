@@ -58,25 +58,33 @@ it('saves one payment on a double tap', async () => {
   expect(await owner.listRecords('ledgerEntries')).toMatchObject([{ amount: '-1500.00' }]);
 });
 
-it('previews and records an advance to a farmer', async () => {
-  await createFarmer(owner);
-  await openAccounts('Farmers', 'Ali Farmer', 'Add payment', 'Payment made');
+describe.each([
+  [
+    'an advance to a farmer',
+    ['Farmers', 'Ali Farmer', 'Add payment', 'Payment made'],
+    'Owes you ₺250.00',
+  ],
+  [
+    'an opening balance that the group owes',
+    ['Customers', 'Valley Dairy', 'Opening balance', 'We owe them'],
+    'You owe ₺250.00',
+  ],
+])('%s', (_, controlNames, expectedBalance) => {
+  beforeEach(async () => {
+    await createFarmer(owner);
+    await openAccounts(...controlNames);
+    await typeText('Amount', '250');
+  });
 
-  await typeText('Amount', '1000');
-  expect(screen.getByText('Owes you ₺1,000.00')).toBeOnTheScreen();
-  await pressControl('Save');
+  it('previews the new balance', () => {
+    expect(screen.getByText(expectedBalance)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByLabelText('Owes you ₺1,000.00')).toBeOnTheScreen();
-});
+  it('changes the balance once saved', async () => {
+    await pressControl('Save');
 
-it('posts a negative opening balance when the group is the debtor', async () => {
-  await openAccounts('Customers', 'Valley Dairy', 'Opening balance', 'We owe them');
-
-  await typeText('Amount', '250');
-  expect(screen.getByText('You owe ₺250.00')).toBeOnTheScreen();
-  await pressControl('Save');
-
-  expect(await screen.findByLabelText('You owe ₺250.00')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(expectedBalance)).toBeOnTheScreen();
+  });
 });
 
 it('requires a reason for an adjustment', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createCustomer, createFarmer } from '@/test/support/builders';
 import { renderApp } from '@/test/support/render-app';
-import { pressControl, pressControls, typeText } from '@/test/support/screen-actions';
+import { pressControls, typeText } from '@/test/support/screen-actions';
 import { createTestGroup } from '@/test/support/test-group';
 
 it.each([
@@ -28,16 +28,22 @@ it('dials the phone number of a party', async () => {
   expect(device.openedUrls).toEqual(['tel:+905012345678']);
 });
 
-it('warns about a tax number with a wrong check digit and still saves it', async () => {
-  const { owner } = await createTestGroup();
-  await renderApp({ user: owner });
-  await pressControls('Accounts', 'Customers', 'Add customer');
+describe('a tax number with a wrong check digit', () => {
+  beforeEach(async () => {
+    const { owner } = await createTestGroup();
+    await renderApp({ user: owner });
+    await pressControls('Accounts', 'Customers', 'Add customer');
+    await typeText('Name', 'Ova');
+    await typeText('Tax number', '1234567891');
+  });
 
-  await typeText('Name', 'Ova');
-  await typeText('Tax number', '1234567891');
-  expect(screen.getByText(/you can still save/)).toBeOnTheScreen();
-  await pressControl('Save');
-  await pressControl('Ova');
+  it('shows a warning', () => {
+    expect(screen.getByText(/you can still save/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('1234567891')).toBeOnTheScreen();
+  it('is saved', async () => {
+    await pressControls('Save', 'Ova');
+
+    expect(await screen.findByText('1234567891')).toBeOnTheScreen();
+  });
 });

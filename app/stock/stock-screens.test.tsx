@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   adjustStock,
@@ -180,30 +180,43 @@ describe('StackDetail', () => {
     expect(screen.getByLabelText('In stock 10 bales')).toBeOnTheScreen();
   });
 
-  it('lets a manager without view_finance move stock to a stack of the same product', async () => {
-    const source = await createStack(owner, { qty: 50 });
-    const { warehouseId, productId } = source;
-    const dest = await createStack(owner, { warehouseId, productId, name: 'South stack' });
-    await createStack(owner, { warehouseId, name: 'Silage pit' });
-    const manager = await addMember('manager', {
-      permissions: ['manage_stock', 'manage_shipments'],
+  describe('for a manager without view_finance', () => {
+    let app, source, dest;
+    beforeEach(async () => {
+      source = await createStack(owner, { qty: 50 });
+      const { warehouseId, productId } = source;
+      dest = await createStack(owner, { warehouseId, productId, name: 'South stack' });
+      await createStack(owner, { warehouseId, name: 'Silage pit' });
+      const manager = await addMember('manager', {
+        permissions: ['manage_stock', 'manage_shipments'],
+      });
+      app = await renderApp({ user: manager });
+      await openStack();
     });
-    const app = await renderApp({ user: manager });
 
-    await openStack();
-    await expectTexts(/^You cannot sell/);
-    expect(screen.queryByText('Sell from stock')).toBeNull();
-    await pressControls('Move to another stack', 'To');
-    await screen.findByText('South stack');
-    expect(screen.queryByText('Silage pit')).toBeNull();
-    await userEvent.press(screen.getByText('South stack'));
-    await typeText('Quantity', '20');
-    await typeText('Plate', 'tractor');
-    await pressControls('Save', 'Start trip', 'Mark delivered', 'Yes, delivered');
+    it('offers no sale', async () => {
+      await expectTexts(/^You cannot sell/);
+      expect(screen.queryByText('Sell from stock')).toBeNull();
+    });
 
-    await expectTexts('+20 bales');
-    await app.runSync();
-    expect(await owner.getRecord('stacks', source.id)).toMatchObject({ qty: 30 });
-    expect(await owner.getRecord('stacks', dest.id)).toMatchObject({ qty: 20 });
+    it('offers only stacks of the same product as the destination', async () => {
+      await pressControls('Move to another stack', 'To');
+
+      await screen.findByText('South stack');
+      expect(screen.queryByText('Silage pit')).toBeNull();
+    });
+
+    it('moves stock to another stack', async () => {
+      await pressControl('Move to another stack');
+      await chooseOption('To', 'South stack');
+      await typeText('Quantity', '20');
+      await typeText('Plate', 'tractor');
+      await pressControls('Save', 'Start trip', 'Mark delivered', 'Yes, delivered');
+
+      await expectTexts('+20 bales');
+      await app.runSync();
+      expect(await owner.getRecord('stacks', source.id)).toMatchObject({ qty: 30 });
+      expect(await owner.getRecord('stacks', dest.id)).toMatchObject({ qty: 20 });
+    });
   });
 });
