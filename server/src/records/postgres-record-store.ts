@@ -1,8 +1,9 @@
 import type { BaseRecord, Collection, RecordFilter, RecordOf, RecordStore } from '@windrow/domain';
-import { and, arrayContains, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { QueryExecutor } from '../database/database.service';
+import { buildIdCondition } from '../database/id-condition';
 import { tombstones } from '../database/schema';
 import { getRecordTable, selectRecords } from './record-tables';
 import { upsertRecords } from './record-upsert';
@@ -45,7 +46,7 @@ export class PostgresRecordStore implements RecordStore {
   /** Returns the records whose `field` is one of `ids`. */
   findRecordsByIds(collection: Collection, field: string, ids: unknown[]): Promise<BaseRecord[]> {
     const column = getTableColumns(getRecordTable(collection))[field];
-    const condition = sql`${column} = ANY(${sql.param(ids)}::uuid[])`;
+    const condition = buildIdCondition(column, ids);
     return selectRecords(this.executor, this.groupId, collection, { condition });
   }
 

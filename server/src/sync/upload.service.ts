@@ -6,8 +6,9 @@ import {
   type MutationResult,
   type SyncRequest,
 } from '@windrow/domain';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
+import { buildIdCondition } from '../database/id-condition';
 import { mutationResults } from '../database/schema';
 import { attemptMutation } from '../records/attempt-mutation';
 import { runBufferedBatch } from '../records/buffered-batch';
@@ -28,11 +29,13 @@ async function loadStoredErrors(
   { executor, groupId }: GroupTransaction,
   { mutations }: SyncRequest,
 ): Promise<Map<string, ErrorBody | null>> {
-  const mutationIds = sql.param(mutations.map(({ id }) => id));
+  const mutationIds = mutations.map(({ id }) => id);
   const rows = await executor
     .select()
     .from(mutationResults)
-    .where(sql`group_id = ${groupId} AND id = ANY(${mutationIds}::uuid[])`);
+    .where(
+      and(eq(mutationResults.groupId, groupId), buildIdCondition(mutationResults.id, mutationIds)),
+    );
   return new Map(rows.map(({ id, error }) => [id, error]));
 }
 
