@@ -69,7 +69,8 @@ export function getRecords<C extends Collection>(
   collection: C,
   ids: string[],
 ): Promise<RecordOf<C>[]> {
-  return selectRecords(orm, collection, buildIdCondition(collection, JSON.stringify(ids)));
+  const condition = buildIdCondition(getRecordTable(collection).id, JSON.stringify(ids));
+  return selectRecords(orm, collection, condition);
 }
 
 export function findRecords<C extends Collection>(
@@ -81,8 +82,9 @@ export function findRecords<C extends Collection>(
   return selectRecords(orm, collection, buildFilterCondition(collection, filter), limit);
 }
 
-function buildIdCondition(collection: Collection, idsJson: string | SQL): SQL {
-  return sql`${getRecordTable(collection).id} IN (SELECT value FROM json_each(${idsJson}))`;
+/** Binds a JSON array of ids as one parameter. */
+export function buildIdCondition(idColumn: SQLiteColumn, idsJson: string | SQL): SQL {
+  return sql`${idColumn} IN (SELECT value FROM json_each(${idsJson}))`;
 }
 
 /** Serializes `records` for `upsertRows`. */
@@ -117,6 +119,7 @@ export async function deleteRows(
   collection: Collection,
   idsJson: string | SQL,
 ): Promise<void> {
-  await orm.delete(getRecordTable(collection)).where(buildIdCondition(collection, idsJson));
+  const table = getRecordTable(collection);
+  await orm.delete(table).where(buildIdCondition(table.id, idsJson));
   changedTables.add(collection);
 }

@@ -4,7 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { LocalOrm, LocalTransaction } from '../database/local-database';
-import { NO_LIMIT } from '../database/record-rows';
+import { buildIdCondition, NO_LIMIT } from '../database/record-rows';
 import { outbox } from '../database/schema';
 
 const APPLIED_MUTATION_RETENTION_DAYS = 30;
@@ -65,12 +65,7 @@ export async function recordResults(
   await orm
     .update(outbox)
     .set({ status: 'acknowledged' })
-    .where(
-      inArray(
-        outbox.id,
-        results.map(({ id }) => id),
-      ),
-    );
+    .where(buildIdCondition(outbox.id, JSON.stringify(results.map(({ id }) => id))));
   for (const result of results) {
     if (result.status === 'rejected') {
       await orm.update(outbox).set({ error: result.error }).where(eq(outbox.id, result.id));
@@ -92,18 +87,19 @@ export async function settleMutations(
   { orm, changedTables }: LocalTransaction,
   now: Date,
 ): Promise<number> {
-  const settledRows = await orm
+  const isAcknowledged = eq(outbox.status, 'acknowledged');
+  const settledCount = await orm.$count(outbox, isAcknowledged);
+  await orm
     .update(outbox)
     .set({
       status: sql`iif(${outbox.error} IS NULL, 'applied', 'rejected')`,
       settledAt: sql`coalesce(${outbox.settledAt}, ${now.toISOString()})`,
     })
-    .where(eq(outbox.status, 'acknowledged'))
-    .returning({ id: outbox.id });
+    .where(isAcknowledged);
   const expiredBefore = subDays(now, APPLIED_MUTATION_RETENTION_DAYS).toISOString();
   await orm
     .delete(outbox)
     .where(and(eq(outbox.status, 'applied'), lt(outbox.settledAt, expiredBefore)));
-  if (settledRows.length > 0) changedTables.add('outbox');
-  return settledRows.length;
+  if (settledCount > 0) changedTables.add('outbox');
+  return settledCount;
 }

@@ -1,7 +1,7 @@
 import { COLLECTIONS, type Collection, type SyncPage } from '@windrow/domain';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import type { LocalTransaction } from '../database/local-database';
+import type { LocalOrm, LocalTransaction } from '../database/local-database';
 import { deleteRows, getRecordTable, serializeRows, upsertRows } from '../database/record-rows';
 import { stagedPages } from '../database/schema';
 import { restoreSnapshots } from '../database/snapshots';
@@ -9,38 +9,27 @@ import { attemptLocalMutation } from './local-mutations';
 import { listPendingMutations, scheduleResend, settleMutations } from './outbox';
 import { getSyncState, updateSyncState } from './sync-state';
 
-/**
- * Stores `page` without changing what screens show. Unknown collections are ignored. The first pull
- * writes its records directly, because no screen opens until it is committed.
- */
-export async function stagePage(transaction: LocalTransaction, page: SyncPage): Promise<void> {
-  const { orm } = transaction;
-  const isFirstPull = (await getSyncState(orm)).cursor === null;
-  if (page.isReset && isFirstPull) {
-    await deleteAllRecords(transaction);
-  } else if (page.isReset) {
-    await orm.delete(stagedPages);
-    await updateSyncState(transaction, { isResetStaged: true });
-    await scheduleResend(transaction);
-  }
+/** One collection's part of a page. The SQL form selects it from `stagedPages`. */
+interface CollectionChanges<Json extends string | SQL> {
+  collection: Collection;
+  rowsJson: Json;
+  deletedIdsJson: Json;
+}
 
-  for (const collection of COLLECTIONS) {
+/** Unknown collections are ignored. */
+function serializePage(page: SyncPage): CollectionChanges<string>[] {
+  return COLLECTIONS.flatMap((collection) => {
     const records = page.changes[collection] ?? [];
     const deletedIds = page.deletions[collection] ?? [];
-    if (records.length + deletedIds.length === 0) continue;
+    if (records.length + deletedIds.length === 0) return [];
     const rowsJson = serializeRows(collection, records);
-    const deletedIdsJson = JSON.stringify(deletedIds);
-    if (isFirstPull) await applyChanges(transaction, collection, rowsJson, deletedIdsJson);
-    else await orm.insert(stagedPages).values({ collection, rowsJson, deletedIdsJson });
-  }
-  await updateSyncState(transaction, { stagedCursor: page.cursor });
+    return { collection, rowsJson, deletedIdsJson: JSON.stringify(deletedIds) };
+  });
 }
 
 async function applyChanges(
   transaction: LocalTransaction,
-  collection: Collection,
-  rowsJson: string | SQL,
-  deletedIdsJson: string | SQL,
+  { collection, rowsJson, deletedIdsJson }: CollectionChanges<string | SQL>,
 ): Promise<void> {
   await deleteRows(transaction, collection, deletedIdsJson);
   await upsertRows(transaction, collection, rowsJson);
@@ -53,41 +42,72 @@ async function deleteAllRecords({ orm, changedTables }: LocalTransaction): Promi
   }
 }
 
-function selectStagedColumn(column: SQLWrapper, sequence: number): SQL {
-  return sql`(SELECT ${column} FROM ${stagedPages} WHERE ${stagedPages.sequence} = ${sequence})`;
+async function isFirstPull(orm: LocalOrm): Promise<boolean> {
+  return (await getSyncState(orm)).cursor === null;
 }
 
-/** Undoes local effects, applies the staged pages, and replays the mutations without a result. */
-export async function commitStagedPages(
+/** Discards what the pull has received, so that the next pages replace all records. */
+export async function resetPull(transaction: LocalTransaction): Promise<void> {
+  if (await isFirstPull(transaction.orm)) return deleteAllRecords(transaction);
+  await transaction.orm.delete(stagedPages);
+  await updateSyncState(transaction, { isResetStaged: true });
+  await scheduleResend(transaction);
+}
+
+/**
+ * Stores `page` without changing what screens show. The first pull writes its records directly,
+ * because no screen opens until it is committed.
+ */
+export async function stagePage(transaction: LocalTransaction, page: SyncPage): Promise<void> {
+  const shouldApply = await isFirstPull(transaction.orm);
+  for (const changes of serializePage(page)) {
+    if (shouldApply) await applyChanges(transaction, changes);
+    else await transaction.orm.insert(stagedPages).values(changes);
+  }
+  await updateSyncState(transaction, { stagedCursor: page.cursor });
+}
+
+async function listStagedChanges(orm: LocalOrm): Promise<CollectionChanges<SQL>[]> {
+  const rows = await orm
+    .select({ sequence: stagedPages.sequence, collection: stagedPages.collection })
+    .from(stagedPages)
+    .orderBy(stagedPages.sequence);
+  return rows.map(({ sequence, collection }) => {
+    const selectColumn = (column: SQLWrapper): SQL =>
+      sql`(SELECT ${column} FROM ${stagedPages} WHERE ${stagedPages.sequence} = ${sequence})`;
+    return {
+      collection,
+      rowsJson: selectColumn(stagedPages.rowsJson),
+      deletedIdsJson: selectColumn(stagedPages.deletedIdsJson),
+    };
+  });
+}
+
+/**
+ * Undoes local effects, applies the staged pages and `lastPage`, and replays the mutations without
+ * a result.
+ */
+export async function commitPull(
   transaction: LocalTransaction,
+  lastPage: SyncPage,
   memberId: string,
   now: Date,
 ): Promise<void> {
   const { orm } = transaction;
-  const { stagedCursor, isResetStaged } = await getSyncState(orm);
-  const pages = await orm
-    .select({ sequence: stagedPages.sequence, collection: stagedPages.collection })
-    .from(stagedPages)
-    .orderBy(stagedPages.sequence);
+  const { isResetStaged } = await getSyncState(orm);
+  const allChanges = [...(await listStagedChanges(orm)), ...serializePage(lastPage)];
   const settledCount = await settleMutations(transaction, now);
   await updateSyncState(transaction, {
-    cursor: stagedCursor,
+    cursor: lastPage.cursor,
     stagedCursor: null,
     isResetStaged: false,
     lastSyncedAt: now.toISOString(),
   });
-  if (pages.length === 0 && settledCount === 0) return;
+  if (allChanges.length === 0 && settledCount === 0) return;
 
   await restoreSnapshots(transaction);
   if (isResetStaged) await deleteAllRecords(transaction);
-  for (const { sequence, collection } of pages) {
-    await applyChanges(
-      transaction,
-      collection,
-      selectStagedColumn(stagedPages.rowsJson, sequence),
-      selectStagedColumn(stagedPages.deletedIdsJson, sequence),
-    );
-  }
+  for (const changes of allChanges) await applyChanges(transaction, changes);
   await orm.delete(stagedPages);
 
   // A mutation that fails a rule here stays queued, because only the server rejects.

@@ -10,7 +10,7 @@ import type { Clock } from '../app-services';
 import type { LocalDatabase } from '../database/local-database';
 import type { SyncState } from '../database/schema';
 import { countUploadableMutations, recordResults, selectUploadBatch } from './outbox';
-import { commitStagedPages, stagePage } from './staged-pull';
+import { commitPull, resetPull, stagePage } from './staged-pull';
 import { getSyncState } from './sync-state';
 import { TransferSize } from './transfer-size';
 
@@ -110,7 +110,7 @@ export class SyncEngine {
     const { database, memberId, clock, statusStore } = this.options;
     const { isCommitted, remainingCount } = await database.runWrite(async (transaction) => {
       await recordResults(transaction, reply.results);
-      await stagePage(transaction, reply);
+      if (reply.isReset) await resetPull(transaction);
       const remainingCount = await countUploadableMutations(transaction.orm);
       // Committing replays every pending mutation, so it waits until the backlog is uploaded. A
       // reset adds applied mutations to the backlog, whose records a restored server may lack.
@@ -118,7 +118,8 @@ export class SyncEngine {
         ? remainingCount === 0
         : reply.results.length === backlogCount;
       const isCommitted = isUploaded && !reply.hasMore;
-      if (isCommitted) await commitStagedPages(transaction, memberId, clock.getCurrentTime());
+      if (isCommitted) await commitPull(transaction, reply, memberId, clock.getCurrentTime());
+      else await stagePage(transaction, reply);
       return { isCommitted, remainingCount };
     });
     if (isCommitted && (reply.isReset || state.isResetStaged)) {
