@@ -3,8 +3,8 @@ import type { Parcel } from '@windrow/domain';
 
 import {
   activeParcelsQuery,
+  exportedParcelsQuery,
   farmerLandQuery,
-  mapParcelsQuery,
   parcelDetailQuery,
   parcelJobStatesQuery,
   parcelKeysQuery,
@@ -23,10 +23,11 @@ export function useParcelList(filter: ParcelFilter): LocalList<ParcelItem> {
   return useLocalList(parcelListQuery, filter);
 }
 
-export function useMapParcels(): UseQueryResult<ParcelItem[]> {
-  return useLocalQuery(mapParcelsQuery, null);
+export function useExportedParcels(): UseQueryResult<ParcelItem[]> {
+  return useLocalQuery(exportedParcelsQuery, null);
 }
 
+/** The Map tab stays mounted, so other screens find this result in the cache. */
 export function useActiveParcels(): UseQueryResult<Parcel[]> {
   return useLocalQuery(activeParcelsQuery, null);
 }

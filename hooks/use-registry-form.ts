@@ -2,6 +2,8 @@ import type { Parcel, Polygon, RegistryRef } from '@windrow/domain';
 import { useEffect, useState } from 'react';
 
 import { useRuntime } from '@/contexts/services-context';
+import { useSession } from '@/contexts/session-context';
+import { findRecords } from '@/services/database/record-rows';
 import { lookUpParcel, registryFormSchema } from '@/services/registry/registry-lookup';
 
 import { useSchemaForm, type SchemaForm } from './use-schema-form';
@@ -13,18 +15,13 @@ export type RegistryForm = SchemaForm<RegistryRef, RegistryRef> & {
 };
 
 interface RegistryFormOptions {
-  /** Every parcel of the group, archived ones included. */
-  parcels: Parcel[];
   onFound(registryRef: RegistryRef, geometry: Polygon): void;
   onNotFound(registryRef: RegistryRef): void;
 }
 
-export function useRegistryForm({
-  parcels,
-  onFound,
-  onNotFound,
-}: RegistryFormOptions): RegistryForm {
+export function useRegistryForm({ onFound, onNotFound }: RegistryFormOptions): RegistryForm {
   const { account, settingsStore } = useRuntime();
+  const { database } = useSession();
   const [lastLocality, setLastLocality] = useSetting('lastRegistryLocality');
   const [duplicate, setDuplicate] = useState<Parcel | null>(null);
   const form = useSchemaForm({
@@ -33,6 +30,7 @@ export function useRegistryForm({
     async onSubmit(registryRef) {
       const { province, district, neighbourhood } = registryRef;
       setLastLocality({ province, district, neighbourhood });
+      const parcels = await database.runRead((orm) => findRecords(orm, 'parcels', {}));
       const lookup = await lookUpParcel(account.api, registryRef, parcels);
       // A late reply must not interrupt a user who has switched to drawing.
       if (settingsStore.getState().addParcelTab !== 'registry') return;

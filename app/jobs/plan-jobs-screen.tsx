@@ -1,4 +1,4 @@
-import { jobFieldsSchema, type Season } from '@windrow/domain';
+import { jobFieldsSchema, type Parcel, type Season } from '@windrow/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +13,11 @@ import { useServices } from '@/contexts/services-context';
 import { useFormatter } from '@/contexts/session-context';
 import { useOpenJobKeys } from '@/hooks/use-jobs';
 import { useMutationBatch } from '@/hooks/use-mutation-batch';
-import { useMapParcels } from '@/hooks/use-parcels';
+import { useActiveParcels } from '@/hooks/use-parcels';
 import { useAllRecords } from '@/hooks/use-records';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSelection } from '@/hooks/use-selection';
 import { getDefaultSeasonId } from '@/lib/seasons';
-import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 
 const schema = jobFieldsSchema.omit({ parcelId: true });
 
@@ -26,7 +25,7 @@ function PlanJobsForm({
   parcels,
   seasons,
 }: {
-  parcels: ParcelItem[];
+  parcels: Parcel[];
   seasons: Season[];
 }): ReactElement {
   const { t } = useTranslation();
@@ -82,7 +81,7 @@ function PlanJobsForm({
 }
 
 export function PlanJobsScreen(): ReactElement {
-  const parcelsResult = useMapParcels();
+  const parcelsResult = useActiveParcels();
   return (
     <QueryView result={useAllRecords('seasons')}>
       {(seasons) => (

@@ -10,16 +10,14 @@ import { ParcelFormFields, parcelFormSchema } from '@/components/parcels/parcel-
 import { RegistryTab } from '@/components/parcels/registry-tab';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useMutationQueue } from '@/hooks/use-mutations';
-import { useMapParcels } from '@/hooks/use-parcels';
+import { useActiveParcels } from '@/hooks/use-parcels';
 import { useRecordId } from '@/hooks/use-record-id';
-import { useAllRecords } from '@/hooks/use-records';
 import { useRegistryForm } from '@/hooks/use-registry-form';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSetting } from '@/hooks/use-settings';
 import { DRAWN_ORIGIN, useShapeDraft, useStoredShapeDraft } from '@/hooks/use-shape-draft';
 import { getRegistryParcelName } from '@/lib/registry-refs';
 import { getOpenRings } from '@/lib/shape-editing';
-import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 import type {
   ShapeOrigin,
   StoredShapeDraft,
@@ -30,7 +28,6 @@ type Boundary = ShapeOrigin & { geometry: Polygon };
 
 type AddParcelFormProps = ScreenProps<'ParcelForm'> & {
   storedDraft: StoredShapeDraft | null;
-  parcels: Parcel[];
 };
 
 /** Two steps: the boundary from either tab, then the farmer and name. */
@@ -38,11 +35,10 @@ function AddParcelForm({
   navigation,
   route: { params },
   storedDraft,
-  parcels,
 }: AddParcelFormProps): ReactElement {
   const { t } = useTranslation();
   const queue = useMutationQueue();
-  const mapParcels = useMapParcels();
+  const parcelsResult = useActiveParcels();
   const id = useRecordId(params?.newId);
   const [tab, setTab] = useSetting('addParcelTab');
   const draft = useShapeDraft(storedDraft);
@@ -60,7 +56,6 @@ function AddParcelForm({
     },
   });
   const registryForm = useRegistryForm({
-    parcels,
     onFound(registryRef, geometry) {
       // This reference supersedes that of a failed lookup, unless its boundary is being drawn.
       if (!draft.isDirty) draft.setOrigin(DRAWN_ORIGIN);
@@ -105,7 +100,7 @@ function AddParcelForm({
     acceptBoundary({ ...DRAWN_ORIGIN, geometry });
   }
 
-  function renderStep(neighbours: ParcelItem[]): ReactElement {
+  function renderStep(neighbours: Parcel[]): ReactElement {
     if (boundary) {
       return (
         <ScrollScreen footer={<SubmitButton submission={submission} />}>
@@ -148,20 +143,15 @@ function AddParcelForm({
         value={tab}
         onChange={openTab}
       />
-      <QueryView result={mapParcels}>{renderStep}</QueryView>
+      <QueryView result={parcelsResult}>{renderStep}</QueryView>
     </Column>
   );
 }
 
 export function AddParcelScreen(props: ScreenProps<'ParcelForm'>): ReactElement {
-  const parcelsResult = useAllRecords('parcels');
   return (
     <QueryView result={useStoredShapeDraft()}>
-      {({ draft }) => (
-        <QueryView result={parcelsResult}>
-          {(parcels) => <AddParcelForm {...props} storedDraft={draft} parcels={parcels} />}
-        </QueryView>
-      )}
+      {({ draft }) => <AddParcelForm {...props} storedDraft={draft} />}
     </QueryView>
   );
 }

@@ -6,7 +6,7 @@ import { useFormNavigation } from '@/components/forms';
 import { BoundaryEditor } from '@/components/parcels/boundary-editor';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useMutationAction } from '@/hooks/use-mutations';
-import { useMapParcels } from '@/hooks/use-parcels';
+import { useActiveParcels } from '@/hooks/use-parcels';
 import { useRecord } from '@/hooks/use-records';
 import { useShapeDraft, useStoredShapeDraft } from '@/hooks/use-shape-draft';
 import type { StoredShapeDraft } from '@/services/database/queries/shape-draft-queries';
@@ -19,7 +19,7 @@ function ShapeForm({
   storedDraft: StoredShapeDraft | null;
 }): ReactElement {
   const runMutation = useMutationAction();
-  const parcels = useMapParcels();
+  const parcels = useActiveParcels();
   const neighbours = useMemo(
     () => parcels.data?.filter(({ id }) => id !== parcel.id) ?? [],
     [parcels.data, parcel.id],

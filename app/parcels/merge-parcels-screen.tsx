@@ -1,4 +1,10 @@
-import { DomainError, LIMITS, parcelFieldsSchema, previewMerge } from '@windrow/domain';
+import {
+  DomainError,
+  LIMITS,
+  parcelFieldsSchema,
+  previewMerge,
+  type Parcel,
+} from '@windrow/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,11 +20,10 @@ import { useFormatter } from '@/contexts/session-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useMutationQueue } from '@/hooks/use-mutations';
-import { useMapParcels } from '@/hooks/use-parcels';
+import { useActiveParcels } from '@/hooks/use-parcels';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSelection } from '@/hooks/use-selection';
-import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 
 const schema = parcelFieldsSchema.pick({ name: true });
 
@@ -26,7 +31,7 @@ function MergeForm({
   navigation,
   route,
   parcels,
-}: ScreenProps<'MergeParcels'> & { parcels: ParcelItem[] }): ReactElement {
+}: ScreenProps<'MergeParcels'> & { parcels: Parcel[] }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const queue = useMutationQueue();
@@ -94,7 +99,7 @@ function MergeForm({
 
 export function MergeParcelsScreen(props: ScreenProps<'MergeParcels'>): ReactElement {
   return (
-    <QueryView result={useMapParcels()}>
+    <QueryView result={useActiveParcels()}>
       {(parcels) => <MergeForm {...props} parcels={parcels} />}
     </QueryView>
   );

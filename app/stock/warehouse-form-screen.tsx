@@ -1,4 +1,4 @@
-import { getBoundsCenter, nameSchema, warehouseFieldsSchema } from '@windrow/domain';
+import { getBoundsCenter, nameSchema, warehouseFieldsSchema, type Parcel } from '@windrow/domain';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +10,11 @@ import { RemoveRecordButton } from '@/components/records/remove-record-button';
 import { LocationMap } from '@/components/stock/location-map';
 import { useServices } from '@/contexts/services-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import { useMapParcels } from '@/hooks/use-parcels';
+import { useActiveParcels } from '@/hooks/use-parcels';
 import { useSaveRecord } from '@/hooks/use-save-record';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { formatCoordinates, parseCoordinates } from '@/lib/coordinates';
 import { getViewportForPolygons } from '@/lib/map-bounds';
-import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 
 const warehouseFormSchema = warehouseFieldsSchema.extend({
   location: nameSchema
@@ -25,7 +24,7 @@ const warehouseFormSchema = warehouseFieldsSchema.extend({
 });
 
 interface WarehouseFormProps extends RecordFormProps<'warehouses'> {
-  parcels: ParcelItem[];
+  parcels: Parcel[];
   onSaved?: () => void;
 }
 
@@ -76,7 +75,7 @@ export function WarehouseFormScreen({
   navigation,
 }: ScreenProps<'WarehouseForm'>): ReactElement {
   return (
-    <QueryView result={useMapParcels()}>
+    <QueryView result={useActiveParcels()}>
       {(parcels) => (
         <FormRecordLoader collection="warehouses" params={params}>
           {(props) => (

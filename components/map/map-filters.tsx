@@ -21,7 +21,7 @@ export function MapFilters({
   }
 
   return (
-    <Column>
+    <Column gap="md">
       <Typography role="heading" variant="smallStrong">
         {t('map.filters.title')}
       </Typography>

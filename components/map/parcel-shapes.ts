@@ -1,4 +1,4 @@
-import { getPolygonBounds, type Bounds, type Polygon } from '@windrow/domain';
+import { getPolygonBounds, type Bounds, type Parcel, type Polygon } from '@windrow/domain';
 
 import { FILL_ALPHA_HEX, PARCEL_COLORS } from '@/constants/map-tokens';
 import { cullToViewport } from '@/lib/map-bounds';
@@ -17,6 +17,11 @@ export function buildMapPolygon(id: string, geometry: Polygon, color: string): M
 
 export function buildParcelPolygon({ id, geometry, jobState }: MapParcel): MapPolygon {
   return buildMapPolygon(id, geometry, PARCEL_COLORS[jobState]);
+}
+
+/** A parcel as a landmark, without its job state. */
+export function buildLandmarkPolygon({ id, geometry }: Parcel): MapPolygon {
+  return buildMapPolygon(id, geometry, PARCEL_COLORS.none);
 }
 
 /** `cullToViewport` for parcels, map polygons and anything else that has a `geometry`. */

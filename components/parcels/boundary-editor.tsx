@@ -3,6 +3,7 @@ import {
   getBoundsCenter,
   type Bounds,
   type LatLng,
+  type Parcel,
   type Polygon,
 } from '@windrow/domain';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
@@ -11,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Column, Icon, Notice, RoundButton } from '@/components/design-system';
 import { FieldMap } from '@/components/map/field-map';
-import { buildMapPolygon, buildParcelPolygon, cullShapes } from '@/components/map/parcel-shapes';
+import { buildLandmarkPolygon, buildMapPolygon, cullShapes } from '@/components/map/parcel-shapes';
 import { getViewportAroundPoint } from '@/components/map/point-viewport';
 import { RecenterButton } from '@/components/map/recenter-button';
 import { useFixMarkers } from '@/components/map/use-fix-markers';
@@ -28,7 +29,6 @@ import {
   MAX_MAP_SHAPES,
 } from '@/lib/map-bounds';
 import { snapVertex } from '@/lib/shape-editing';
-import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 import type { MapController } from '@/services/map/map-component';
 
 import { BoundaryEditorPanel } from './boundary-editor-panel';
@@ -38,7 +38,7 @@ import { buildVertexMarkers, MAX_VERTEX_MARKERS } from './vertex-markers';
 interface BoundaryEditorProps {
   /** A new vertex follows the last one in `draw`, and splits the nearest edge in `edit`. */
   mode: 'draw' | 'edit';
-  neighbours: ParcelItem[];
+  neighbours: Parcel[];
   draft: ShapeDraft;
   /** Shown until the next edit, because it covers part of the map. */
   warningText?: string;
@@ -83,7 +83,9 @@ export function BoundaryEditor({
   const [viewport, setViewport] = useState(initialBounds);
   const visibleNeighbours = useMemo(
     () =>
-      cullShapes(neighbours, viewport, MAX_MAP_SHAPES - MAX_VERTEX_MARKERS).map(buildParcelPolygon),
+      cullShapes(neighbours, viewport, MAX_MAP_SHAPES - MAX_VERTEX_MARKERS).map(
+        buildLandmarkPolygon,
+      ),
     [neighbours, viewport],
   );
 

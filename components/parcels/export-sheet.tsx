@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, MenuRow, Notice, QueryView, RowGroup } from '@/components/design-system';
 import { useAction } from '@/hooks/use-action';
 import { useBoundaryFiles } from '@/hooks/use-boundary-files';
-import { useMapParcels } from '@/hooks/use-parcels';
+import { useExportedParcels } from '@/hooks/use-parcels';
 
 export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
       subtitle={t('parcels.export.hint')}
       onClose={onClose}
     >
-      <QueryView result={useMapParcels()}>
+      <QueryView result={useExportedParcels()}>
         {(parcels) =>
           parcels.length === 0 ? (
             <Notice tone="brand" text={t('records.empty.parcels')} />

@@ -1,13 +1,13 @@
-import type { LatLng } from '@windrow/domain';
+import type { LatLng, Parcel } from '@windrow/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, SearchBar, SegmentedTabs } from '@/components/design-system';
 import { CulledMap } from '@/components/map/culled-map';
-import { buildMapPolygon } from '@/components/map/parcel-shapes';
+import { buildLandmarkPolygon, buildMapPolygon } from '@/components/map/parcel-shapes';
 import { SelectionList } from '@/components/records/selection-list';
 import { SPACING } from '@/constants/design-tokens';
-import { MAP_COLORS, PARCEL_COLORS, SELECTED_STROKE_WIDTH } from '@/constants/map-tokens';
+import { MAP_COLORS, SELECTED_STROKE_WIDTH } from '@/constants/map-tokens';
 import { useFormatter } from '@/contexts/session-context';
 import { createStyleHook } from '@/contexts/theme-context';
 import { useLinks } from '@/hooks/use-app-navigation';
@@ -15,12 +15,12 @@ import { useParcelKeys, useParcelList } from '@/hooks/use-parcels';
 import type { Selection } from '@/hooks/use-selection';
 import { joinDetails } from '@/lib/formatter';
 import { getViewportForPolygons } from '@/lib/map-bounds';
-import type { ParcelFilter, ParcelItem } from '@/services/database/queries/parcel-queries';
+import type { ParcelFilter } from '@/services/database/queries/parcel-queries';
 import { findParcelAt } from '@/services/map/parcel-lookup';
 
 interface ParcelSelectorProps {
   /** All active parcels. */
-  parcels: ParcelItem[];
+  parcels: Parcel[];
   /** Limits the list to this farmer's parcels. The map opens on them unless some are selected. */
   farmerId?: string;
   selection: Selection;
@@ -39,13 +39,13 @@ function SelectorMap({
   });
   const polygons = useMemo(
     () =>
-      parcels.map(({ id, geometry }) =>
-        ids.has(id)
+      parcels.map((parcel) =>
+        ids.has(parcel.id)
           ? {
-              ...buildMapPolygon(id, geometry, MAP_COLORS.draft),
+              ...buildMapPolygon(parcel.id, parcel.geometry, MAP_COLORS.draft),
               strokeWidth: SELECTED_STROKE_WIDTH,
             }
-          : buildMapPolygon(id, geometry, PARCEL_COLORS.none),
+          : buildLandmarkPolygon(parcel),
       ),
     [parcels, ids],
   );

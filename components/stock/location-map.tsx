@@ -1,21 +1,20 @@
-import type { LatLng } from '@windrow/domain';
+import type { LatLng, Parcel } from '@windrow/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldMap } from '@/components/map/field-map';
-import { buildParcelPolygon } from '@/components/map/parcel-shapes';
+import { CulledMap } from '@/components/map/culled-map';
+import { buildLandmarkPolygon } from '@/components/map/parcel-shapes';
 import { RADII } from '@/constants/design-tokens';
 import { useServices } from '@/contexts/services-context';
 import { getViewportForPolygons, getViewportForVertices } from '@/lib/map-bounds';
-import type { ParcelItem } from '@/services/database/queries/parcel-queries';
 
 import { buildWarehouseMarker } from './warehouse-markers';
 
 interface LocationMapProps {
   location: LatLng | null;
   /** Drawn as landmarks. They set the viewport when there is no `location`. */
-  parcels?: ParcelItem[];
+  parcels?: Parcel[];
   /** Makes the map interactive. */
   onPress?(location: LatLng): void;
 }
@@ -23,10 +22,7 @@ interface LocationMapProps {
 /** Shows a warehouse's location. It is not rendered when the app has no map. */
 export function LocationMap({ location, parcels, onPress }: LocationMapProps): ReactElement | null {
   const { t } = useTranslation();
-  const polygons = useMemo(
-    () => parcels?.map((parcel) => buildParcelPolygon(parcel)) ?? [],
-    [parcels],
-  );
+  const polygons = useMemo(() => parcels?.map(buildLandmarkPolygon) ?? [], [parcels]);
   const [initialBounds] = useState(() =>
     location
       ? getViewportForVertices([[location.lng, location.lat]])
@@ -35,7 +31,7 @@ export function LocationMap({ location, parcels, onPress }: LocationMapProps): R
   if (!useServices().MapComponent) return null;
   return (
     <View style={[styles.frame, onPress && styles.interactiveFrame]}>
-      <FieldMap
+      <CulledMap
         initialBounds={initialBounds}
         polygons={polygons}
         markers={

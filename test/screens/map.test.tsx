@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { containsPoint } from '@windrow/domain';
 import MapView, { Marker, Polygon } from 'react-native-maps';
 
-import { activeParcelsQuery, mapParcelsQuery } from '@/services/database/queries/parcel-queries';
+import { activeParcelsQuery } from '@/services/database/queries/parcel-queries';
 
 import { createTestOfflineMap } from '../fakes/fake-tile-storage';
 import {
@@ -59,16 +59,14 @@ beforeEach(() => {
 it('logs bales in 3 taps from the current parcel and reads no geometry list again', async () => {
   const { owner, operator, job } = await createWorkingCrew();
   const app = await renderAppInParcel(operator);
-  const reads = [activeParcelsQuery, mapParcelsQuery].map((query) =>
-    jest.spyOn(query, 'readResult'),
-  );
+  const readParcels = jest.spyOn(activeParcelsQuery, 'readResult');
 
   await pressControls(/You are in North field/, '+10', /^Log 10/);
   await screen.findByLabelText(/^Produced 10/);
   await app.runSync();
 
   expect(await owner.getRecord('jobs', job.id)).toMatchObject({ producedQty: 10 });
-  expect(reads.flatMap(({ mock }) => mock.calls)).toHaveLength(0);
+  expect(readParcels).not.toHaveBeenCalled();
 });
 
 it('logs bales on the earliest planned job in 4 taps, offline and without a fix', async () => {

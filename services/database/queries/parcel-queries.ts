@@ -124,8 +124,8 @@ export const parcelKeysQuery: LocalQuery<ParcelFilter, { id: string }[]> = {
       .where(buildParcelCondition(filter)),
 };
 
-export const mapParcelsQuery: LocalQuery<null, ParcelItem[]> = {
-  name: 'mapParcels',
+export const exportedParcelsQuery: LocalQuery<null, ParcelItem[]> = {
+  name: 'exportedParcels',
   tables: parcelListQuery.tables,
   readResult: (orm) => selectParcelItems(orm, eq(parcels.status, 'active')),
 };
