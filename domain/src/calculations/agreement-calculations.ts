@@ -4,7 +4,7 @@ import type { PaymentDirection } from '../records/enums';
 import type { Agreement, Money } from '../records/record-types';
 import { negateMoney, roundMoney, sumMoney, sumQuantities } from '../values/decimals';
 
-const VARIANCE_TOLERANCE_PERCENT = 5;
+export const VARIANCE_TOLERANCE_PERCENT = 5;
 
 export type AgreementArea = Pick<
   Agreement,
