@@ -4,7 +4,10 @@ const {
   withEntitlementsPlist,
 } = require('expo/config-plugins');
 
-/** The app raises only local notifications, so it must not register with Google's or Apple's push service. */
+/**
+ * The app raises only local notifications, so it must not register with Google's or Apple's push service.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
 module.exports = function withoutRemotePush(config) {
   const androidConfig = withAndroidManifest(config, (manifestConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);

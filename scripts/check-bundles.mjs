@@ -31,6 +31,8 @@ execFileSync(
 for (const platform of ['ios', 'android']) {
   const directory = join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
   const mapFileName = readdirSync(directory).find((fileName) => fileName.endsWith('.map'));
+  if (!mapFileName) throw new Error(`${directory} has no source map`);
+  /** @type {{ sources: string[] }} */
   const { sources } = JSON.parse(readFileSync(join(directory, mapFileName), 'utf8'));
   // Confirms that the paths have the form that FORBIDDEN_SOURCE expects.
   if (!sources.includes('/app/app.tsx')) {
