@@ -7,6 +7,7 @@ import {
 import { randomUUID } from 'node:crypto';
 
 import { FARMERS, type DemoFarmer } from './demo-catalog';
+import { getNoise } from './noise';
 
 export interface DemoParcel {
   id: string;
@@ -77,11 +78,6 @@ const ROWS = [
     ],
   },
 ];
-
-/** Returns a repeatable pseudo-random number between -1 and 1. */
-export function getNoise(seed: number): number {
-  return Math.sin(seed * seed * 12.9898 + seed);
-}
 
 function interpolateVertex(start: Vertex, end: Vertex, ratio: number): Vertex {
   return start.map((value, axis) => value + (end[axis] - value) * ratio);

@@ -1,4 +1,4 @@
-import { getCalendarDate } from '@windrow/domain';
+import { DEFAULT_TIME_ZONE, getCalendarDate } from '@windrow/domain';
 import { addHours } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
@@ -15,7 +15,7 @@ export interface DemoSeason {
 }
 
 export function getLocalDate(time: Date): string {
-  return getCalendarDate(time, 'Europe/Istanbul');
+  return getCalendarDate(time, DEFAULT_TIME_ZONE);
 }
 
 /** Returns 08:00 in Çumra, `day` days from today. */
@@ -38,3 +38,5 @@ function buildSeason(middleDay: number, priceRatio: number): DemoSeason {
 
 export const PREVIOUS_SEASON = buildSeason(-365, 0.8);
 export const CURRENT_SEASON = buildSeason(0, 1);
+/** When the owner enters the machines, parties and parcels. */
+export const SETUP_TIME = getWorkdayStart(PREVIOUS_SEASON.startDay - 7);

@@ -68,6 +68,19 @@ it.each([
   expect(new Set(records.map(({ state }) => state))).toEqual(new Set(expectedStates));
 });
 
+it('dates the group and every join before the first season', async () => {
+  const [firstSeasonStart] = (await owner.listRecords('seasons')).map(({ start }) => start).sort();
+  const joins = (await owner.listRecords('notifications')).filter(
+    ({ type }) => type === 'member_joined',
+  );
+
+  const records = [...(await owner.listRecords('groups')), ...joins];
+
+  expect(records.filter(({ createdAt }) => createdAt < firstSeasonStart)).toHaveLength(
+    Object.keys(CREW).length,
+  );
+});
+
 it('creates 30 parcels that do not overlap', async () => {
   const parcels = await owner.listRecords('parcels');
 

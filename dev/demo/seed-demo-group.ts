@@ -1,8 +1,9 @@
 import type { AxiosInstance } from 'axios';
+import { subDays } from 'date-fns';
 
 import { runQuery } from '../database';
 import { deleteDemoAccounts, DemoGroup } from './demo-group';
-import { CURRENT_SEASON, PREVIOUS_SEASON } from './demo-seasons';
+import { CURRENT_SEASON, PREVIOUS_SEASON, SETUP_TIME } from './demo-seasons';
 import { queueExpenses, queuePayments } from './seed-finances';
 import { queueJobs } from './seed-jobs';
 import { queueMasterData, queueSeasonStart } from './seed-setup';
@@ -12,23 +13,35 @@ const UNREAD_NOTIFICATION_COUNT = 3;
 /** Exists from the start of a seed until its end, because a seed spans many transactions. */
 const MARKER_TABLE = 'demo_seed_in_progress';
 
+/**
+ * Dates the group one day before `SETUP_TIME`, and each join one hour per version after that. The API
+ * dates both at the time of the request, so this is the only demo write that uses SQL.
+ */
+async function backdateMemberships({ owner }: DemoGroup, databaseUrl: string): Promise<void> {
+  const values = [owner.member.groupId, subDays(SETUP_TIME, 1)];
+  await runQuery(databaseUrl, 'UPDATE groups SET created_at = $2 WHERE id = $1', values);
+  await runQuery(
+    databaseUrl,
+    `UPDATE notifications SET created_at = $2::timestamptz + (version - 1) * interval '1 hour'
+     WHERE group_id = $1 AND type = 'member_joined'`,
+    values,
+  );
+}
+
 async function markOldNotificationsRead({ users }: DemoGroup): Promise<void> {
   for (const user of users) {
-    const notifications = await user.listRecords('notifications');
-    // Joining cannot be backdated, so those notifications would always be the latest.
-    const latestNotifications = notifications
-      .filter(({ type }) => type !== 'member_joined')
+    const ids = (await user.listRecords('notifications'))
       .sort((first, second) => second.createdAt.localeCompare(first.createdAt))
-      .slice(0, UNREAD_NOTIFICATION_COUNT);
-    await user.submitMutation('markNotificationsRead', {
-      ids: notifications.filter((item) => !latestNotifications.includes(item)).map(({ id }) => id),
-    });
+      .slice(UNREAD_NOTIFICATION_COUNT)
+      .map(({ id }) => id);
+    await user.submitMutation('markNotificationsRead', { ids });
   }
 }
 
 /** Creates the demo group through the API, so that its data obeys every business rule. */
-async function seedDemoGroup(httpClient: AxiosInstance): Promise<void> {
+async function seedDemoGroup(httpClient: AxiosInstance, databaseUrl: string): Promise<void> {
   const group = await DemoGroup.create(httpClient);
+  await backdateMemberships(group, databaseUrl);
   queueMasterData(group);
   for (const season of [PREVIOUS_SEASON, CURRENT_SEASON]) {
     queueSeasonStart(group, season);
@@ -58,6 +71,6 @@ export async function ensureDemoGroup(
   else if (hasUsers) return;
 
   await runQuery(databaseUrl, `CREATE TABLE IF NOT EXISTS ${MARKER_TABLE} ()`);
-  await seedDemoGroup(httpClient);
+  await seedDemoGroup(httpClient, databaseUrl);
   await runQuery(databaseUrl, `DROP TABLE ${MARKER_TABLE}`);
 }

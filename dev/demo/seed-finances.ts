@@ -13,8 +13,8 @@ import {
   type DemoMachine,
 } from './demo-catalog';
 import type { DemoGroup } from './demo-group';
-import { getNoise } from './demo-parcels';
 import { getLocalDate, getWorkdayStart, PREVIOUS_SEASON, type DemoSeason } from './demo-seasons';
+import { getNoise } from './noise';
 
 const CHEQUE_TERM_DAYS = 45;
 const EXPENSE_INTERVAL_DAYS = 3;

@@ -4,8 +4,9 @@ import { randomUUID } from 'node:crypto';
 
 import { CREW } from './demo-catalog';
 import type { DemoGroup } from './demo-group';
-import { getNoise, PARCELS, type DemoParcel } from './demo-parcels';
+import { PARCELS, type DemoParcel } from './demo-parcels';
 import { getLocalDate, getWorkdayStart, type DemoSeason } from './demo-seasons';
+import { getNoise } from './noise';
 
 /** One production log, which fills one truck. */
 export interface DemoLoad {

@@ -11,8 +11,9 @@ import {
   type DemoMember,
 } from './demo-catalog';
 import type { DemoGroup } from './demo-group';
-import { getNoise, PARCELS } from './demo-parcels';
-import { getLocalDate, getWorkdayStart, PREVIOUS_SEASON, type DemoSeason } from './demo-seasons';
+import { PARCELS } from './demo-parcels';
+import { getLocalDate, getWorkdayStart, SETUP_TIME, type DemoSeason } from './demo-seasons';
+import { getNoise } from './noise';
 
 const LOCALITY = { province: 'Konya', district: 'Çumra', neighbourhood: 'Alemdar' };
 /** This farmer's current agreement understates the marked area beyond the variance tolerance. */
@@ -20,25 +21,25 @@ const HIGH_VARIANCE_FARMER = FARMERS[2];
 
 export function queueMasterData(group: DemoGroup): void {
   const { owner } = CREW;
-  const time = getWorkdayStart(PREVIOUS_SEASON.startDay - 7);
   for (const machine of Object.values(MACHINES)) {
-    group.queueMutation(owner, time, 'createMachine', machine);
+    group.queueMutation(owner, SETUP_TIME, 'createMachine', machine);
   }
-  for (const customer of CUSTOMERS) group.queueMutation(owner, time, 'createCustomer', customer);
+  for (const customer of CUSTOMERS)
+    group.queueMutation(owner, SETUP_TIME, 'createCustomer', customer);
   for (const warehouse of WAREHOUSES) {
-    group.queueMutation(owner, time, 'createWarehouse', warehouse);
+    group.queueMutation(owner, SETUP_TIME, 'createWarehouse', warehouse);
   }
   for (const { product, stack } of Object.values(CROPS)) {
-    group.queueMutation(owner, time, 'createProduct', product);
-    group.queueMutation(owner, time, 'createStack', { ...stack, productId: product.id });
+    group.queueMutation(owner, SETUP_TIME, 'createProduct', product);
+    group.queueMutation(owner, SETUP_TIME, 'createStack', { ...stack, productId: product.id });
   }
   for (const { id, name, phone } of FARMERS) {
-    group.queueMutation(owner, time, 'createFarmer', { id, name, phone });
+    group.queueMutation(owner, SETUP_TIME, 'createFarmer', { id, name, phone });
   }
   for (const [index, { id, name, farmer, geometry }] of PARCELS.entries()) {
     const block = String(214 + Math.floor(index / 10));
     const isDrawn = index % 4 === 3;
-    group.queueMutation(owner, time, 'createParcel', {
+    group.queueMutation(owner, SETUP_TIME, 'createParcel', {
       id,
       name,
       geometry,
@@ -49,7 +50,7 @@ export function queueMasterData(group: DemoGroup): void {
   }
   for (const member of Object.values<DemoMember>(CREW)) {
     const { phone, machine } = member;
-    group.queueMutation(member, time, 'updateProfile', {
+    group.queueMutation(member, SETUP_TIME, 'updateProfile', {
       phone,
       machineId: machine?.id,
       sharingLocation: SIMULATED_MEMBERS.includes(member),
