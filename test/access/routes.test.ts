@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildPositionReport, sendPublicRequest } from '../support/api-requests';
 import { createExpense } from '../support/builders';
-import { REGISTRY_REF } from '../support/mock-servers';
+import { REGISTRY_REF } from '../support/registry-mock';
 import { waitForResetCode } from '../support/server-gateways';
 import { buildCredentials, createTestGroup } from '../support/test-group';
 import { CALLER_NAMES, createAccessFixture } from './access-fixture';

@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { buildErrorResponse, updateMemberAccess } from '../support/api-requests';
 import { createTestGroup, createTestUser } from '../support/test-group';
 import { API_IMPLEMENTATIONS } from './api-implementations';
 
-const INVALID_TOKEN = { status: 401, data: { code: 'invalid_token' } };
+const INVALID_TOKEN = buildErrorResponse(401, 'invalid_token');
 
 describe.each(API_IMPLEMENTATIONS)('account routes of the $name', ({ createHttpClient }) => {
   let httpClient, user;
@@ -113,13 +114,9 @@ describe.each(API_IMPLEMENTATIONS)('account routes of the $name', ({ createHttpC
 
   it('resets permissions when the owner changes a role', async () => {
     const { owner, addMember } = await createTestGroup({}, httpClient);
-    const { member } = await addMember('manager');
+    const manager = await addMember('manager');
 
-    const { permissions } = await owner.requestBody(
-      'PATCH',
-      `${owner.groupPath}/members/${member.id}`,
-      { role: 'operator' },
-    );
+    const { permissions } = await updateMemberAccess(owner, manager, { role: 'operator' });
 
     expect(permissions).toEqual(['log_production', 'drive_shipments']);
   });

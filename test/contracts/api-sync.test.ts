@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { buildMutation, requestSync, updateMemberAccess } from '../support/api-requests';
 import {
   createCustomer,
   createDeliveredShipment,
@@ -12,23 +13,8 @@ import {
 import { createTestGroup } from '../support/test-group';
 import { API_IMPLEMENTATIONS } from './api-implementations';
 
-function buildMutation(name, fields) {
-  return {
-    id: randomUUID(),
-    name,
-    input: { id: randomUUID(), ...fields },
-    createdAt: new Date().toISOString(),
-    baseVersion: 0,
-  };
-}
-
-function sendSync(user, request = {}) {
-  return user.requestBody('POST', '/sync', {
-    cursor: null,
-    sentAt: new Date().toISOString(),
-    mutations: [],
-    ...request,
-  });
+function buildMutationWithId(name, fields) {
+  return buildMutation(name, { id: randomUUID(), ...fields });
 }
 
 describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClient }) => {
@@ -40,11 +26,11 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
 
   it("returns only the own group's changes after the cursor", async () => {
     await createFarmer(owner);
-    const { cursor } = await sendSync(owner);
+    const { cursor } = await requestSync(owner);
     const customer = await createCustomer(owner);
     await createCustomer((await createTestGroup({}, httpClient)).owner);
 
-    const reply = await sendSync(owner, { cursor });
+    const reply = await requestSync(owner, { cursor });
 
     expect(reply.changes).toEqual({ customers: [expect.objectContaining(customer)] });
     expect(reply).toMatchObject({
@@ -56,7 +42,7 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
 
   it('posts one ledger entry for a payment that is resent three times', async () => {
     const partyId = (await createCustomer(owner)).id;
-    const payment = buildMutation('recordPayment', {
+    const payment = buildMutationWithId('recordPayment', {
       partyType: 'customer',
       partyId,
       amount: '500',
@@ -65,7 +51,7 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
     });
 
     const replies = await Promise.all(
-      Array.from({ length: 4 }, () => sendSync(owner, { mutations: [payment] })),
+      Array.from({ length: 4 }, () => requestSync(owner, { mutations: [payment] })),
     );
 
     for (const { results } of replies) {
@@ -75,11 +61,11 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
   });
 
   it('returns the stored rejection for a resent mutation that would now apply', async () => {
-    const update = buildMutation('updateFarmer', { name: 'Veli' });
-    await sendSync(owner, { mutations: [update] });
+    const update = buildMutationWithId('updateFarmer', { name: 'Veli' });
+    await requestSync(owner, { mutations: [update] });
     await createFarmer(owner, { id: update.input.id });
 
-    const { results } = await sendSync(owner, { mutations: [update] });
+    const { results } = await requestSync(owner, { mutations: [update] });
 
     expect(results).toMatchObject([{ status: 'rejected', error: { code: 'not_found' } }]);
   });
@@ -90,11 +76,11 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
     ['an invalid createdAt', { createdAt: 'yesterday' }],
   ])('applies the mutation after one with %s', async (_title, overrides) => {
     const mutations = [
-      { ...buildMutation('createFarmer', { name: 'Ali' }), ...overrides },
-      buildMutation('createFarmer', { name: 'Veli' }),
+      { ...buildMutationWithId('createFarmer', { name: 'Ali' }), ...overrides },
+      buildMutationWithId('createFarmer', { name: 'Veli' }),
     ];
 
-    const { results, changes } = await sendSync(owner, { mutations });
+    const { results, changes } = await requestSync(owner, { mutations });
 
     expect(results.map(({ status }) => status)).toEqual(['rejected', 'applied']);
     expect(changes.farmers).toMatchObject([{ name: 'Veli' }]);
@@ -103,12 +89,12 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
   it('pages in version order without splitting a version', async () => {
     const source = await createStack(owner, { qty: 100 });
     const destId = (await createCustomer(owner)).id;
-    const { cursor } = await sendSync(owner);
+    const { cursor } = await requestSync(owner);
     await createShipment(owner, { source, destId });
     await createFarmer(owner);
 
-    const firstPage = await sendSync(owner, { cursor, pageSize: 1 });
-    const lastPage = await sendSync(owner, { cursor: firstPage.cursor, pageSize: 1 });
+    const firstPage = await requestSync(owner, { cursor, pageSize: 1 });
+    const lastPage = await requestSync(owner, { cursor: firstPage.cursor, pageSize: 1 });
 
     expect(Object.keys(firstPage.changes).sort()).toEqual([
       'shipments',
@@ -121,11 +107,11 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
 
   it('returns a tombstone for a deleted record', async () => {
     const { id } = await createFarmer(owner);
-    const { cursor } = await sendSync(owner);
+    const { cursor } = await requestSync(owner);
 
-    const { changes, deletions } = await sendSync(owner, {
+    const { changes, deletions } = await requestSync(owner, {
       cursor,
-      mutations: [buildMutation('deleteFarmer', { id })],
+      mutations: [buildMutationWithId('deleteFarmer', { id })],
     });
 
     expect({ changes, deletions }).toEqual({ changes: {}, deletions: { farmers: [id] } });
@@ -134,11 +120,11 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
   it('omits the tombstone of a recreated record', async () => {
     const farmer = await createFarmer(owner);
     const mutations = [
-      buildMutation('deleteFarmer', { id: farmer.id }),
-      buildMutation('createFarmer', farmer),
+      buildMutationWithId('deleteFarmer', { id: farmer.id }),
+      buildMutationWithId('createFarmer', farmer),
     ];
 
-    const { changes, deletions } = await sendSync(owner, { mutations });
+    const { changes, deletions } = await requestSync(owner, { mutations });
 
     expect(changes.farmers).toMatchObject([farmer]);
     expect(deletions).toEqual({});
@@ -148,7 +134,7 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
     await createDeliveredShipment(owner);
     await owner.submitMutation('deleteExpense', { id: (await createExpense(owner)).id });
 
-    const reply = await sendSync(await addMember('operator'));
+    const reply = await requestSync(await addMember('operator'));
 
     expect(reply.changes.shipments).toHaveLength(1);
     expect(JSON.stringify(reply)).not.toMatch(/unitPrice|ledgerEntries|expenses|inviteCode/);
@@ -159,31 +145,29 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
     [false, ['view_contacts', 'view_finance']],
   ])("replies isReset %s after a manager's permissions become %j", async (isReset, permissions) => {
     const manager = await addMember('manager');
-    const { cursor } = await sendSync(manager);
-    await owner.requestBody('PATCH', `${owner.groupPath}/members/${manager.member.id}`, {
-      permissions,
-    });
+    const { cursor } = await requestSync(manager);
+    await updateMemberAccess(owner, manager, { permissions });
 
-    const reply = await sendSync(manager, { cursor });
+    const reply = await requestSync(manager, { cursor });
 
     expect(reply.isReset).toBe(isReset);
     expect('groups' in reply.changes).toBe(isReset);
   });
 
   it("resets when the cursor is ahead of the group's version", async () => {
-    const { cursor, changes } = await sendSync(owner);
+    const { cursor, changes } = await requestSync(owner);
 
-    const reply = await sendSync(owner, { cursor: { ...cursor, version: cursor.version + 1 } });
+    const reply = await requestSync(owner, { cursor: { ...cursor, version: cursor.version + 1 } });
 
     expect(reply).toMatchObject({ isReset: true, changes, cursor });
   });
 
   it("resets when the request's mutations raise the group's version past the cursor", async () => {
-    const { cursor, changes } = await sendSync(owner);
+    const { cursor, changes } = await requestSync(owner);
 
-    const reply = await sendSync(owner, {
+    const reply = await requestSync(owner, {
       cursor: { ...cursor, version: cursor.version + 1 },
-      mutations: ['Ali', 'Veli'].map((name) => buildMutation('createFarmer', { name })),
+      mutations: ['Ali', 'Veli'].map((name) => buildMutationWithId('createFarmer', { name })),
     });
 
     expect(reply).toMatchObject({ isReset: true, changes });
@@ -195,17 +179,17 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
     const { id } = await createDeliveredShipment(owner, { source });
     await owner.submitMutation('updateShipment', { id, qty: 90, reason: 'Sold 90 at 20 lira' });
 
-    const { changes } = await sendSync(operator);
+    const { changes } = await requestSync(operator);
 
     expect(changes.stockMovements).toHaveLength(3);
     expect(JSON.stringify(changes)).not.toContain('20 lira');
   });
 
   it('applies no mutation on a reset when deferOnReset is set', async () => {
-    const reply = await sendSync(owner, {
+    const reply = await requestSync(owner, {
       cursor: { version: 1, accessScope: 'obsolete' },
       deferOnReset: true,
-      mutations: [buildMutation('createFarmer', { name: 'Ali' })],
+      mutations: [buildMutationWithId('createFarmer', { name: 'Ali' })],
     });
 
     expect(reply).toMatchObject({ isReset: true, results: [] });
@@ -213,15 +197,15 @@ describe.each(API_IMPLEMENTATIONS)('POST /sync of the $name', ({ createHttpClien
   });
 
   it('rejects a request made for another membership', async () => {
-    await expect(sendSync(owner, { memberId: randomUUID() })).rejects.toMatchObject({
+    await expect(requestSync(owner, { memberId: randomUUID() })).rejects.toMatchObject({
       code: 'not_a_member',
     });
   });
 
   it('rejects a request with 501 mutations', async () => {
-    const mutations = Array.from({ length: 501 }, () => buildMutation('raisePanic', {}));
+    const mutations = Array.from({ length: 501 }, () => buildMutationWithId('raisePanic', {}));
 
-    await expect(sendSync(owner, { mutations })).rejects.toMatchObject({
+    await expect(requestSync(owner, { mutations })).rejects.toMatchObject({
       code: 'validation_failed',
     });
   });

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { updateMemberAccess } from '../support/api-requests';
 import { createJob } from '../support/builders';
 import {
   createCrew,
@@ -23,9 +24,7 @@ it('raises one local notification across a restart and a reset', async () => {
   await createJob(owner, { operatorIds: [operator.member.id] });
   await phone.runtime.backgroundTasks.runPeriodicTask();
 
-  await owner.requestBody('PATCH', `${owner.groupPath}/members/${operator.member.id}`, {
-    role: 'manager',
-  });
+  await updateMemberAccess(owner, operator, { role: 'manager' });
   await phone.startProcess();
   await phone.runtime.backgroundTasks.runPeriodicTask();
 

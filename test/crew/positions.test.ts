@@ -2,12 +2,8 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { isFixStale } from '@/services/location/position-rules';
 
-import {
-  createCrewPhone,
-  createPanic,
-  createSharingCrew,
-  listPositions,
-} from '../support/crew-fixtures';
+import { listPositions, removeMember } from '../support/api-requests';
+import { createCrewPhone, createPanic, createSharingCrew } from '../support/crew-fixtures';
 
 /** Returns the growing list of the times, in seconds on the fake clock, of requests to `urls`. */
 function recordRequestTimes({ device }, ...urls) {
@@ -120,7 +116,7 @@ it('stops tracking and the periodic task on sign-out', async () => {
 
 it('stops tracking and raises no notification after removal', async () => {
   const { owner, operator, phone } = await createSharingCrew();
-  await owner.requestBody('DELETE', `${owner.groupPath}/members/${operator.member.id}`);
+  await removeMember(operator, owner);
   await createPanic(owner);
 
   await phone.emitNextFix();

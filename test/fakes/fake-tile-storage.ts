@@ -1,7 +1,7 @@
 import { OfflineMap, type TileStorage } from '@/services/map/offline-map';
 import type { Tile } from '@/services/map/tiles';
 
-export class FakeTileStorage implements TileStorage {
+class FakeTileStorage implements TileStorage {
   readonly requestedUrls: string[] = [];
   /** Stands in for the tile server. It resolves with a size in bytes, or with null for HTTP 404. */
   fetchTile = async (_signal: AbortSignal): Promise<number | null> => 20_000;

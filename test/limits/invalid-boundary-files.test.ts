@@ -9,7 +9,7 @@ import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
 import { buildRectangle } from '../support/builders';
-import { REGISTRY_REF } from '../support/mock-servers';
+import { REGISTRY_REF } from '../support/registry-mock';
 import { createCorruptionArbitrary } from './invalid-values';
 
 const geometry = buildRectangle();

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { MUTATION_CASES } from '../access/mutation-cases';
+import { buildMutation, requestSync } from '../support/api-requests';
 import { createOwnerPhone } from '../support/phone-fixtures';
 import { createTestGroup } from '../support/test-group';
 import { createCorruptionArbitrary } from './invalid-values';
@@ -24,17 +25,11 @@ function arrangeValidInput(owner, name: string) {
   });
 }
 
-function buildEnvelope(name: string, input: unknown) {
-  return { id: randomUUID(), name, input, createdAt: new Date().toISOString(), baseVersion: 0 };
-}
-
 /** Sends `envelopes` followed by a valid mutation, which must apply. */
 async function assertBatchUnblocked(owner, envelopes) {
-  const { results } = await owner.requestBody('POST', '/sync', {
-    cursor: null,
+  const { results } = await requestSync(owner, {
     pageSize: 1,
-    sentAt: new Date(),
-    mutations: [...envelopes, buildEnvelope('updateProfile', { displayName: 'Ece' })],
+    mutations: [...envelopes, buildMutation('updateProfile', { displayName: 'Ece' })],
   });
 
   expect(envelopes.filter((_, index) => results[index].error?.code === 'internal_error')).toEqual(
@@ -69,7 +64,7 @@ describe('invalid input to every mutation', { timeout: 180_000 }, () => {
     await assertForEveryMutation(owner, (name, inputs) =>
       assertBatchUnblocked(
         owner,
-        inputs.map((input) => buildEnvelope(name, input)),
+        inputs.map((input) => buildMutation(name, input)),
       ),
     );
   });
@@ -94,7 +89,7 @@ describe('invalid input to every mutation', { timeout: 180_000 }, () => {
 describe('an invalid mutation envelope', () => {
   it('causes no internal error and blocks no later mutation', async () => {
     const { owner } = await createTestGroup();
-    const envelope = buildEnvelope('updateProfile', { displayName: 'Ece' });
+    const envelope = buildMutation('updateProfile', { displayName: 'Ece' });
 
     await assertBatchProperty(
       createCorruptionArbitrary(envelope, Object.keys(envelope)),

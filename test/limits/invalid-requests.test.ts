@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildPositionReport, sendPublicRequest } from '../support/api-requests';
 import { createFarmer } from '../support/builders';
-import { REGISTRY_REF } from '../support/mock-servers';
+import { REGISTRY_REF } from '../support/registry-mock';
 import { buildCredentials, createTestGroup, createTestUser } from '../support/test-group';
 import { createCorruptionArbitrary } from './invalid-values';
 

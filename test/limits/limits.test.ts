@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import {
   buildErrorResponse,
   collectConcurrentStatuses,
+  requestSync,
   syncMutation,
 } from '../support/api-requests';
 import * as builders from '../support/builders';
@@ -27,15 +28,6 @@ async function mergeAdjacentParcels(owner, parcelCount: number) {
     parcelIds.push((await builders.createParcel(owner, { farmerId, geometry })).id);
   }
   await builders.submitWithId(owner, 'mergeParcels', { name: 'Merged', parcelIds });
-}
-
-function requestSync(owner, fields) {
-  return owner.requestBody('POST', '/sync', {
-    cursor: null,
-    sentAt: new Date(),
-    mutations: [],
-    ...fields,
-  });
 }
 
 /** Each limit's last accepted value, first refused value, expected field errors, and request. */

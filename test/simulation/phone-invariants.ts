@@ -1,8 +1,7 @@
 import { COLLECTIONS, hasAccess, MUTATIONS } from '@windrow/domain';
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { expect } from 'vitest';
 
+import { readDatabaseFiles } from '../support/device-files';
 import { readSyncStatus } from '../support/sync-status';
 import { PRICE_PATTERN } from './input-source';
 
@@ -75,11 +74,9 @@ export async function assertNoForeignPrices(simulatedPhone) {
   const { phone, queuedMutations } = simulatedPhone;
   if ((await simulatedPhone.getMember()).permissions.includes('view_finance')) return;
 
-  const { directory } = phone.device;
   const typedText = JSON.stringify([...queuedMutations.values()]);
-  const foreignPrices = readdirSync(directory)
-    .flatMap((name) => readFileSync(join(directory, name), 'latin1').match(PRICE_PATTERN) ?? [])
-    .filter((price) => !typedText.includes(price));
+  const prices = readDatabaseFiles(phone.device).toString('latin1').match(PRICE_PATTERN) ?? [];
+  const foreignPrices = prices.filter((price) => !typedText.includes(price));
   expect(foreignPrices, 'prices on a phone without view_finance').toEqual([]);
 
   for (const collection of ['agreements', 'shipments', 'ledgerEntries', 'expenses']) {

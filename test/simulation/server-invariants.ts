@@ -19,7 +19,7 @@ const CREATION_NAMES = {
   panicEvents: ['raisePanic'],
 };
 
-function toHundredths(value: string | number) {
+function convertToHundredths(value: string | number) {
   return BigInt(Math.round(Number(value) * 100));
 }
 
@@ -28,7 +28,7 @@ function sumIntegers(values: bigint[]) {
 }
 
 function sumField(items, field: string) {
-  return sumIntegers(items.map((item) => toHundredths(item[field])));
+  return sumIntegers(items.map((item) => convertToHundredths(item[field])));
 }
 
 function filterItems(items, filter) {
@@ -41,7 +41,7 @@ function excludeItems(items, excludedItems) {
 
 /** Returns the charge in hundredths, rounded half up. */
 function calculateCharge(qtyThousandths: bigint, price: string) {
-  return (qtyThousandths * toHundredths(price) + 500n) / 1000n;
+  return (qtyThousandths * convertToHundredths(price) + 500n) / 1000n;
 }
 
 function listEffectiveShipments({ shipments }, filter) {
@@ -71,7 +71,7 @@ function assertProduction({ jobs }, listInputs) {
   const logs = excludeItems(listInputs('logProduction'), listInputs('voidProductionLog'));
   for (const { id: jobId, producedQty } of jobs) {
     const expectedQty = sumField(filterItems(logs, { jobId }), 'qty');
-    expect(toHundredths(producedQty), `producedQty of job ${jobId}`).toBe(expectedQty);
+    expect(convertToHundredths(producedQty), `producedQty of job ${jobId}`).toBe(expectedQty);
   }
 }
 
@@ -84,7 +84,7 @@ function assertStock(records, listInputs) {
     const movements = filterItems(records.stockMovements, { stackId });
 
     expect(qty, `qty of stack ${stackId}`).toBeGreaterThanOrEqual(0);
-    expect(toHundredths(qty), `qty of stack ${stackId}`).toBe(expectedQty);
+    expect(convertToHundredths(qty), `qty of stack ${stackId}`).toBe(expectedQty);
     expect(sumField(movements, 'qtyDelta'), `movements of stack ${stackId}`).toBe(expectedQty);
   }
 }
@@ -95,11 +95,12 @@ function sumCharges(records, partyId: string) {
   return sumIntegers([
     ...shipments.map(({ productId, qty, unitPrice, priceUnit, grossKg, tareKg }) => {
       const [{ unit }] = filterItems(records.products, { id: productId });
-      const billedQty = priceUnit === unit ? toHundredths(qty) * 10n : BigInt(grossKg - tareKg);
+      const billedQty =
+        priceUnit === unit ? convertToHundredths(qty) * 10n : BigInt(grossKg - tareKg);
       return calculateCharge(billedQty, unitPrice);
     }),
     ...agreements.map(({ contractedM2, pricePerM2, paymentDirection }) => {
-      const charge = calculateCharge(toHundredths(contractedM2) * 10n, pricePerM2);
+      const charge = calculateCharge(convertToHundredths(contractedM2) * 10n, pricePerM2);
       return paymentDirection === 'farmer_pays' ? charge : -charge;
     }),
   ]);

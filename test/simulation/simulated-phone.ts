@@ -2,6 +2,7 @@ import { DomainError, hasAccess, MUTATIONS } from '@windrow/domain';
 
 import { ConnectionError } from '@/services/api/api-errors';
 
+import { updateMemberAccess } from '../support/api-requests';
 import { expireAccessToken } from '../support/server-state';
 import { interceptSync, throwTimeout } from '../support/sync-interception';
 import type { TestPhone } from '../support/test-phone';
@@ -106,8 +107,7 @@ export class SimulatedPhone {
   async changeAccess({ role, permissions }) {
     const { owner } = this.scenario;
     if (this.user === owner) return;
-    const url = `${owner.groupPath}/members/${this.user.member.id}`;
-    await owner.requestBody('PATCH', url, { role, permissions });
+    await updateMemberAccess(owner, this.user, { role, permissions });
   }
 
   async retryRejected() {

@@ -22,6 +22,11 @@ export function removeMember(user, caller = user) {
   return caller.requestBody('DELETE', `${caller.groupPath}/members/${user.member.id}`);
 }
 
+/** Sets the `role` or `permissions` of the member `user`, and returns the member record. */
+export function updateMemberAccess(owner, user, access) {
+  return owner.requestBody('PATCH', `${owner.groupPath}/members/${user.member.id}`, access);
+}
+
 export function buildPositionReport(overrides = {}) {
   const now = new Date().toISOString();
   return { lat: 41, lng: 29, at: now, sentAt: now, ...overrides };
@@ -41,16 +46,24 @@ export async function listPositions(user) {
   return (await user.requestBody('GET', `${user.groupPath}/positions`)).items;
 }
 
+export function buildMutation(name: string, input: unknown) {
+  return { id: randomUUID(), name, input, createdAt: new Date().toISOString(), baseVersion: 0 };
+}
+
+/** Sends `POST /sync` and returns the reply. By default it is a first pull without mutations. */
+export function requestSync(user, overrides = {}) {
+  return user.requestBody('POST', '/sync', {
+    cursor: null,
+    sentAt: new Date().toISOString(),
+    mutations: [],
+    ...overrides,
+  });
+}
+
 /** Sends one mutation through `POST /sync` and returns its result. */
 export async function syncMutation(user, name: string, input: unknown, id = randomUUID()) {
-  const now = new Date().toISOString();
-  const { results } = await user.requestBody('POST', '/sync', {
-    cursor: null,
-    pageSize: 1,
-    sentAt: now,
-    mutations: [{ id, name, input, createdAt: now, baseVersion: 0 }],
-  });
-  return results[0];
+  const mutations = [{ ...buildMutation(name, input), id }];
+  return (await requestSync(user, { pageSize: 1, mutations })).results[0];
 }
 
 export async function getSignInStatus(credentials) {

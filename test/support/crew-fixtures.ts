@@ -5,6 +5,8 @@ import { TestDevice } from './test-device';
 import { createTestGroup } from './test-group';
 import { TestPhone } from './test-phone';
 
+export { listPositions } from './api-requests';
+
 /** A `TestPhone` that also tracks its location and raises local notifications. */
 class CrewPhone extends TestPhone {
   runtime: AppRuntime;
@@ -60,8 +62,4 @@ export async function createSharingCrew() {
 
 export function createPanic(author, fields = {}) {
   return submitWithId(author, 'raisePanic', fields);
-}
-
-export async function listPositions(user) {
-  return (await user.requestBody('GET', `${user.groupPath}/positions`)).items;
 }

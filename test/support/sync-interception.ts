@@ -26,6 +26,15 @@ export function throwTimeout(): never {
   throw new Error('timeout exceeded');
 }
 
+/** Lets the next request of `phone` reach the server, and replaces its reply with a timeout. */
+export function dropNextReply({ device: { network } }: TestPhone) {
+  const { interceptRequest } = network;
+  network.interceptRequest = (_config, sendRequest) => {
+    network.interceptRequest = interceptRequest;
+    return sendRequest().then(throwTimeout);
+  };
+}
+
 /** Builds the reply of a reverse proxy or a captive portal. */
 export function buildProxyResponse(status: number) {
   return { status, data: '<html></html>', headers: {} };

@@ -2,6 +2,7 @@ import type { CreateGroupInput, Permission } from '@windrow/domain';
 import { randomUUID } from 'node:crypto';
 
 import { ApiUser } from '../../dev/api-user';
+import { updateMemberAccess } from './api-requests';
 import { createTestHttpClient } from './http-client';
 
 export function buildCredentials() {
@@ -33,10 +34,7 @@ export async function createTestGroup(
     const { inviteCode } = await owner.getRecord('groups', group.id);
     const user = await createTestUser(httpClient);
     await user.enterGroup('/groups/join', { inviteCode, displayName });
-    user.member = await owner.requestBody('PATCH', `${owner.groupPath}/members/${user.member.id}`, {
-      role,
-      permissions,
-    });
+    user.member = await updateMemberAccess(owner, user, { role, permissions });
     return user;
   }
 

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { membershipQuery } from '@/services/database/queries/record-queries';
 
+import { updateMemberAccess } from '../support/api-requests';
 import { createFarmer, createShipment } from '../support/builders';
 import { interceptSync, throwTimeout } from '../support/sync-interception';
 import { TestDevice } from '../support/test-device';
@@ -20,7 +21,7 @@ describe('a first pull that fails before its last page', () => {
     const { version } = await owner.getRecord('farmers', firstFarmer.id);
 
     phone = new TestPhone(new TestDevice());
-    await phone.account.authenticateUser('signin', manager.credentials);
+    await phone.signIn(manager);
     interceptSync(phone, ({ request, sendRequest }) =>
       request.cursor?.version === version ? throwTimeout() : sendRequest({ pageSize: 1 }),
     );
@@ -55,9 +56,7 @@ describe('a first pull that fails before its last page', () => {
   });
 
   it('removes stored prices when view_finance was withdrawn meanwhile', async () => {
-    await owner.requestBody('PATCH', `${owner.groupPath}/members/${manager.member.id}`, {
-      role: 'operator',
-    });
+    await updateMemberAccess(owner, manager, { role: 'operator' });
 
     await phone.runSync();
 

@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
+import { ConnectionError } from '@/services/api/api-errors';
+
 import { removeMember } from '../support/api-requests';
 import { createPhoneWithUnsentLog } from '../support/phone-fixtures';
-import { throwTimeout } from '../support/sync-interception';
+import { dropNextReply } from '../support/sync-interception';
 import { TestDevice } from '../support/test-device';
 import { createTestGroup, createTestUser } from '../support/test-group';
 import { TestPhone } from '../support/test-phone';
@@ -84,13 +86,23 @@ describe('createGroup', () => {
   it('enters the group when it is repeated after a lost reply', async () => {
     const phone = new TestPhone(new TestDevice());
     await phone.signIn(await createTestUser());
-    const { network } = phone.device;
-    network.interceptRequest = (_config, sendRequest) => sendRequest().then(throwTimeout);
+    dropNextReply(phone);
     await expect(phone.account.createGroup(GROUP_INPUT)).rejects.toThrow('timeout');
 
-    network.interceptRequest = (_config, sendRequest) => sendRequest();
     await phone.account.createGroup(GROUP_INPUT);
 
     expect(phone.status).toBe('active');
+  });
+});
+
+describe('leaveGroup', () => {
+  it('succeeds on a retry after a lost reply', async () => {
+    const { phone, operator } = await createPhoneWithUnsentLog();
+    dropNextReply(phone);
+    await expect(phone.account.leaveGroup(operator.member)).rejects.toThrow(ConnectionError);
+
+    await phone.account.leaveGroup(operator.member);
+
+    expect(phone.status).toBe('removed');
   });
 });

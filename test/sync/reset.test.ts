@@ -1,13 +1,13 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
+import { updateMemberAccess } from '../support/api-requests';
 import {
   createFarmer,
   createShipment,
   logProduction,
   startAndDeliverShipment,
 } from '../support/builders';
+import { readDatabaseFiles } from '../support/device-files';
 import { createOperatorPhone, createOwnerPhone } from '../support/phone-fixtures';
 import { queryServerDatabase } from '../support/server-state';
 import { interceptSync, throwTimeout } from '../support/sync-interception';
@@ -16,8 +16,7 @@ const UNIT_PRICE = '73519.46';
 
 async function createPhoneWithPrices() {
   const { owner, operator, phone, job } = await createOperatorPhone();
-  const setPermissions = (permissions) =>
-    owner.requestBody('PATCH', `${owner.groupPath}/members/${operator.member.id}`, { permissions });
+  const setPermissions = (permissions) => updateMemberAccess(owner, operator, { permissions });
   const shipment = await createShipment(owner, { source: job, unitPrice: UNIT_PRICE });
   await startAndDeliverShipment(owner, shipment.id);
   await setPermissions(['log_production', 'view_finance']);
@@ -29,12 +28,6 @@ async function createPhoneWithPrices() {
     shipment,
     withdrawViewFinance: () => setPermissions(['log_production']),
   };
-}
-
-function listFilesContaining({ directory }, text) {
-  return readdirSync(directory).filter((name) =>
-    readFileSync(join(directory, name)).includes(text),
-  );
 }
 
 /** Syncs a new farmer, waits `ageDays`, then returns the group to its state before the farmer. */
@@ -70,7 +63,7 @@ describe('a reset after a permission change', () => {
 
     expect(await phone.getRecord('shipments', shipment.id)).not.toHaveProperty('unitPrice');
     expect(await phone.listRecords('ledgerEntries')).toEqual([]);
-    expect(listFilesContaining(phone.device, UNIT_PRICE)).toEqual([]);
+    expect(readDatabaseFiles(phone.device).includes(UNIT_PRICE)).toBe(false);
   });
 
   it('sends the pending mutations and applies no earlier one twice', async () => {

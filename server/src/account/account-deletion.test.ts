@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   getSignInStatus,
   removeMember,
+  requestSync,
   sendPublicRequest,
   sharePosition,
   syncMutation,
@@ -55,13 +56,11 @@ describe('DELETE /me', () => {
     const manager = await addMember('manager');
     await logProduction(manager, (await createStartedJob(owner)).id, 40);
     await submitWithId(manager, 'raisePanic', { lat: 41, lng: 29, accuracyM: 5 });
-    const pullChanges = (cursor) =>
-      owner.requestBody('POST', '/sync', { cursor, sentAt: new Date(), mutations: [] });
-    const { cursor } = await pullChanges(null);
+    const { cursor } = await requestSync(owner);
 
     await manager.requestBody('DELETE', '/me');
 
-    expect((await pullChanges(cursor)).changes).toMatchObject({
+    expect((await requestSync(owner, { cursor })).changes).toMatchObject({
       members: [{ id: manager.member.id, status: 'removed', displayName: null, userId: null }],
       panicEvents: [{ lat: null, lng: null, accuracyM: null }],
     });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { startSmtpMock } from '@/test/support/mock-servers';
+import { startSmtpMock } from '@/test/support/smtp-mock';
 
 import { buildTransportUrl, SmtpMailGateway } from './smtp-mail-gateway';
 

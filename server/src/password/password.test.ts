@@ -6,7 +6,7 @@ import {
   getSignInStatus,
   sendPublicRequest,
 } from '@/test/support/api-requests';
-import { startSmtpMock } from '@/test/support/mock-servers';
+import { startSmtpMock } from '@/test/support/smtp-mock';
 import { listMail, waitForResetCode } from '@/test/support/server-gateways';
 import { queryServerDatabase, startProductionServer } from '@/test/support/server-state';
 import { buildCredentials, createTestGroup, createTestUser } from '@/test/support/test-group';

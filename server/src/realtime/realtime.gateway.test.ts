@@ -6,7 +6,7 @@ import { createFarmer } from '@/test/support/builders';
 import { createFarmers } from '@/test/support/phone-fixtures';
 import { resignTokens, startAdditionalServer } from '@/test/support/server-state';
 import { createTestGroup, createTestUser } from '@/test/support/test-group';
-import { connectSocket } from '@/test/support/test-socket';
+import { connectSocket, recordSocketEvents } from '@/test/support/test-socket';
 
 async function expectSignalOfNextWrite(socket, owner) {
   const firstSignal = once(socket, 'group_changed');
@@ -27,9 +27,7 @@ describe('RealtimeGateway', () => {
 
   it("signals only the versions of the member's group", async () => {
     const [{ owner }, otherGroup] = await Promise.all([createTestGroup(), createTestGroup()]);
-    const socket = await connectSocket(owner.tokens);
-    const events = [];
-    socket.on('group_changed', (event) => events.push(event));
+    const { socket, events } = await recordSocketEvents(owner, 'group_changed');
 
     await createFarmers(otherGroup.owner, 2);
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { REGISTRY_POLYGON, REGISTRY_REF, startRegistryMock } from '@/test/support/mock-servers';
+import { REGISTRY_POLYGON, REGISTRY_REF, startRegistryMock } from '@/test/support/registry-mock';
 import { createTestHttpClient } from '@/test/support/http-client';
 import { startProductionServer } from '@/test/support/server-state';
 import { createTestGroup } from '@/test/support/test-group';

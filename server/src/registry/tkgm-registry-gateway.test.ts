@@ -7,7 +7,7 @@ import {
   REGISTRY_POLYGON,
   REGISTRY_REF,
   startRegistryMock,
-} from '@/test/support/mock-servers';
+} from '@/test/support/registry-mock';
 
 import { TkgmRegistryGateway } from './tkgm-registry-gateway';
 
