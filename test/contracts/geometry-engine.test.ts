@@ -218,7 +218,7 @@ describe('Turf and PostGIS', () => {
       expectedReasons: [null, 'too_few_vertices', 'area_too_small', 'self_intersection'],
     },
     {
-      title: 'merge verdict and merged area',
+      title: 'merge outcome and merged area',
       arbitrary: neighbourPairArbitrary,
       measureInput: measureMergedArea,
       expectedReasons: [null, 'parcels_not_touching'],

@@ -70,14 +70,14 @@ export async function assertMutationsSettled(
 }
 
 /** Searches the bytes of the phone's files, so that free pages and the write-ahead log count. */
-export async function assertNoForeignPrices(simulatedPhone) {
+export async function assertNoLeakedPrices(simulatedPhone) {
   const { phone, queuedMutations } = simulatedPhone;
   if ((await simulatedPhone.getMember()).permissions.includes('view_finance')) return;
 
   const typedText = JSON.stringify([...queuedMutations.values()]);
   const prices = readDatabaseFiles(phone.device).toString('latin1').match(PRICE_PATTERN) ?? [];
-  const foreignPrices = prices.filter((price) => !typedText.includes(price));
-  expect(foreignPrices, 'prices on a phone without view_finance').toEqual([]);
+  const leakedPrices = prices.filter((price) => !typedText.includes(price));
+  expect(leakedPrices, 'prices on a phone without view_finance').toEqual([]);
 
   for (const collection of ['agreements', 'shipments', 'ledgerEntries', 'expenses']) {
     const recordsJson = JSON.stringify(await phone.listRecords(collection));

@@ -9,7 +9,7 @@ import { createTestPhone, syncPhones } from '../support/test-phone';
 import { ValueSequence } from './input-source';
 import {
   assertMutationsSettled,
-  assertNoForeignPrices,
+  assertNoLeakedPrices,
   assertPhoneMatchesServer,
 } from './phone-invariants';
 import { assertServerInvariants } from './server-invariants';
@@ -91,7 +91,7 @@ async function assertInvariants({ owner, simulatedPhones, statistics }) {
   for (const simulatedPhone of simulatedPhones) {
     await assertMutationsSettled(simulatedPhone, errorByMutationId);
     await assertPhoneMatchesServer(simulatedPhone);
-    await assertNoForeignPrices(simulatedPhone);
+    await assertNoLeakedPrices(simulatedPhone);
   }
   await assertServerInvariants(owner, appliedMutations);
   expect(statistics.rejectedCounts).not.toHaveProperty('internal_error');

@@ -92,7 +92,7 @@ export class SimulatedPhone {
     await assertPendingRecordsVisible(this);
   }
 
-  goOffline({ stepCount }) {
+  disconnectNetwork({ stepCount }) {
     this.offlineUntilStepIndex = this.scenario.stepIndex + stepCount;
   }
 

@@ -8,7 +8,7 @@ import { REQUEST_FAULTS, STEP_TYPES } from './step-arbitraries';
 
 const SEEDS = [1, 2];
 const MUTATIONS_PER_SCENARIO = 700;
-const MIN_APPLIED_SHARE = 0.7;
+const MIN_APPLIED_RATIO = 0.7;
 
 const listKeys = (object) => Object.keys(object).sort();
 
@@ -27,7 +27,7 @@ describe('five phones on a faulty network', () => {
     const { queuedCounts, appliedCounts, rejectedCounts, eventCounts } = totals;
     expect(listKeys(appliedCounts)).toEqual(listKeys(MUTATIONS));
     expect(listKeys(eventCounts)).toEqual([...STEP_TYPES, ...REQUEST_FAULTS].sort());
-    expect(sumCounts(appliedCounts) / sumCounts(queuedCounts)).toBeGreaterThan(MIN_APPLIED_SHARE);
+    expect(sumCounts(appliedCounts) / sumCounts(queuedCounts)).toBeGreaterThan(MIN_APPLIED_RATIO);
     expect(sumCounts(rejectedCounts)).toBeGreaterThan(0);
   });
 });

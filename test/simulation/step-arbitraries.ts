@@ -26,7 +26,7 @@ const requestPlanArbitrary = fc.record({
 const STEP_DEFINITIONS = {
   submitMutation: [240, { choices: choicesArbitrary }],
   runSync: [20, { requestPlans: fc.array(requestPlanArbitrary, { maxLength: 4 }) }],
-  goOffline: [1, { stepCount: fc.integer({ min: 20, max: 400 }) }],
+  disconnectNetwork: [1, { stepCount: fc.integer({ min: 20, max: 400 }) }],
   setClock: [2, { offsetMs: fc.constantFrom(0, 45_000, -3_600_000, DAY_MS, -400 * DAY_MS) }],
   expireToken: [2, {}],
   changeAccess: [

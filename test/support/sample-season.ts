@@ -20,7 +20,7 @@ import {
 import { createInMemoryGroup } from './in-memory-group';
 import { setLocalTime } from './report-fixtures';
 
-async function createDirectory(owner) {
+async function createMasterData(owner) {
   const season = await createSeason(owner, { name: '2026' });
   const { productId } = season;
   const silage = await createProduct(owner, { name: 'Silage', unit: 'tonne' });
@@ -54,7 +54,7 @@ export async function createSampleSeason() {
   const testGroup = await createInMemoryGroup();
   const { owner } = testGroup;
   const operator = await testGroup.addMember('operator');
-  const records = await createDirectory(owner);
+  const records = await createMasterData(owner);
   const { season, veli, west, east, hill, dairy, ranch, stack, baler } = records;
   const getOwnerOn = (date, time = '12:00') => setLocalTime(owner, `${date}T${time}`);
 

@@ -13,9 +13,9 @@ describe('hasPermission', () => {
   });
 
   it('grants a new manager every permission except manage_seasons', () => {
-    const granted = listEffectivePermissions('manager');
+    const grantedPermissions = listEffectivePermissions('manager');
 
-    expect(PERMISSIONS.filter((permission) => !granted.includes(permission))).toEqual([
+    expect(PERMISSIONS.filter((permission) => !grantedPermissions.includes(permission))).toEqual([
       'manage_seasons',
     ]);
   });

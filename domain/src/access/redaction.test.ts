@@ -85,10 +85,10 @@ describe('redactRecord', () => {
 
 describe('getReadAccessKey', () => {
   it('changes only with view_finance and view_contacts among the permissions', () => {
-    const changesKey = (permission) =>
+    const isKeyChangedWithout = (permission) =>
       getReadAccessKey(buildManager(permission)) !== getReadAccessKey(buildManager());
 
-    expect(PERMISSIONS.filter(changesKey)).toEqual(['view_finance', 'view_contacts']);
+    expect(PERMISSIONS.filter(isKeyChangedWithout)).toEqual(['view_finance', 'view_contacts']);
   });
 
   it('changes with ownership', () => {

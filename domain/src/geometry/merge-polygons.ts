@@ -40,7 +40,7 @@ function countOuterRings(paths: PathsD): number {
 }
 
 /** Returns the rings of each part of the union. */
-function unitePolygons(polygons: Polygon[]): Vertex[][][] {
+function calculateUnionParts(polygons: Polygon[]): Vertex[][][] {
   try {
     const geometry = union(
       featureCollection(polygons.map((polygon) => feature(polygon))),
@@ -48,14 +48,14 @@ function unitePolygons(polygons: Polygon[]): Vertex[][][] {
     return geometry?.type === 'Polygon' ? [geometry.coordinates] : (geometry?.coordinates ?? []);
   } catch {
     // Turf throws on some edges that coincide within rounding error. Overlapping parts are valid
-    // input too, because the outward offset unites them in integer arithmetic.
+    // input too, because the outward offset computes their union in integer arithmetic.
     return polygons.map(({ coordinates }) => coordinates);
   }
 }
 
 export function mergeTouchingPolygons(polygons: Polygon[]): Polygon {
   const { projectVertex, unprojectPoint } = createLocalProjection(polygons[0].coordinates[0][0]);
-  const unionPaths = unitePolygons(polygons).flatMap((rings) =>
+  const unionPaths = calculateUnionParts(polygons).flatMap((rings) =>
     rings.map((ring, index) => {
       const path = ring.slice(0, -1).map(projectVertex);
       return isPositiveD(path) === (index === 0) ? path : path.reverse();

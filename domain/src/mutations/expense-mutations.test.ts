@@ -11,11 +11,16 @@ beforeEach(async () => {
 });
 
 describe('expense mutations', () => {
-  it('stores the amount with 2 decimal places and empty fields as null', async () => {
+  it('stores the amount with 2 decimal places', async () => {
     const { id } = await createExpense(owner, { amount: '750.5' });
 
+    expect(await group.getRecord('expenses', id)).toMatchObject({ amount: '750.50' });
+  });
+
+  it('stores omitted fields as null', async () => {
+    const { id } = await createExpense(owner);
+
     expect(await group.getRecord('expenses', id)).toMatchObject({
-      amount: '750.50',
       seasonId: null,
       machineId: null,
       note: null,

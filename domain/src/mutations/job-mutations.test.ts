@@ -11,16 +11,22 @@ beforeEach(async () => {
 });
 
 describe('createJob', () => {
-  it("plans a job for the season's product and notifies its operators", async () => {
-    const [operator] = [await group.addMember('operator'), await group.addMember('operator')];
-
-    const { id, productId } = await createJob(owner, { operatorIds: [operator.id] });
+  it("plans a job for the season's product", async () => {
+    const { id, productId } = await createJob(owner);
 
     expect(await group.getRecord('jobs', id)).toMatchObject({
       state: 'planned',
       producedQty: 0,
       productId,
     });
+  });
+
+  it('notifies only the assigned operators', async () => {
+    const operator = await group.addMember('operator');
+    await group.addMember('operator');
+
+    await createJob(owner, { operatorIds: [operator.id] });
+
     expect(await group.listNotifiedMemberIds('job_assigned')).toEqual([operator.id]);
   });
 

@@ -53,10 +53,16 @@ describe('farmer and customer mutations', () => {
     expect(await group.getRecord('customers', id)).toMatchObject({ name: 'Second' });
   });
 
-  it('trims a name and stores a blank phone as null', async () => {
-    const { id } = await createFarmer(owner, { name: ' Ali 🌾 ', phone: ' ' });
+  it('trims a name', async () => {
+    const { id } = await createFarmer(owner, { name: ' Ali 🌾 ' });
 
-    expect(await group.getRecord('farmers', id)).toMatchObject({ name: 'Ali 🌾', phone: null });
+    expect(await group.getRecord('farmers', id)).toMatchObject({ name: 'Ali 🌾' });
+  });
+
+  it('stores a blank phone as null', async () => {
+    const { id } = await createFarmer(owner, { phone: ' ' });
+
+    expect(await group.getRecord('farmers', id)).toMatchObject({ phone: null });
   });
 
   it.each([

@@ -91,11 +91,16 @@ describe('production mutations', () => {
       expect(await group.listNotifiedMemberIds('late_production_logged')).toEqual([owner.id]);
     });
 
-    it('rejects a log and a void whose author had seen the change', async () => {
-      const log = await logProduction(operator, jobId, 400);
+    it('rejects a log whose author had seen the change', async () => {
       await changeJob();
 
       await expectRejection(logProduction(operator, jobId, 40), expectedCode);
+    });
+
+    it('rejects a void whose author had seen the change', async () => {
+      const log = await logProduction(operator, jobId, 400);
+      await changeJob();
+
       await expectRejection(voidLog(operator, log), expectedCode);
     });
   });

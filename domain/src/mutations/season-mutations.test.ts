@@ -29,12 +29,18 @@ describe('season mutations', () => {
     expect(await listActiveSeasons()).toMatchObject([otherProductSeason, second]);
   });
 
-  it('keeps an archived season inactive', async () => {
+  it('deactivates an archived season', async () => {
     const { id } = await createSeason(owner);
 
     await owner.submitMutation('updateSeason', { id, status: 'archived' });
 
     expect(await listActiveSeasons()).toEqual([]);
+  });
+
+  it('rejects activateSeason when the season is archived', async () => {
+    const { id } = await createSeason(owner);
+    await owner.submitMutation('updateSeason', { id, status: 'archived' });
+
     await expectRejection(owner.submitMutation('activateSeason', { id }), 'invalid_state');
   });
 

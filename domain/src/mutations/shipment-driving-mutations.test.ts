@@ -40,6 +40,13 @@ describe('deliverShipment', () => {
     expect(await group.listRecords('ledgerEntries')).toMatchObject([
       { kind: 'shipment_charge', partyId: destId, refId: id, amount },
     ]);
+  });
+
+  it('notifies managers', async () => {
+    const { id } = await createStartedShipment();
+
+    await driver.submitMutation('deliverShipment', { id });
+
     expect(await group.listNotifiedMemberIds('shipment_delivered')).toEqual([owner.id]);
   });
 
@@ -161,7 +168,7 @@ describe('weighShipment', () => {
     await expectRejection(weighShipment(driver, id), 'invalid_state');
   });
 
-  it('loses qty to a later concurrent edit', async () => {
+  it('keeps the qty of a later concurrent edit', async () => {
     const { id } = await createSilageShipment();
     const offlineDriver = driver.createOfflineClient(JULY_4);
     await owner.overrideOrigin(JULY_5).submitMutation('updateShipment', { id, qty: 14 });
@@ -180,8 +187,11 @@ describe('weighShipment', () => {
       await weighShipment(offlineDriver, shipment.id);
     });
 
-    it('corrects the charge and notifies managers', async () => {
+    it('corrects the charge', async () => {
       expect(await group.getBalance(shipment.destId)).toBe('250.00');
+    });
+
+    it('notifies managers', async () => {
       expect(await group.listNotifiedMemberIds('shipment_conflict_detected')).toEqual([owner.id]);
     });
 
@@ -195,7 +205,7 @@ describe('weighShipment', () => {
 });
 
 describe('weighShipment with a reason', () => {
-  async function buildCorrection() {
+  async function createMisweighedDelivery() {
     const { id, destId } = await createStartedShipment({ unitPrice: '3000', priceUnit: 'tonne' });
     await driver.submitMutation('weighShipment', { id, grossKg: 28_000, tareKg: 8_000 });
     await driver.submitMutation('deliverShipment', { id });
@@ -203,7 +213,7 @@ describe('weighShipment with a reason', () => {
   }
 
   it('corrects the charge of a delivered shipment', async () => {
-    const { destId, input } = await buildCorrection();
+    const { destId, input } = await createMisweighedDelivery();
 
     await owner.submitMutation('weighShipment', input);
 
@@ -214,7 +224,7 @@ describe('weighShipment with a reason', () => {
   });
 
   it('rejects a driver without manage_shipments', async () => {
-    const { input } = await buildCorrection();
+    const { input } = await createMisweighedDelivery();
 
     await expectRejection(driver.submitMutation('weighShipment', input), 'permission_denied');
   });

@@ -38,17 +38,21 @@ describe('createShipment', () => {
     });
   });
 
-  it("takes the job's season, or the active season for a sale from stock", async () => {
-    const { id: activeSeasonId, productId } = await createSeason(owner);
-    const season = await createSeason(owner, { productId });
+  it("takes the source job's season, even if it is inactive", async () => {
+    const season = await createSeason(owner, { productId: (await createSeason(owner)).productId });
 
     await createShipment(owner, { source: await createStartedJob(owner, { season }) });
+
+    expect(await group.listRecords('shipments')).toMatchObject([{ seasonId: season.id }]);
+  });
+
+  it('takes the active season for a sale from stock', async () => {
+    const { id: activeSeasonId, productId } = await createSeason(owner);
+    await createSeason(owner, { productId });
+
     await createShipment(owner, { source: await createStack(owner, { productId, qty: 100 }) });
 
-    expect(await group.listRecords('shipments')).toMatchObject([
-      { seasonId: season.id },
-      { seasonId: activeSeasonId },
-    ]);
+    expect(await group.listRecords('shipments')).toMatchObject([{ seasonId: activeSeasonId }]);
   });
 
   it.each([

@@ -48,16 +48,16 @@ const INPUT_BUILDERS = {
       { reason: 'loss', qtyDelta: -qty },
     ]),
   }),
-  createAgreement: ({ id, land, terms }) => ({ id, ...land, ...terms }),
-  updateAgreement: ({ agreementId, selectVariant, land, terms }) => ({
+  createAgreement: ({ id, references, terms }) => ({ id, ...references, ...terms }),
+  updateAgreement: ({ agreementId, selectVariant, references, terms }) => ({
     id: agreementId,
-    ...selectVariant([land, terms, { contractedM2: terms.contractedM2 }]),
+    ...selectVariant([references, terms, { contractedM2: terms.contractedM2 }]),
   }),
   cancelAgreement: ({ agreementId }) => ({ id: agreementId }),
   recordPayment: ({ id, party, amount }) => ({ id, ...party, amount, date, method: 'cash' }),
-  recordFarmerPayment: ({ id, land, amount }) => ({
+  recordFarmerPayment: ({ id, references, amount }) => ({
     id,
-    farmerId: land.farmerId,
+    farmerId: references.farmerId,
     amount,
     date,
     method: 'cash',
@@ -100,7 +100,7 @@ async function createFixture(unit) {
     sources: [{ sourceType: 'job', sourceId: job.id, productId }],
     destinations: [],
     parties: [],
-    lands: [],
+    agreementReferences: [],
   };
   for (let index = 0; index < 2; index += 1) {
     const stack = await createStack(owner, { productId, qty: 50 });
@@ -115,12 +115,15 @@ async function createFixture(unit) {
       { partyType: 'customer', partyId: customer.id },
       { partyType: 'farmer', partyId: farmerId },
     );
-    fixture.lands.push({ farmerId, parcelIds, seasonId });
+    fixture.agreementReferences.push({ farmerId, parcelIds, seasonId });
   }
   return fixture;
 }
 
-async function buildStepValues({ group, unit, sources, destinations, parties, lands }, step) {
+async function buildStepValues(
+  { group, unit, sources, destinations, parties, agreementReferences },
+  step,
+) {
   const selectTarget = (items) => items[step.targetIndex % items.length];
   const selectVariant = (items) => items[step.variantIndex % items.length];
   const selectRecentId = async (collection) =>
@@ -142,7 +145,7 @@ async function buildStepValues({ group, unit, sources, destinations, parties, la
     source: selectTarget(sources),
     destination: selectTarget(destinations),
     party: selectTarget(parties),
-    land: selectTarget(lands),
+    references: selectTarget(agreementReferences),
     stackId: await selectRecentId('stacks'),
     shipmentId: await selectRecentId('shipments'),
     agreementId: await selectRecentId('agreements'),

@@ -70,15 +70,22 @@ describe('POST /auth/signin', () => {
     expect((await signIn(buildCredentials())).data).toEqual(response.data);
   });
 
-  it('allows 10 concurrent failures, not counting a success, until the window expires', async () => {
+  it('allows 10 concurrent failures, not counting a success', async () => {
     const { credentials } = await createTestUser();
     await signIn(credentials);
 
     const statuses = await collectConcurrentStatuses(12, () => guessPassword(credentials));
 
     expect(statuses).toEqual([...Array(10).fill(401), 429, 429]);
+  });
+
+  it('refuses the correct password after 10 failures until the window expires', async () => {
+    const { credentials } = await createTestUser();
+    await collectConcurrentStatuses(10, () => guessPassword(credentials));
     expect(await signIn(credentials)).toMatchObject(buildErrorResponse(429, 'too_many_requests'));
+
     await expireAttemptLimit(`password:${credentials.email}`);
+
     expect(await signIn(credentials)).toMatchObject({ status: 200 });
   });
 });

@@ -128,12 +128,17 @@ describe('POST /auth/password-reset', () => {
 });
 
 describe('POST /auth/password-reset/confirm', () => {
-  it('accepts a code typed with spaces, replaces the password and ends every session', async () => {
+  it('replaces the password, given a code with spaces and an email in upper case', async () => {
     const code = await requestResetCode();
 
     await confirmReset(` ${code.slice(0, 4)} ${code.slice(4)}`, { email: email.toUpperCase() });
 
     await expectPasswordReplaced();
+  });
+
+  it('ends every session', async () => {
+    await confirmReset(await requestResetCode());
+
     expect(await user.sendRequest('GET', '/me')).toMatchObject({ status: 401 });
   });
 

@@ -10,7 +10,7 @@ import {
 import { createOwnerPhone } from '@/test/support/phone-fixtures';
 
 describe('runBufferedBatch', () => {
-  it('lets a mutation see that an earlier one in the batch deleted a stored record', async () => {
+  it('hides a stored record from the mutations that follow its deletion in the batch', async () => {
     const { owner, phone } = await createOwnerPhone();
     const parcel = await createParcel(owner);
     await phone.runSync();

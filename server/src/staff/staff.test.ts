@@ -27,20 +27,37 @@ const transferOwnership = (owner, { member }) =>
   owner.requestBody('POST', `${owner.groupPath}/owner`, { memberId: member.id });
 
 describe('member removal', () => {
-  it('refuses sync and positions, removes the marker and pushes no later panic', async () => {
+  it("refuses the member's syncs and positions", async () => {
     const { owner, addMember } = await createTestGroup();
-    const [manager, operator] = [await addMember('manager'), await addMember('operator')];
+    const operator = await addMember('operator');
+    await sharePosition(operator);
+
+    await removeMember(operator, owner);
+
+    await expect(syncMutation(operator, 'updateProfile', {})).rejects.toThrow('not_a_member');
+    await expect(reportPosition(operator)).rejects.toThrow('not_a_member');
+  });
+
+  it('ends sharing and erases the position', async () => {
+    const { owner, addMember } = await createTestGroup();
+    const operator = await addMember('operator');
     await sharePosition(operator);
     const { events } = await recordSocketEvents(owner, 'position_removed');
 
     const removedMember = await removeMember(operator, owner);
-    const panic = await submitWithId(manager, 'raisePanic', {});
 
     expect(removedMember).toMatchObject({ status: 'removed', sharingLocation: false });
-    await expect(syncMutation(operator, 'updateProfile', {})).rejects.toThrow('not_a_member');
-    await expect(reportPosition(operator)).rejects.toThrow('not_a_member');
     expect(await listPositions(owner)).toEqual([]);
     await expect.poll(() => events).toEqual([{ memberId: operator.member.id }]);
+  });
+
+  it('pushes no later panic to the member', async () => {
+    const { owner, addMember } = await createTestGroup();
+    const [manager, operator] = [await addMember('manager'), await addMember('operator')];
+    await removeMember(operator, owner);
+
+    const panic = await submitWithId(manager, 'raisePanic', {});
+
     expect(await listPushes(owner)).toContainEqual(expect.objectContaining({ refId: panic.id }));
     expect(await listPushes(operator)).toEqual([]);
   });
@@ -132,12 +149,17 @@ describe('POST /groups/:id/owner', () => {
     expect(members.filter(({ role }) => role === 'owner')).toHaveLength(1);
   });
 
-  it('rejects a transfer to the owner or to a removed member', async () => {
+  it('rejects a transfer to the owner', async () => {
+    const { owner } = await createTestGroup();
+
+    await expect(transferOwnership(owner, owner)).rejects.toThrow('validation_failed');
+  });
+
+  it('rejects a transfer to a removed member', async () => {
     const { owner, addMember } = await createTestGroup();
     const manager = await addMember('manager');
     await removeMember(manager);
 
-    await expect(transferOwnership(owner, owner)).rejects.toThrow('validation_failed');
     await expect(transferOwnership(owner, manager)).rejects.toThrow('not_found');
   });
 });

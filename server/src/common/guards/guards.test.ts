@@ -52,19 +52,21 @@ describe('AccessGuard', () => {
     expect(await operator.requestBody('GET', '/me')).toMatchObject({ member: null, group: null });
   });
 
-  it('rejects a manager and the owner of another group on an owner route', async () => {
+  it('rejects a manager on an owner route', async () => {
     const manager = await (await createTestGroup()).addMember('manager');
-    const { owner: otherOwner } = await createTestGroup();
-    const request = [
-      'PATCH',
-      `${manager.groupPath}/members/${manager.member.id}`,
-      { role: 'operator' },
-    ];
 
-    expect(await manager.sendRequest(...request)).toMatchObject(
+    expect(await manager.sendRequest('POST', `${manager.groupPath}/invite-code`)).toMatchObject(
       buildErrorResponse(403, 'permission_denied'),
     );
-    expect(await otherOwner.sendRequest(...request)).toMatchObject(NOT_A_MEMBER);
+  });
+
+  it("rejects another group's owner on an owner route", async () => {
+    const { owner } = await createTestGroup();
+    const { owner: otherOwner } = await createTestGroup();
+
+    expect(await otherOwner.sendRequest('POST', `${owner.groupPath}/invite-code`)).toMatchObject(
+      NOT_A_MEMBER,
+    );
   });
 });
 
