@@ -24,5 +24,6 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/jest-global-setup.ts',
   globalTeardown: '<rootDir>/test/support/jest-global-teardown.ts',
   testTimeout: 180_000,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest kills a worker that needs over 500 ms to exit, and freeing a larger heap takes that long.
+  workerIdleMemoryLimit: '512MB',
 };
