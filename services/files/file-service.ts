@@ -2,7 +2,7 @@ export interface PickedFile {
   name: string;
   /** Null when the provider does not report a size. */
   sizeBytes: number | null;
-  /** Can be called only once. */
+  /** Can be called only once, and only when `sizeBytes` is within `LIMITS.importedFileBytes`. */
   readBytes(): Promise<Uint8Array>;
 }
 

@@ -1,3 +1,4 @@
+import { LIMITS } from '@windrow/domain';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
@@ -19,17 +20,18 @@ function createCacheFile(fileName, content) {
   return file;
 }
 
+function pickFile({ uri }, size?: number) {
+  const assets = [{ name: 'fields.kml', uri, size }];
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
+  return nativeFiles.pickFiles();
+}
+
 function getSharedFile() {
   return new File(jest.mocked(shareAsync).mock.lastCall[0]);
 }
 
 it('picks files of any type and reads their cached copies', async () => {
-  const { uri } = createCacheFile('picked', 'AB');
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValueOnce({ canceled: false, assets: [{ name: 'fields.kml', uri }] });
-
-  const [file] = await nativeFiles.pickFiles();
+  const [file] = await pickFile(createCacheFile('picked', 'AB'));
 
   expect(getDocumentAsync).toHaveBeenCalledWith({
     type: '*/*',
@@ -42,11 +44,27 @@ it('picks files of any type and reads their cached copies', async () => {
 
 it('deletes the cached copy of a picked file after reading it', async () => {
   const cachedFile = createCacheFile('picked', 'AB');
-  const assets = [{ name: 'fields.kml', uri: cachedFile.uri }];
-  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
-  const [file] = await nativeFiles.pickFiles();
+  const [file] = await pickFile(cachedFile);
 
   await file.readBytes();
+
+  expect(cachedFile.exists).toBe(false);
+});
+
+it('deletes the cached copy of a picked file that cannot be read', async () => {
+  const cachedFile = createCacheFile('picked', 'AB');
+  const [file] = await pickFile(cachedFile);
+  jest.spyOn(File.prototype, 'bytes').mockRejectedValueOnce(new Error('read failed'));
+
+  await expect(file.readBytes()).rejects.toThrow('read failed');
+
+  expect(cachedFile.exists).toBe(false);
+});
+
+it('deletes the cached copy of a picked file that exceeds the import limit', async () => {
+  const cachedFile = createCacheFile('picked', 'AB');
+
+  await pickFile(cachedFile, LIMITS.importedFileBytes + 1);
 
   expect(cachedFile.exists).toBe(false);
 });

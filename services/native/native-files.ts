@@ -1,9 +1,10 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { LIMITS } from '@windrow/domain';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { PDF_MARGIN_POINTS, type FileService } from '../files/file-service';
+import { PDF_MARGIN_POINTS, type FileService, type PickedFile } from '../files/file-service';
 
 const A4_PORTRAIT_POINTS = { width: 595, height: 842 };
 const A4_LANDSCAPE_POINTS = { width: 842, height: 595 };
@@ -29,11 +30,16 @@ function prepareExportFile(fileName: string): File {
   return new File(directory, fileName);
 }
 
-/** The picker's cached copy would otherwise stay on the phone after sign-out. */
-async function readAndDeleteFile(file: File): Promise<Uint8Array> {
-  const bytes = await file.bytes();
-  file.delete();
-  return bytes;
+/** Deletes the picker's cached copy, which would otherwise stay on the phone after sign-out. */
+function convertAsset({ name, size, uri }: DocumentPickerAsset): PickedFile {
+  const file = new File(uri);
+  // A file above the import limit is never read.
+  if (size && size > LIMITS.importedFileBytes) file.delete();
+  return {
+    name,
+    sizeBytes: size ?? null,
+    readBytes: () => file.bytes().finally(() => file.delete()),
+  };
 }
 
 export const nativeFiles: FileService = {
@@ -46,11 +52,7 @@ export const nativeFiles: FileService = {
       multiple: true,
       copyToCacheDirectory: true,
     });
-    return (assets ?? []).map(({ name, size, uri }) => ({
-      name,
-      sizeBytes: size ?? null,
-      readBytes: () => readAndDeleteFile(new File(uri)),
-    }));
+    return (assets ?? []).map(convertAsset);
   },
 
   async shareFile({ fileName, mimeType, content }) {
