@@ -24,8 +24,9 @@ export function queueMasterData(group: DemoGroup): void {
   for (const machine of Object.values(MACHINES)) {
     group.queueMutation(owner, SETUP_TIME, 'createMachine', machine);
   }
-  for (const customer of CUSTOMERS)
+  for (const customer of CUSTOMERS) {
     group.queueMutation(owner, SETUP_TIME, 'createCustomer', customer);
+  }
   for (const warehouse of WAREHOUSES) {
     group.queueMutation(owner, SETUP_TIME, 'createWarehouse', warehouse);
   }
