@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/auth-layout';
+import { EmailField } from '@/components/auth/email-field';
 import { Notice } from '@/components/design-system';
-import { SubmitButton, TextField } from '@/components/forms';
+import { SubmitButton } from '@/components/forms';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { usePasswordActions } from '@/hooks/use-password';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -37,17 +38,10 @@ export function PasswordResetScreen({
       subtitle={t('auth.reset.subtitle')}
       footerAction={{ label: t('auth.reset.footer'), onPress: navigation.goBack }}
     >
-      <TextField
+      <EmailField
         control={control}
         name="email"
-        label={t('auth.email')}
-        preset="email"
-        inputProps={{
-          kind: 'tinted',
-          icon: 'mail-outline',
-          returnKeyType: 'send',
-          onSubmitEditing: submission.submitForm,
-        }}
+        inputProps={{ returnKeyType: 'send', onSubmitEditing: submission.submitForm }}
       />
       {isUnavailable && <Notice tone="warning" text={t('auth.reset.unavailable')} />}
       <SubmitButton submission={submission} label={t('auth.reset.sendCode')} />

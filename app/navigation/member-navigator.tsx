@@ -1,4 +1,4 @@
-import { hasAccess } from '@windrow/domain';
+import { hasAccess, ROLES } from '@windrow/domain';
 import { useMemo, type ReactElement } from 'react';
 
 import { useMembership } from '@/contexts/session-context';
@@ -10,7 +10,11 @@ import { RouteStack } from './route-stack';
 export function MemberNavigator(): ReactElement {
   const { member } = useMembership();
   const routes = useMemo(
-    () => MEMBER_ROUTES.filter(({ access = 'member' }) => hasAccess(member, access)),
+    () =>
+      MEMBER_ROUTES.filter(
+        ({ access = 'member', roles = ROLES }) =>
+          hasAccess(member, access) && roles.includes(member.role),
+      ),
     [member],
   );
   return <RouteStack routes={routes} Frame={MemberFrame} />;

@@ -1,4 +1,4 @@
-import type { AccessRule } from '@windrow/domain';
+import type { AccessRule, Role } from '@windrow/domain';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
@@ -13,6 +13,8 @@ interface NamedRoute<Name extends RouteName> {
   editTitleKey?: ParseKeys;
   /** The route is registered only for members who pass this rule. */
   access?: AccessRule;
+  /** Also limits the route to these roles, for a screen that no permission covers. */
+  roles?: readonly Role[];
 }
 
 export type RouteDefinition = { [Name in RouteName]: NamedRoute<Name> }[RouteName];

@@ -43,7 +43,7 @@ export const profileRoutes: RouteDefinition[] = [
     name: 'GroupSettings',
     component: GroupSettingsScreen,
     titleKey: 'profile.groupSettings.title',
-    access: 'owner',
+    roles: ['owner', 'manager'],
   },
   {
     name: 'DeleteGroup',

@@ -1,8 +1,10 @@
 import { AREA_UNITS, groupFieldsSchema } from '@windrow/domain';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, FormScreen, PickerField, TextField } from '@/components/forms';
+import { BusinessNameField, CurrencyField, TimeZoneField } from '@/components/auth/group-fields';
+import { Notice, RefreshableScreen, RowGroup, ValueRow } from '@/components/design-system';
+import { ChoiceField, FormScreen, TextField } from '@/components/forms';
 import { ConnectionNotice } from '@/components/profile/connection-notice';
 import { useMembership } from '@/contexts/session-context';
 import { useMutationQueue } from '@/hooks/use-mutations';
@@ -12,12 +14,11 @@ import { listTimeZoneOptions } from '@/lib/time-zones';
 import { ConnectionError } from '@/services/api/api-errors';
 import { selectIsOffline } from '@/stores/sync-status-store';
 
-export function GroupSettingsScreen(): ReactElement {
+function GroupSettingsForm(): ReactElement {
   const { t } = useTranslation();
   const queue = useMutationQueue();
   const isOffline = useSyncStatus(selectIsOffline);
   const { name, currency, timeZone, areaUnit, emergencyNumber } = useMembership().group;
-  const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
   const { control, submission } = useSchemaForm({
     schema: groupFieldsSchema,
     defaultValues: { name, currency, timeZone, areaUnit, emergencyNumber },
@@ -31,29 +32,9 @@ export function GroupSettingsScreen(): ReactElement {
   return (
     <FormScreen submission={submission}>
       <ConnectionNotice />
-      <TextField
-        control={control}
-        name="name"
-        label={t('auth.group.name')}
-        preset="name"
-        isRequired
-      />
-      <TextField
-        control={control}
-        name="currency"
-        label={t('fields.currency')}
-        hint={t('auth.group.currencyHint')}
-        preset="code"
-        isRequired
-      />
-      <PickerField
-        control={control}
-        name="timeZone"
-        label={t('profile.groupSettings.timeZone')}
-        hint={t('profile.groupSettings.timeZoneHint')}
-        options={timeZoneOptions}
-        isRequired
-      />
+      <BusinessNameField control={control} name="name" />
+      <CurrencyField control={control} name="currency" />
+      <TimeZoneField control={control} name="timeZone" initialTimeZone={timeZone} />
       <ChoiceField
         control={control}
         name="areaUnit"
@@ -73,4 +54,29 @@ export function GroupSettingsScreen(): ReactElement {
       />
     </FormScreen>
   );
+}
+
+function GroupSettingsSummary(): ReactElement {
+  const { t } = useTranslation();
+  const { name, currency, timeZone, areaUnit, emergencyNumber } = useMembership().group;
+  const [timeZoneOption] = listTimeZoneOptions(timeZone);
+  return (
+    <RefreshableScreen>
+      <RowGroup>
+        <ValueRow label={t('auth.group.name')} value={name} />
+        <ValueRow label={t('fields.currency')} value={currency} />
+        <ValueRow label={t('profile.groupSettings.timeZone')} value={timeZoneOption.label} />
+        <ValueRow
+          label={t('profile.groupSettings.areaUnit')}
+          value={t(`profile.groupSettings.areaUnits.${areaUnit}`)}
+        />
+        <ValueRow label={t('profile.groupSettings.emergencyNumber')} value={emergencyNumber} />
+      </RowGroup>
+      <Notice tone="brand" text={t('profile.groupSettings.readOnly')} />
+    </RefreshableScreen>
+  );
+}
+
+export function GroupSettingsScreen(): ReactElement {
+  return useMembership().member.role === 'owner' ? <GroupSettingsForm /> : <GroupSettingsSummary />;
 }

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/design-system';
-import { PasswordField, SubmitButton, TextField } from '@/components/forms';
+import { PasswordField, SubmitButton } from '@/components/forms';
 import { useRuntime } from '@/contexts/services-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { AuthenticationMode } from '@/services/api/account-api';
+
+import { EmailField } from './email-field';
 
 interface CredentialsFormProps {
   mode: AuthenticationMode;
@@ -23,14 +25,10 @@ export function CredentialsForm({ mode, onForgotPassword }: CredentialsFormProps
   });
   return (
     <>
-      <TextField
+      <EmailField
         control={control}
         name="email"
-        label={t('auth.email')}
-        preset="email"
         inputProps={{
-          kind: 'tinted',
-          icon: 'mail-outline',
           returnKeyType: 'next',
           submitBehavior: 'submit',
           onSubmitEditing: () => setFocus('password'),

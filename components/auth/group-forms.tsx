@@ -8,9 +8,11 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton, TextField, type TextFieldProps } from '@/components/forms';
+import { SubmitButton, TextField, type FieldBinding } from '@/components/forms';
 import { useRuntime } from '@/contexts/services-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+
+import { BusinessNameField, CurrencyField, TimeZoneField } from './group-fields';
 
 /** The parent holds `displayName`, so that it survives a switch between the two forms. */
 interface GroupFormProps {
@@ -21,7 +23,7 @@ interface GroupFormProps {
 function DisplayNameField<Values extends FieldValues, Output>({
   onTextChange,
   ...props
-}: Pick<TextFieldProps<Values, Output>, 'control' | 'name'> & {
+}: FieldBinding<Values, Output> & {
   onTextChange(text: string): void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -43,34 +45,27 @@ export function CreateGroupForm({
   const { t } = useTranslation();
   const { account, services } = useRuntime();
   const { currencyCode, timeZone } = services.deviceLocale;
-  const { control, submission } = useSchemaForm({
+  const initialTimeZone = timeZone ?? DEFAULT_TIME_ZONE;
+  const { control, formState, submission } = useSchemaForm({
     schema: createGroupSchema,
     defaultValues: {
       name: '',
       displayName,
       currency: currencyCode ?? DEFAULT_CURRENCY,
-      timeZone: timeZone ?? DEFAULT_TIME_ZONE,
+      timeZone: initialTimeZone,
     },
     onSubmit: (input) => account.createGroup(input),
   });
+  // The field appears only when the phone's time zone is rejected, as `GMT+03:00` is.
+  const isTimeZoneVisible = Boolean(formState.errors.timeZone ?? formState.dirtyFields.timeZone);
   return (
     <>
       <DisplayNameField control={control} name="displayName" onTextChange={onDisplayNameChange} />
-      <TextField
-        control={control}
-        name="name"
-        label={t('auth.group.name')}
-        preset="name"
-        isRequired
-      />
-      <TextField
-        control={control}
-        name="currency"
-        label={t('fields.currency')}
-        hint={t('auth.group.currencyHint')}
-        preset="code"
-        isRequired
-      />
+      <BusinessNameField control={control} name="name" />
+      <CurrencyField control={control} name="currency" />
+      {isTimeZoneVisible && (
+        <TimeZoneField control={control} name="timeZone" initialTimeZone={initialTimeZone} />
+      )}
       <SubmitButton submission={submission} label={t('auth.group.create')} />
     </>
   );

@@ -16,9 +16,15 @@ import { ScrollIntoViewContext } from '@/contexts/scroll-context';
 import { useErrorText } from '@/hooks/use-error-text';
 import { TRANSLATED_ERROR_TYPE } from '@/hooks/use-schema-form';
 
-export interface FieldProps<Values extends FieldValues, Output> {
+export interface FieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: Path<Values>;
+}
+
+export interface FieldProps<Values extends FieldValues, Output> extends FieldBinding<
+  Values,
+  Output
+> {
   label: string;
   hint?: string;
   isRequired?: boolean;

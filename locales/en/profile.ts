@@ -148,6 +148,7 @@ export const profile = {
   groupSettings: {
     title: 'Group settings',
     summary: 'Name, currency, units and emergency number',
+    readOnly: 'Only the owner can change these settings.',
     timeZone: 'Time zone',
     timeZoneHint: 'Decides which day a night load belongs to.',
     areaUnit: 'Area unit',
@@ -157,7 +158,7 @@ export const profile = {
       hectare: 'Hectares',
     },
     emergencyNumber: 'Emergency number',
-    emergencyNumberHint: 'The panic button offers a call to this number.',
+    emergencyNumberHint: 'The SOS button offers a call to this number.',
   },
   groupDeletion: {
     title: 'Delete the group',
@@ -165,7 +166,7 @@ export const profile = {
     recordsTitle: 'Every record is deleted',
     records: 'Parcels, jobs, loads, stock, agreements, payments and what people owe you.',
     membersTitle: 'Everyone loses access',
-    members: 'You and your crew keep your accounts, and can start or join another group.',
+    members: 'You and your crew can still sign in, and start or join another group.',
     nameLabel: 'Type “{{name}}” to confirm',
     action: 'Delete group and all records',
     done: 'The group has been deleted',

@@ -150,6 +150,7 @@ export const profile: typeof en.profile = {
   groupSettings: {
     title: 'Ekip ayarları',
     summary: 'Ad, para birimi, ölçü ve acil numara',
+    readOnly: 'Bu ayarları yalnızca işletme sahibi değiştirebilir.',
     timeZone: 'Saat dilimi',
     timeZoneHint: 'Gece sevkiyatının hangi güne yazılacağını belirler.',
     areaUnit: 'Alan birimi',
@@ -159,7 +160,7 @@ export const profile: typeof en.profile = {
       hectare: 'Hektar',
     },
     emergencyNumber: 'Acil durum numarası',
-    emergencyNumberHint: 'Panik düğmesi bu numarayı aramayı önerir.',
+    emergencyNumberHint: 'SOS düğmesi bu numarayı aramayı önerir.',
   },
   groupDeletion: {
     title: 'Ekibi sil',

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/render-app';
-import { pressControl, submitCredentials, typeText } from '../support/screen-actions';
+import {
+  pressControl,
+  pressControls,
+  submitCredentials,
+  typeText,
+} from '../support/screen-actions';
 import { throwTimeout } from '../support/sync-interception';
 import { TestDevice } from '../support/test-device';
 import { buildCredentials, createTestGroup, createTestUser } from '../support/test-group';
@@ -61,6 +66,23 @@ describe('sign-up', () => {
     await submitCredentials(credentials, 'Create account');
 
     expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+  });
+});
+
+describe('creating a group', () => {
+  it("asks for a time zone when the phone's own is invalid", async () => {
+    const user = await createTestUser();
+    const deviceLocale = { languageCode: 'en', currencyCode: 'TRY', timeZone: 'GMT+03:00' };
+    await renderApp({ user, serviceOverrides: { deviceLocale } });
+    await typeText('Your name', 'Olivia');
+    await typeText('Business name', 'Ova');
+
+    await pressControls('Create group', 'Time zone');
+    await typeText('Search', 'istan');
+    await pressControls('Istanbul, Europe', 'Create group');
+
+    await screen.findByLabelText('Jobs');
+    expect((await user.requestBody('GET', '/me')).group.timeZone).toBe('Europe/Istanbul');
   });
 });
 

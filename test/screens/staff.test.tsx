@@ -5,6 +5,7 @@ import { readDatabaseFiles } from '../support/device-files';
 import { renderApp } from '../support/render-app';
 import { pressControl, pressControls, typeText } from '../support/screen-actions';
 import { createTestGroup } from '../support/test-group';
+import { suspendRequests } from './suspend-requests';
 
 async function renderStaff() {
   const { group, owner, addMember } = await createTestGroup();
@@ -21,29 +22,47 @@ async function renderStaff() {
 }
 
 describe('staff', () => {
-  it('renews the invite code and shares the new one', async () => {
-    const { app, group, fetchGroup } = await renderStaff();
+  it('shows the new invite code after a renewal', async () => {
+    const { group, fetchGroup } = await renderStaff();
 
     await pressControls('New code', 'Replace code');
+
     await waitFor(() => expect(screen.queryAllByText(group.inviteCode).length).toBe(0));
     const { inviteCode } = await fetchGroup();
+    expect(inviteCode).not.toBe(group.inviteCode);
+    expect(await screen.findByText(inviteCode)).toBeOnTheScreen();
+  });
+
+  it('shares the current invite code', async () => {
+    const { app, group, owner, fetchGroup } = await renderStaff();
+    await owner.requestBody('POST', `/groups/${group.id}/invite-code`);
+    const { inviteCode } = await fetchGroup();
     await screen.findByText(inviteCode);
+
     await pressControl('Share');
 
-    expect(inviteCode).not.toBe(group.inviteCode);
     expect(app.device.sharedTexts).toEqual([expect.stringContaining(inviteCode)]);
   });
 
-  it('shows a role and toggles at once, and saves them all on a slow connection', async () => {
+  /** Changes the operator's role and two permissions while the requests are suspended. */
+  async function changeAccessWithoutReply() {
     const { app, fetchOperator } = await renderStaff();
     await pressControl(/Okan Operator/);
-    let resumeRequests;
-    const resumption = new Promise((resolve) => (resumeRequests = resolve));
-    app.device.network.interceptRequest = (_config, sendRequest) => resumption.then(sendRequest);
-
+    const resumeRequests = suspendRequests(app.device);
     await pressControls('Manager', 'See prices and accounts', 'Manage stock');
+    return { fetchOperator, resumeRequests };
+  }
+
+  it('shows a role and toggles before the server replies', async () => {
+    await changeAccessWithoutReply();
+
     expect(screen.getByRole('switch', { name: 'Plan jobs' })).toBeChecked();
     expect(screen.getByRole('switch', { name: 'Record money' })).not.toBeChecked();
+  });
+
+  it('saves every change that was made before the first reply', async () => {
+    const { fetchOperator, resumeRequests } = await changeAccessWithoutReply();
+
     resumeRequests();
 
     await waitFor(() => expect(screen.queryAllByText('Saving…').length).toBe(0));
@@ -107,7 +126,7 @@ describe('staff', () => {
   });
 });
 
-describe('group settings', () => {
+describe('the group settings screen', () => {
   it('saves every field', async () => {
     const { app, fetchGroup } = await renderStaff();
     await pressControl('Group settings');
@@ -128,6 +147,27 @@ describe('group settings', () => {
       areaUnit: 'hectare',
       emergencyNumber: '110',
     });
+  });
+
+  it('is read-only for a manager', async () => {
+    const { addMember } = await createTestGroup();
+    await renderApp({ user: await addMember('manager') });
+
+    await pressControls('More', 'Group settings');
+
+    expect(await screen.findByText('Istanbul')).toBeOnTheScreen();
+    expect(screen.getByText('Only the owner can change these settings.')).toBeOnTheScreen();
+    expect(screen.queryByText('Save')).toBeNull();
+  });
+
+  it('is hidden from an operator who has the More tab', async () => {
+    const { addMember } = await createTestGroup();
+    await renderApp({ user: await addMember('operator', { permissions: ['manage_stock'] }) });
+
+    await pressControl('More');
+
+    expect(await screen.findByText('Warehouses')).toBeOnTheScreen();
+    expect(screen.queryByText('Group settings')).toBeNull();
   });
 
   it('rejects a currency change after the first ledger entry', async () => {
