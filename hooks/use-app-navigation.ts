@@ -1,4 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  useNavigation,
+  type NavigationAction,
+  type NavigationState,
+} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -29,12 +33,25 @@ export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
   return useNavigation();
 }
 
+/** NAVIGATE reuses a current screen of the same name, and would replace its record and its input. */
+function buildLinkAction(
+  { routes, index }: NavigationState,
+  name: RouteName,
+  params: object | undefined,
+): NavigationAction {
+  const getRecordId = (routeParams?: RecordFormParams): string | undefined => routeParams?.id;
+  const currentRoute = routes[index];
+  const isOtherRecord =
+    currentRoute.name === name && getRecordId(currentRoute.params) !== getRecordId(params);
+  return { type: isOtherRecord ? 'PUSH' : 'NAVIGATE', payload: { name, params } };
+}
+
 /** `getLink` returns a press handler, or undefined when the member may not open the route. */
 export function useLinks(): GetLink {
   const navigation = useAppNavigation();
   const routeNames = useContext(RouteNamesContext);
   return (name, ...[params]) =>
     routeNames.has(name)
-      ? () => navigation.dispatch({ type: 'NAVIGATE', payload: { name, params } })
+      ? () => navigation.dispatch((state) => buildLinkAction(state, name, params))
       : undefined;
 }

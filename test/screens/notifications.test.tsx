@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createJob } from '../support/builders';
+import { createJob, createParcel, createStartedJob } from '../support/builders';
 import { createCrew } from '../support/crew-fixtures';
 import { renderApp } from '../support/render-app';
-import { pressControls } from '../support/screen-actions';
+import { pressBackButton, pressControls } from '../support/screen-actions';
 import { TestDevice } from '../support/test-device';
 
 it('opens the record of the notification that launched the app and marks it read', async () => {
@@ -18,6 +18,25 @@ it('opens the record of the notification that launched the app and marks it read
   await app.runSync();
 
   expect((await operator.getRecord('notifications', id)).readAt).not.toBeNull();
+});
+
+it('keeps an unlogged count when a notification opens another job', async () => {
+  const { owner, operator } = await createCrew();
+  const operatorIds = [operator.member.id];
+  await createStartedJob(owner, { operatorIds });
+  const { id: parcelId } = await createParcel(owner, { name: 'South field' });
+  const otherJob = await createJob(owner, { operatorIds, parcelId });
+  const { id } = (await operator.listRecords('notifications')).find(
+    ({ refId }) => refId === otherJob.id,
+  );
+  const { device } = await renderApp({ user: operator });
+  await pressControls('My Jobs', /North field/, '+50');
+
+  act(() => device.notifier.tapNotification(id));
+  await screen.findByText('Start job');
+  pressBackButton();
+
+  expect(await screen.findByText('Log 50 bales')).toBeOnTheScreen();
 });
 
 it('counts unread notifications and marks all of them read', async () => {
