@@ -12,6 +12,11 @@ export interface ConfirmationRequest {
   isDestructive?: boolean;
 }
 
+/** Builds the `message` of a `ConfirmationRequest` from the paragraphs that apply. */
+export function joinParagraphs(...paragraphs: (string | false)[]): string {
+  return paragraphs.filter(Boolean).join('\n\n');
+}
+
 export const [ToastContext, useToast] =
   createRequiredContext<(message: string, tone?: ToastTone) => void>('ToastContext');
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation, useToast } from '@/contexts/feedback-context';
+import { joinParagraphs, useConfirmation, useToast } from '@/contexts/feedback-context';
 import { useRuntime } from '@/contexts/services-context';
 import { useMembership, useSession } from '@/contexts/session-context';
 import type { MemberSession } from '@/services/account/member-session';
@@ -13,10 +13,6 @@ import { usePendingAction } from './use-pending-action';
 async function flushOutbox({ syncEngine, database }: MemberSession): Promise<number> {
   await syncEngine.runSync().catch(() => undefined);
   return database.runRead(countUnsavedMutations);
-}
-
-function joinParagraphs(...paragraphs: (string | false)[]): string {
-  return paragraphs.filter(Boolean).join('\n\n');
 }
 
 export function useLeaveGroup(): { isPending: boolean; leaveGroup(): Promise<boolean> } {

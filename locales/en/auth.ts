@@ -48,10 +48,13 @@ export const auth = {
     inviteCodeHint: '6 letters and digits. The owner finds it under Staff.',
     join: 'Join group',
   },
-  unsentWarning: {
-    title_one: '{{count}} change is only on this phone',
-    title_other: '{{count}} changes are only on this phone',
-    message: 'Your crew will not see this work until you sign in on this phone again.',
+  signOutWarning: {
+    unsentTitle_one: '{{count}} change is only on this phone',
+    unsentTitle_other: '{{count}} changes are only on this phone',
+    unsent: 'Your crew will not see this work until you sign in on this phone again.',
+    offlineTitle: 'Sign out with no connection?',
+    offline:
+      'You cannot sign in again until you have signal. Until then you cannot log work or use SOS.',
     confirm: 'Sign out anyway',
   },
   storageUnavailable: {

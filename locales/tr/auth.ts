@@ -49,10 +49,13 @@ export const auth: typeof en.auth = {
     inviteCodeHint: '6 harf ve rakam. İşletme sahibinin Personel ekranında yazar.',
     join: 'Ekibe katıl',
   },
-  unsentWarning: {
-    title_one: '{{count}} değişiklik yalnızca bu telefonda',
-    title_other: '{{count}} değişiklik yalnızca bu telefonda',
-    message: 'Bu telefonda yeniden giriş yapana kadar ekibiniz bu kayıtları göremez.',
+  signOutWarning: {
+    unsentTitle_one: '{{count}} değişiklik yalnızca bu telefonda',
+    unsentTitle_other: '{{count}} değişiklik yalnızca bu telefonda',
+    unsent: 'Bu telefonda yeniden giriş yapana kadar ekibiniz bu kayıtları göremez.',
+    offlineTitle: 'Bağlantı yokken çıkış yapılsın mı?',
+    offline:
+      'Telefon çekene kadar yeniden giriş yapamazsınız. O zamana kadar kayıt giremez, SOS’i kullanamazsınız.',
     confirm: 'Yine de çıkış yap',
   },
   storageUnavailable: {

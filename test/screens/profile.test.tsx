@@ -75,6 +75,26 @@ describe('profile', () => {
   });
 });
 
+describe('sign-out without unsent mutations', () => {
+  it('needs no confirmation while online', async () => {
+    await renderOperatorProfile();
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+  });
+
+  it('warns while offline that signing in needs a connection', async () => {
+    const { app } = await renderOperatorProfile();
+    await app.setConnected(false);
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/^You cannot sign in again/)).toBeOnTheScreen();
+    expect(app.runtime.getActiveSession()).not.toBeNull();
+  });
+});
+
 describe('leaving the group', () => {
   async function renderWithFailingSync() {
     const { app, owner, job } = await renderOperatorProfile();
