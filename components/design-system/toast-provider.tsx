@@ -8,15 +8,17 @@ import { ToastContext, type ToastTone } from '@/contexts/feedback-context';
 import { createRequiredContext } from '@/contexts/required-context';
 import { useServices } from '@/contexts/services-context';
 import { useTheme } from '@/contexts/theme-context';
+import type { HapticKind } from '@/services/app-services';
 
 import { Icon, type IconName } from './icon';
 import { Typography } from './typography';
 
-const TOAST_STYLES: Record<ToastTone, { icon: IconName; durationMs: number }> = {
-  success: { icon: 'checkmark-circle', durationMs: 2_500 },
-  brand: { icon: 'information-circle', durationMs: 3_500 },
-  danger: { icon: 'alert-circle', durationMs: 6_000 },
-};
+const TOAST_STYLES: Record<ToastTone, { icon: IconName; haptic: HapticKind; durationMs: number }> =
+  {
+    success: { icon: 'checkmark-circle', haptic: 'success', durationMs: 2_500 },
+    brand: { icon: 'information-circle', haptic: 'selection', durationMs: 3_500 },
+    danger: { icon: 'alert-circle', haptic: 'warning', durationMs: 6_000 },
+  };
 
 /** Clears the tallest header: a tab's title, or the buttons on the map. */
 const HEADER_CLEARANCE = 72;
@@ -57,7 +59,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const showToast = useCallback(
     (message: string, tone: ToastTone = 'success') => {
       setToast({ message, tone });
-      triggerHaptic(tone === 'danger' ? 'warning' : 'success');
+      triggerHaptic(TOAST_STYLES[tone].haptic);
       AccessibilityInfo.announceForAccessibility(message);
     },
     [triggerHaptic],

@@ -30,7 +30,7 @@ function stubCurrentFix(device: TestDevice) {
   });
 }
 
-it('acceptance check 10: offers the call offline and alerts the crew after reconnecting', async () => {
+it('check 10: offers the call offline and alerts the crew after reconnecting', async () => {
   const { owner, operator } = await createCrew();
   const ownerPhone = await createCrewPhone(owner);
   ownerPhone.session.startAutoSync();
@@ -60,15 +60,36 @@ it('opens the Panic screen and raises nothing after a hold of under 3 s', async 
   expect(await owner.listRecords('panicEvents')).toEqual([]);
 });
 
-it('raises a panic with a screen reader and prepares an SMS with the coordinates', async () => {
+it('gives no success haptic when the hold is released early', async () => {
+  const triggerHaptic = jest.fn();
+  await renderApp({ user: (await createCrew()).operator, serviceOverrides: { triggerHaptic } });
+
+  await pressControls('Panic button', 'Alert the crew');
+
+  await screen.findByText('Keep holding for 3 seconds to send the alert.');
+  expect(triggerHaptic).not.toHaveBeenCalledWith('success');
+});
+
+it('raises a panic with the activate action of a screen reader', async () => {
   const { owner, operator } = await createCrew();
-  await owner.submitMutation('updateProfile', { phone: '+90 532 000 00 01' });
-  const { device } = await renderApp({ user: operator });
+  const app = await renderApp({ user: operator });
   await pressControl('Panic button');
-  await device.location.emitFix({ lat: 37.601, lng: 32.813 });
+  await app.device.location.emitFix({ lat: 37.601, lng: 32.813 });
 
   fireEvent(await screen.findByRole('button', { name: 'Alert the crew' }), 'accessibilityAction');
-  await pressControls('Send alert', 'Text Olivia Owner');
+  await pressControl('Send alert');
+
+  await screen.findByText('Sent');
+  expect(await owner.listRecords('panicEvents')).toMatchObject([{ lat: 37.601, lng: 32.813 }]);
+});
+
+it("prepares an SMS to the owner with the sender's coordinates", async () => {
+  const { owner, operator } = await createCrew();
+  await owner.submitMutation('updateProfile', { phone: '+90 532 000 00 01' });
+  await createPanic(operator, { lat: 37.601, lng: 32.813 });
+  const { device } = await renderApp({ user: operator });
+
+  await pressControls(/You asked for help/, 'Text Olivia Owner');
 
   expect(screen.getByText('37.601000, 32.813000')).toBeOnTheScreen();
   expect(device.openedUrls.map(decodeURIComponent)).toEqual([
@@ -76,31 +97,47 @@ it('raises a panic with a screen reader and prepares an SMS with the coordinates
   ]);
 });
 
-it('leads a recipient from the banner to the call, directions and resolution', async () => {
-  const { owner, operator } = await createCrew();
-  await operator.submitMutation('updateProfile', { phone: '0532 000 00 02' });
-  const panic = await createPanic(operator, { lat: 37.601, lng: 32.813 });
-  const app = await renderApp({ user: owner });
+describe("a recipient's panic screen", () => {
+  async function openPanicFromBanner() {
+    const { owner, operator } = await createCrew();
+    await operator.submitMutation('updateProfile', { phone: '0532 000 00 02' });
+    const { id } = await createPanic(operator, { lat: 37.601, lng: 32.813 });
+    const app = await renderApp({ user: owner });
+    await pressControls('Jobs', /Okan Operator needs help/);
+    return { app, owner, fetchPanic: () => operator.getRecord('panicEvents', id) };
+  }
 
-  await pressControls(
-    'Jobs',
-    /Okan Operator needs help/,
-    'Call Okan Operator',
-    'Directions',
-    'Mark as resolved',
-  );
-  await screen.findByText('Is everyone safe?');
-  await pressControl('Mark as resolved');
-  await screen.findByText('Resolved');
-  await app.runSync();
+  it.each([
+    ['Call Okan Operator', 'tel:05320000002'],
+    ['Directions', expect.stringContaining('37.601,32.813')],
+  ])('opens an external app for %s', async (controlName, expectedUrl) => {
+    const { app } = await openPanicFromBanner();
 
-  expect(app.device.openedUrls).toEqual([
-    'tel:05320000002',
-    expect.stringContaining('37.601,32.813'),
-  ]);
-  expect(screen.queryByLabelText(/^Okan Operator needs help/)).toBeNull();
-  expect(await operator.getRecord('panicEvents', panic.id)).toMatchObject({
-    acknowledgedMemberIds: [owner.member.id],
+    await pressControl(controlName);
+
+    expect(app.device.openedUrls).toEqual([expectedUrl]);
+  });
+
+  it('acknowledges the panic', async () => {
+    const { app, owner, fetchPanic } = await openPanicFromBanner();
+
+    await screen.findByText('Olivia Owner');
+    await app.runSync();
+
+    expect(await fetchPanic()).toMatchObject({ acknowledgedMemberIds: [owner.member.id] });
+  });
+
+  it('resolves the panic after a confirmation and removes its banner', async () => {
+    await openPanicFromBanner();
+
+    await pressControl('Mark as resolved');
+    await screen.findByText('Is everyone safe?');
+    await pressControl('Mark as resolved');
+
+    await screen.findByText('Resolved');
+    await waitFor(() =>
+      expect(screen.queryAllByLabelText(/^Okan Operator needs help/).length).toBe(0),
+    );
   });
 });
 
