@@ -10,6 +10,7 @@ import {
   NumberField,
   RecordPickerField,
   TextField,
+  type TextPreset,
 } from '@/components/forms';
 import {
   listEditableFieldNames,
@@ -23,6 +24,18 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { OutboxEntry } from '@/services/database/schema';
 
 type Input = OutboxEntry['input'];
+
+const TEXT_PRESETS: Partial<Record<InputField['name'], TextPreset>> = {
+  name: 'name',
+  displayName: 'ownName',
+  plate: 'code',
+  phone: 'phone',
+  taxNo: 'code',
+  chequeNo: 'code',
+  ticketNo: 'code',
+  note: 'note',
+  notes: 'note',
+};
 
 /** Edits the input of a rejected mutation of any kind, and retries it. */
 export function MutationEditorScreen({
@@ -44,12 +57,10 @@ export function MutationEditorScreen({
 
   function renderField({ name, kind }: InputField): ReactElement {
     const props = { control, name, label: t(`fields.${name}`), isRequired: isFieldRequired(name) };
-    if (kind === 'text') return <TextField key={name} {...props} />;
-    return kind === 'date' ? (
-      <DateField key={name} {...props} />
-    ) : (
-      <NumberField key={name} kind={kind} {...props} />
-    );
+    if (kind === 'text') return <TextField key={name} preset={TEXT_PRESETS[name]} {...props} />;
+    if (kind === 'date') return <DateField key={name} {...props} />;
+    const isSigned = name === 'qtyDelta' || params.name === 'recordAdjustment';
+    return <NumberField key={name} kind={kind} isSigned={isSigned} {...props} />;
   }
 
   return (

@@ -8,9 +8,9 @@ import Big from 'big.js';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { Column, RoundButton, Row, TextBox } from '@/components/design-system';
+import { Column, RoundButton, Row, TextBox, type TextBoxProps } from '@/components/design-system';
 import { FONT_FAMILIES, TYPOGRAPHY } from '@/constants/design-tokens';
 import { useFormatter } from '@/contexts/session-context';
 
@@ -19,6 +19,12 @@ import { FieldFrame, type FieldProps } from './field-frame';
 const STEP_BUTTON_SIZE = 68;
 /** The form value while the text is not a number. It fails every numeric schema. */
 const INVALID_VALUE = false;
+
+// The decimal keypad has no minus sign on either platform.
+const SIGNED_KEYBOARD: TextBoxProps = {
+  keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+};
+const UNSIGNED_KEYBOARD: TextBoxProps = { inputMode: 'decimal' };
 
 type NumberKind = keyof typeof DECIMAL_PLACES;
 type NumberValue = number | string | null | typeof INVALID_VALUE;
@@ -29,6 +35,8 @@ interface NumberFieldProps<Values extends FieldValues, Output> extends FieldProp
   unit?: string;
   /** Adds minus and plus buttons that are large enough for gloves. */
   hasStepper?: boolean;
+  /** Whether the user may have to type a minus sign. */
+  isSigned?: boolean;
 }
 
 function getFormValue(result: DecimalInputResult, kind: NumberKind): NumberValue {
@@ -36,11 +44,12 @@ function getFormValue(result: DecimalInputResult, kind: NumberKind): NumberValue
   return result.errorCode === 'required' ? null : INVALID_VALUE;
 }
 
-/** The one field for typed numbers. Its form value is in API format, and falsy unless it is valid. */
+/** A field for typed numbers. Its form value is in API format, and falsy unless it is valid. */
 export function NumberField<Values extends FieldValues, Output>({
   kind,
   unit,
   hasStepper,
+  isSigned,
   ...props
 }: NumberFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
@@ -101,7 +110,7 @@ export function NumberField<Values extends FieldValues, Output>({
           <TextBox
             ref={ref}
             aria-label={props.label}
-            inputMode="decimal"
+            {...(isSigned ? SIGNED_KEYBOARD : UNSIGNED_KEYBOARD)}
             maxLength={30}
             value={text}
             trailing={unit}

@@ -18,11 +18,13 @@ const INPUT_PRESETS = {
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
 } satisfies Record<string, TextBoxProps>;
 
+export type TextPreset = keyof typeof INPUT_PRESETS;
+
 export interface TextFieldProps<Values extends FieldValues, Output> extends FieldProps<
   Values,
   Output
 > {
-  preset?: keyof typeof INPUT_PRESETS;
+  preset?: TextPreset;
   inputProps?: TextBoxProps;
 }
 

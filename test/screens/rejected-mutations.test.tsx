@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   adjustStock,
@@ -42,7 +43,7 @@ async function syncEmptiedList(app) {
   await app.runSync();
 }
 
-describe('the reason', () => {
+describe('the rejection reason', () => {
   it('names the stack and its remaining qty', async () => {
     await renderOversoldShipment();
 
@@ -133,6 +134,21 @@ describe('the editor', () => {
     await pressControl('Save and retry');
 
     expect(await screen.findByText('The source has a different product.')).toBeOnTheScreen();
+  });
+
+  it('offers a keyboard with a minus sign for a change in stock', async () => {
+    const { owner, phone } = await createOwnerPhone();
+    const stack = await createStack(owner, { qty: 50 });
+    await phone.runSync();
+    await createShipment(owner, { source: stack, qty: 30 });
+    await adjustStock(phone, stack.id, { reason: 'loss', qtyDelta: -30 });
+    await openRejectedMutations(phone);
+
+    await pressControl('Edit');
+
+    const { inputMode, keyboardType } = (await screen.findByLabelText('Change in stock')).props;
+    expect(inputMode).toBeUndefined();
+    expect(keyboardType).toBe(Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric');
   });
 
   it('moves a job from a deleted parcel to another', async () => {
