@@ -1,7 +1,7 @@
 import type { Collection, RecordOf } from '@windrow/domain';
 import type { ReactNode } from 'react';
 
-import { QueryView } from '@/components/design-system';
+import { FreshQueryView } from '@/components/forms';
 import type { RecordFormParams } from '@/hooks/use-app-navigation';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useRecord } from '@/hooks/use-records';
@@ -27,5 +27,5 @@ export function FormRecordLoader<C extends Collection>({
   const id = useRecordId(params?.id ?? params?.newId);
   const result = useRecord(collection, params?.id);
   if (!params?.id) return children({ id });
-  return <QueryView result={result}>{(record) => children({ id, record })}</QueryView>;
+  return <FreshQueryView result={result}>{(record) => children({ id, record })}</FreshQueryView>;
 }
