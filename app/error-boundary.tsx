@@ -1,8 +1,7 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { MessageView } from '@/components/design-system';
+import { FailureScreen } from '@/components/navigation/failure-screen';
 import { redactError, type CrashReporter } from '@/services/crash/crash-reporter';
 
 interface ErrorBoundaryProps {
@@ -17,15 +16,11 @@ interface ErrorBoundaryState {
 function CrashScreen({ onReset }: { onReset(): void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <SafeAreaView>
-      <MessageView
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('errors.crash.title')}
-        message={t('errors.crash.message')}
-        action={{ label: t('errors.crash.action'), onPress: onReset }}
-      />
-    </SafeAreaView>
+    <FailureScreen
+      title={t('errors.crash.title')}
+      message={t('errors.crash.message')}
+      action={{ label: t('errors.crash.action'), onPress: onReset }}
+    />
   );
 }
 

@@ -22,9 +22,9 @@ const MENU_GROUPS = [
     { route: 'Seasons', icon: 'calendar-outline', titleKey: 'seasons.title' },
   ],
   [
+    { route: 'Profile', icon: 'person-outline', titleKey: 'profile.title' },
     { route: 'Staff', icon: 'id-card-outline', titleKey: 'profile.staff.title' },
     { route: 'GroupSettings', icon: 'settings-outline', titleKey: 'profile.groupSettings.title' },
-    { route: 'Profile', icon: 'person-outline', titleKey: 'profile.title' },
   ],
 ] as const;
 

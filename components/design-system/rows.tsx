@@ -57,9 +57,7 @@ function RowText({ title, details }: Pick<ItemRowProps, 'title' | 'details'>): R
   const styles = useStyles();
   return (
     <Column style={[styles.text, title.length > LONG_TITLE_LENGTH && styles.longText]}>
-      <Typography variant="bodyStrong" numberOfLines={3}>
-        {title}
-      </Typography>
+      <Typography variant="bodyStrong">{title}</Typography>
       <DetailLines details={details} />
     </Column>
   );
