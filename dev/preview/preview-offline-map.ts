@@ -2,11 +2,8 @@ import { OfflineMap } from '@/services/map/offline-map';
 import { buildTileUrl, parseTileSource } from '@/services/map/tiles';
 
 /** Fetches tiles into the browser's HTTP cache, and remembers their sizes until the page reloads. */
-export function createPreviewOfflineMap(): OfflineMap | undefined {
-  const source = parseTileSource(
-    process.env.EXPO_PUBLIC_TILE_URL,
-    process.env.EXPO_PUBLIC_TILE_ATTRIBUTION,
-  );
+export function createPreviewOfflineMap(urlTemplate?: string): OfflineMap | undefined {
+  const source = parseTileSource(urlTemplate, process.env.EXPO_PUBLIC_TILE_ATTRIBUTION);
   if (!source) return undefined;
   const sizeByUrl = new Map<string, number>();
   return new OfflineMap(source, {

@@ -33,9 +33,24 @@ const consoleNotifier: LocalNotifier = {
   subscribeToTaps: () => () => undefined,
 };
 
-export function createPreviewServices(apiUrl: string): AppServices {
+function CrashingMap(): never {
+  throw new Error('the query parameter map=crashing makes the map throw');
+}
+
+const MAP_COMPONENTS: Record<string, AppServices['MapComponent']> = {
+  leaflet: LeafletMap,
+  crashing: CrashingMap,
+  none: null,
+};
+
+/**
+ * The query parameters `apiPort`, `tileUrl` and `map`, a key of `MAP_COMPONENTS`, let one exported
+ * bundle serve every browser test.
+ */
+export function createPreviewServices(query: URLSearchParams): AppServices {
+  const apiPort = query.get('apiPort') ?? process.env.EXPO_PUBLIC_DEV_API_PORT;
   const services: AppServices = {
-    ...createApiTransport(apiUrl),
+    ...createApiTransport(`http://${location.hostname}:${Number(apiPort)}`),
     sqlite: previewSqlite,
     tokenStorage: {
       loadTokens: async () => JSON.parse(localStorage.getItem(TOKENS_KEY) ?? 'null'),
@@ -49,8 +64,8 @@ export function createPreviewServices(apiUrl: string): AppServices {
       currencyCode: null,
       timeZone: null,
     },
-    MapComponent: LeafletMap,
-    offlineMap: createPreviewOfflineMap(),
+    MapComponent: MAP_COMPONENTS[query.get('map') ?? 'leaflet'],
+    offlineMap: createPreviewOfflineMap(query.get('tileUrl') ?? process.env.EXPO_PUBLIC_TILE_URL),
     files: previewFiles,
     location: createPreviewLocation(
       (fix) => void getAppRuntime(services).backgroundTasks.runLocationTask([fix]),

@@ -4,7 +4,7 @@ import { createParcel } from '../support/builders';
 import { createTestGroup } from '../support/test-group';
 import { PreviewPage } from './preview-page';
 
-test('takes a field from drawing to payment, partly offline, with the same figures for a second member', async ({
+test('takes a parcel from drawing to payment, partly offline, with the same figures for a second member', async ({
   page,
   context,
   browser,
@@ -45,7 +45,7 @@ test('takes a field from drawing to payment, partly offline, with the same figur
     await expect(app.getText('₺750.00')).toBeVisible();
   });
 
-  await test.step('works the job offline', async () => {
+  await test.step('starts, logs and finishes the job offline', async () => {
     await context.setOffline(true);
     await expect(app.getText('Offline – positions paused')).toBeVisible();
     await app.pressControls('Create job', 'Save', 'Start job', '+50', '+50', 'Log 100 bales');
@@ -69,7 +69,7 @@ test('takes a field from drawing to payment, partly offline, with the same figur
     expect(await owner.listRecords('jobs')).toEqual([]);
   });
 
-  await test.step('takes a payment after reconnecting', async () => {
+  await test.step('records a payment after reconnecting', async () => {
     await context.setOffline(false);
     await app.pressControls('Add payment');
     await app.typeText('Amount', '500');

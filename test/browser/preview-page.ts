@@ -11,8 +11,9 @@ export class PreviewPage {
     readonly t = createI18n('en').t,
   ) {}
 
-  async openApp() {
-    await this.page.goto(process.env.TEST_PREVIEW_URL);
+  /** `query` selects the stand-ins of `createPreviewServices`. */
+  async openApp(query: Record<string, string> = {}) {
+    await this.page.goto(`${process.env.TEST_PREVIEW_URL}&${new URLSearchParams(query)}`);
   }
 
   getText(text: string | RegExp) {

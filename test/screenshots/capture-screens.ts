@@ -7,6 +7,10 @@ import { DATA_SET_LOADERS } from './data-sets';
 import * as tables from './screen-tables';
 import { ScreenshotPage } from './screenshot-page';
 
+const PANIC_HOLD_MS = 3_500;
+const SERVED_TILE_COUNT = 20;
+const TILE_BODY = Buffer.alloc(25_000);
+
 const test = baseTest.extend({
   async app({ page }, provideFixture, { project }) {
     const app = new ScreenshotPage(page, project);
@@ -58,7 +62,8 @@ test('captures the operator screens', async ({ app }) => {
 test('captures the signed-out screens', async ({ app }) => {
   await app.getText(app.t('auth.signin.title')).waitFor();
   await app.captureScreens(tables.SIGNED_OUT_SCREENS);
-  await app.typeText(app.t('auth.email'), 'owner@example.test');
+  // The server limits the reset requests per address.
+  await app.typeText(app.t('auth.email'), `${test.info().project.name}@example.test`);
   await app.pressLabels('auth.reset.sendCode');
   await app.getText(app.t('auth.reset.codeTitle')).waitFor();
   await app.captureScreens(tables.RESET_CODE_SCREENS);
@@ -86,6 +91,73 @@ test('captures an ended membership', async ({ app }) => {
   await owner.requestBody('DELETE', `${owner.groupPath}/members/${operator.member.id}`);
   await app.getText(app.t('sync.ended.title')).waitFor();
   await app.captureScreens({ MembershipEnded: [] });
+});
+
+test('captures the crash screen', async ({ app }) => {
+  await app.openApp({ map: 'crashing' });
+  await app.signIn((await createTestGroup()).owner.credentials);
+  await app.getText(app.t('errors.crash.title')).waitFor();
+
+  await app.captureScreens({ Crash: [] });
+});
+
+test('captures a storage failure', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('localStorage is unreadable');
+    };
+  });
+  await app.openApp();
+  await app.getText(app.t('auth.storageUnavailable.title')).waitFor();
+
+  await app.captureScreens({ StorageUnavailable: [] });
+});
+
+test('captures the Map tab of a build without a map', async ({ app }) => {
+  await app.openApp({ map: 'none' });
+  await app.signIn((await loadDataSet()).owner.credentials);
+  await app.getText(app.t('map.unavailable')).waitFor();
+
+  await app.captureScreens({ 'Map-list': [] });
+});
+
+test('captures the offline tile download', async ({ app, page }) => {
+  test.skip(getDataSetName() === 'empty', 'needs a parcel');
+  let requestCount = 0;
+  await page.route('**/tiles/**', async (route) => {
+    requestCount += 1;
+    // Later requests stay pending, so that the download remains in progress.
+    if (requestCount <= SERVED_TILE_COUNT) await route.fulfill({ body: TILE_BODY });
+  });
+  await app.openApp({ tileUrl: `${new URL(page.url()).origin}/tiles/{z}/{x}/{y}` });
+  await app.signIn((await loadDataSet()).owner.credentials);
+
+  await app.pressLabels('map.expandPanel', 'map.offline.title');
+  await app.getText(app.t('map.offline.download')).waitFor();
+  await app.captureScreens({ 'Map-tiles': [] });
+  await app.pressLabels('map.offline.download');
+  await app.captureScreens({ 'Map-tilesDownloading': [] });
+  await app.pressLabels('map.offline.cancel');
+  await app.captureScreens({ 'Map-tilesCancelled': [] });
+});
+
+test('captures the sender of an unsent panic', async ({ app, context }) => {
+  await app.signIn((await createTestGroup()).owner.credentials);
+  await app.getControls(app.t('crew.panic.button')).waitFor();
+  await context.setOffline(true);
+
+  await app.getControls(app.t('crew.panic.button')).click({ delay: PANIC_HOLD_MS });
+  await app.getText(app.t('crew.panic.notSentHint')).waitFor();
+
+  await app.captureScreens({ 'PanicDetail-sender': [] });
+});
+
+test('captures the manager screens', async ({ app }) => {
+  const manager = await (await createTestGroup()).addMember('manager');
+  await app.signIn(manager.credentials);
+  await app.pressLabels('common.more');
+
+  await app.captureScreens(tables.MANAGER_SCREENS);
 });
 
 test('captures the alert screens', async ({ app, context }) => {

@@ -106,6 +106,12 @@ export const OWNER_SCREENS: ScreenTable = {
   'Map-filters': ['Map', 'map.title', 'map.expandPanel'],
 };
 
+export const MANAGER_SCREENS: ScreenTable = {
+  'More-manager': [],
+  'GroupSettings-manager': ['More-manager', 'profile.groupSettings.title'],
+  'Profile-manager': ['More-manager', 'profile.title'],
+};
+
 export const OPERATOR_SCREENS: ScreenTable = {
   'Map-operator': [],
   'Jobs-operator': ['Map-operator', 'jobs.ownTitle'],

@@ -2,7 +2,9 @@ import { expect, type Page, type TestInfo } from '@playwright/test';
 
 import { createI18n } from '../../lib/i18n';
 import { PreviewPage } from '../browser/preview-page';
+import { TRUNCATABLE_NAMES } from './data-sets';
 import { UNREACHABLE_SCREENS, type ScreenTable } from './screen-tables';
+import { findTextProblems } from './text-problems';
 
 /** Covers the local queries and the layout passes of a list, which have no completion event. */
 const RENDER_DELAY_MS = 500;
@@ -35,7 +37,7 @@ export class ScreenshotPage extends PreviewPage {
     }
   }
 
-  /** Captures every screen of `table`. An unreachable screen fails the test without stopping it. */
+  /** Captures every screen of `table`. An unreachable screen or a text problem fails the test without stopping it. */
   async captureScreens(table: ScreenTable, recordNames = {}, name = Object.keys(table)[0]) {
     await this.saveScreenshots(name);
     for (const [childName, [parent, ...steps]] of Object.entries(table)) {
@@ -83,6 +85,8 @@ export class ScreenshotPage extends PreviewPage {
     await this.page.waitForTimeout(RENDER_DELAY_MS);
     await this.getLabel(this.t('common.loading')).waitFor({ state: 'hidden' });
     await this.page.screenshot({ path: `screenshots/${this.project.name}/${name}.png` });
+    const problems = await this.page.evaluate(findTextProblems, TRUNCATABLE_NAMES);
+    expect.soft(problems, `text problems on screen ${name}`).toEqual([]);
   }
 
   /** Scrolls to `heightRatio` of the content, and resolves with whether anything overflows. */
