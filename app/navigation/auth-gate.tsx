@@ -11,7 +11,7 @@ import { MemberNavigator } from './member-navigator';
 import { RouteStack } from './route-stack';
 import { SessionProvider } from './session-provider';
 
-/** Shows the part of the app that matches the account's state. */
+/** Renders the screen or navigator for the current `AuthState`. */
 export function AuthGate(): ReactElement | null {
   const state = useStore(useRuntime().account.store);
   switch (state.status) {

@@ -6,7 +6,7 @@ import { usePositionPolling } from '@/hooks/use-crew';
 import { CrewList } from './crew-list';
 import { SharingProblemRow } from './sharing-problem-row';
 
-/** Polls positions, and shows the crew with whatever keeps this member out of contact with it. */
+/** Polls positions, and renders the crew list with this member's location and notification warnings. */
 export function CrewSection(props: ComponentProps<typeof CrewList>): ReactElement {
   usePositionPolling();
   return (

@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/use-action';
 import { useSharingProblem } from '@/hooks/use-location-sharing';
 import { useLocationAccessRequest } from '@/hooks/use-own-position';
 
-/** Explains why the crew cannot see this member, and leads to the remedy. */
+/** Shows why location sharing fails. A press requests access, opens Settings or restarts tracking. */
 export function SharingProblemRow(): ReactElement | null {
   const { t } = useTranslation();
   const { locationSharing, services } = useRuntime();

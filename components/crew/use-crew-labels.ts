@@ -26,7 +26,7 @@ export function useCrewLabels(): CrewLabel[] {
   function getStatus({ position, isStale, sharingLocation }: CrewMember): string {
     if (!position) return t(sharingLocation ? 'crew.noPosition' : 'crew.notSharing');
     const time = formatEventTime(position.at);
-    return isStale ? t('crew.lastSeen', { time }) : time;
+    return isStale ? t('crew.stale', { time }) : time;
   }
 
   return useCrew().map((member) => {

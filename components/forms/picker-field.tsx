@@ -25,7 +25,7 @@ export interface PickerFieldProps<Values extends FieldValues, Output> extends Fi
   onSelectionChange?(ids: string[]): void;
 }
 
-/** The one picker: a short modal list, or a searchable sheet for many options or multiple values. */
+/** Opens a short modal list, or a searchable sheet for many options or multiple values. */
 export function PickerField<Values extends FieldValues, Output>({
   options,
   isMultiple = false,

@@ -11,7 +11,7 @@ interface SyncOverview {
   count: number;
 }
 
-/** Returns the most urgent fact about the sync state. */
+/** Describes the sync state, by priority: rejected mutations, pending mutations, then a failure. */
 export function useSyncOverview(): SyncOverview {
   const { t } = useTranslation();
   const summary = useSyncSummary();

@@ -3,7 +3,7 @@ export const crew = {
   openSettings: 'Open Settings',
   notSharing: 'Not sharing',
   noPosition: 'No position yet',
-  lastSeen: 'Stale · {{time}}',
+  stale: 'Stale · {{time}}',
   showOnMap: 'Show on the map: {{label}}',
   notOnMap: '{{name}} is not on the map right now.',
   sharing: {

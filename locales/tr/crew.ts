@@ -5,7 +5,7 @@ export const crew: typeof en.crew = {
   openSettings: 'Ayarları aç',
   notSharing: 'Paylaşmıyor',
   noPosition: 'Henüz konum yok',
-  lastSeen: 'Eski · {{time}}',
+  stale: 'Eski · {{time}}',
   showOnMap: 'Haritada göster: {{label}}',
   notOnMap: '{{name}} şu anda haritada değil.',
   sharing: {

@@ -16,7 +16,8 @@ function waitForMarker(label: RegExp, latitude: number) {
   });
 }
 
-it('acceptance check 9: moves the marker of a moving operator and renders no parcel', async () => {
+/** Renders the owner's map with one parcel and the operator's first fix. Both share their location. */
+async function renderSharingCrew() {
   const { owner, phone } = await createSharingCrew();
   await createParcel(owner);
   const app = await renderApp({ user: owner });
@@ -26,23 +27,45 @@ it('acceptance check 9: moves the marker of a moving operator and renders no par
   await findMap();
   await phone.emitNextFix({ lat: 41 });
   await waitForMarker(/^Okan Operator · \d\d:\d\d$/, 41);
-  const polygonProps = screen.UNSAFE_getByType(Polygon).props;
+  return { operatorPhone: phone };
+}
 
-  await phone.emitNextFix({ lat: 41.001 });
+it('check 9: moves the marker of a moving operator', async () => {
+  const { operatorPhone } = await renderSharingCrew();
+
+  await operatorPhone.emitNextFix({ lat: 41.001 });
 
   await waitForMarker(/^Okan Operator/, 41.001);
+});
+
+it('does not render a parcel again when a marker moves', async () => {
+  const { operatorPhone } = await renderSharingCrew();
+  const polygonProps = screen.UNSAFE_getByType(Polygon).props;
+
+  await operatorPhone.emitNextFix({ lat: 41.001 });
+  await waitForMarker(/^Okan Operator/, 41.001);
+
   expect(screen.UNSAFE_getByType(Polygon).props).toBe(polygonProps);
 });
 
-it('marks a fix as stale after 10 minutes and centres on it from the crew list', async () => {
+it('marks a fix as stale after 10 minutes', async () => {
   const { owner, phone } = await createSharingCrew();
-  await phone.emitNextFix({ lat: 40, lng: 30 });
+  await phone.emitNextFix();
   const device = new TestDevice();
   device.clockOffsetMs = 660_000;
-  const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockReturnValue();
+
   await renderApp({ user: owner, device });
 
-  await pressControl(/^Show on the map: Okan Operator · Stale/);
+  expect(await screen.findByLabelText(/^Show on the map: Okan Operator · Stale/)).toBeOnTheScreen();
+});
+
+it('centres the map on the member who is pressed in the crew list', async () => {
+  const { owner, phone } = await createSharingCrew();
+  await phone.emitNextFix({ lat: 40, lng: 30 });
+  const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockReturnValue();
+  await renderApp({ user: owner });
+
+  await pressControl(/^Show on the map: Okan Operator · \d/);
 
   expect(animateToRegion.mock.lastCall[0]).toMatchObject({
     latitude: expect.closeTo(40),
@@ -50,15 +73,20 @@ it('marks a fix as stale after 10 minutes and centres on it from the crew list',
   });
 });
 
-it('explains before the system prompt and links to Settings after a denial', async () => {
-  const { operator } = await createCrew();
-  const { device } = await renderApp({ user: operator });
-  device.location.promptResult = 'denied';
+it('explains location sharing before the system prompt', async () => {
+  const { device } = await renderApp({ user: (await createCrew()).operator });
+
   await pressControl('Share my location');
+
   await screen.findByText(/even when the app is not on screen/);
   expect(device.location.promptCount).toBe(0);
+});
 
-  await pressControls('Continue', 'Open Settings');
+it('links to Settings after a denial of the location permission', async () => {
+  const { device } = await renderApp({ user: (await createCrew()).operator });
+  device.location.promptResult = 'denied';
+
+  await pressControls('Share my location', 'Continue', 'Open Settings');
 
   expect(await screen.findByText('You are hidden from the crew')).toBeOnTheScreen();
   expect(device.settingsOpenCount).toBe(1);

@@ -105,7 +105,7 @@ describe('an ended membership', () => {
     ]);
   });
 
-  it('opens group set-up after the user confirms the deletion', async () => {
+  it('opens the group setup screen after the user confirms the deletion', async () => {
     await renderRemovedMember();
 
     await pressControls('Continue', 'Delete and continue');

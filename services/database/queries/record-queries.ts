@@ -27,7 +27,7 @@ export interface RecordOption {
 
 const { farmers, products, warehouses } = schema;
 
-/** What tells apart options that have the same name. */
+/** The SQL of the texts that distinguish options with the same name. */
 const OPTION_TEXTS: Partial<
   Record<ArchivableCollection, { label?: SQL<string>; detail?: SQL<string> }>
 > = {
