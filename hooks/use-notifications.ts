@@ -29,11 +29,11 @@ const ROUTE_NAMES = {
 } as const satisfies Record<NotificationType, string>;
 
 export function useNotificationList(): LocalList<NotificationItem> {
-  return useLocalList(notificationListQuery, { memberId: useSession().memberId });
+  return useLocalList(notificationListQuery, {});
 }
 
 export function useUnreadCount(): number {
-  return useLocalQuery(unreadCountQuery, useSession().memberId).data ?? 0;
+  return useLocalQuery(unreadCountQuery, null).data ?? 0;
 }
 
 export function useNotificationPermission(): NotificationPermission | null {

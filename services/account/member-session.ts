@@ -125,8 +125,6 @@ export class MemberSession {
   private invalidateQueries(changedTables: ReadonlySet<TableName>): void {
     const isAffectedQuery = ({ meta }: { meta?: { tables?: TableName[] } }): boolean =>
       meta?.tables?.some((table) => changedTables.has(table)) ?? false;
-    // Unobserved results are removed, or a form could open with outdated default values.
-    this.queryClient.removeQueries({ predicate: isAffectedQuery, type: 'inactive' });
     // Invalidation alone would reuse a first read that is in flight and predates the change.
     void this.queryClient
       .cancelQueries({ predicate: isAffectedQuery })

@@ -6,10 +6,9 @@ const IDS_PER_MUTATION = 200;
 
 export async function markAllNotificationsRead({
   database,
-  memberId,
   mutationQueue,
 }: MemberSession): Promise<void> {
-  const unreadIds = await database.runRead((orm) => listUnreadIds(orm, memberId));
+  const unreadIds = await database.runRead(listUnreadIds);
   for (let index = 0; index < unreadIds.length; index += IDS_PER_MUTATION) {
     const ids = unreadIds.slice(index, index + IDS_PER_MUTATION);
     await mutationQueue.submitMutation('markNotificationsRead', { ids });

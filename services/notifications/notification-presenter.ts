@@ -67,7 +67,7 @@ export class NotificationPresenter {
         version: cursor.version,
         membership: await membershipQuery.readResult(orm, memberId),
         // The records of a phone's first sync are history, and appear only in the feed.
-        items: await listUnreadAfterVersion(orm, memberId, presentedVersion ?? cursor.version),
+        items: await listUnreadAfterVersion(orm, presentedVersion ?? cursor.version),
       };
     });
     if (!update?.membership) return;

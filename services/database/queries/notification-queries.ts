@@ -1,5 +1,5 @@
 import type { Notification } from '@windrow/domain';
-import { and, desc, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, gt, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
@@ -13,13 +13,7 @@ export interface NotificationItem extends Notification {
   recordLabel: string | null;
 }
 
-function buildRecipientCondition(memberId: string): SQL {
-  return eq(extractField('memberId'), memberId);
-}
-
-function buildUnreadCondition(memberId: string): SQL | undefined {
-  return and(isNull(notifications.readAt), buildRecipientCondition(memberId));
-}
+const IS_UNREAD = isNull(notifications.readAt);
 
 async function selectItems(
   orm: LocalOrm,
@@ -48,30 +42,25 @@ async function selectItems(
 /** Oldest first. Only marking it read changes a notification, so `version` is that of its creation. */
 export async function listUnreadAfterVersion(
   orm: LocalOrm,
-  memberId: string,
   version: number,
 ): Promise<NotificationItem[]> {
-  const condition = and(buildUnreadCondition(memberId), gt(extractField('version'), version));
+  const condition = and(IS_UNREAD, gt(extractField('version'), version));
   return (await selectItems(orm, condition, NO_LIMIT)).reverse();
 }
 
-export async function listUnreadIds(orm: LocalOrm, memberId: string): Promise<string[]> {
-  const rows = await orm
-    .select({ id: notifications.id })
-    .from(notifications)
-    .where(buildUnreadCondition(memberId));
+export async function listUnreadIds(orm: LocalOrm): Promise<string[]> {
+  const rows = await orm.select({ id: notifications.id }).from(notifications).where(IS_UNREAD);
   return rows.map(({ id }) => id);
 }
 
-export const notificationListQuery: LocalListQuery<{ memberId: string }, NotificationItem> = {
+export const notificationListQuery: LocalListQuery<object, NotificationItem> = {
   name: 'notificationList',
   tables: ['notifications', 'members', 'shipments', 'jobs', 'parcels'],
-  readResult: (orm, { memberId, limit }) =>
-    selectItems(orm, buildRecipientCondition(memberId), limit),
+  readResult: (orm, { limit }) => selectItems(orm, undefined, limit),
 };
 
-export const unreadCountQuery: LocalQuery<string, number> = {
+export const unreadCountQuery: LocalQuery<null, number> = {
   name: 'unreadNotificationCount',
   tables: ['notifications'],
-  readResult: async (orm, memberId) => orm.$count(notifications, buildUnreadCondition(memberId)),
+  readResult: async (orm) => orm.$count(notifications, IS_UNREAD),
 };
