@@ -60,6 +60,8 @@ export class AppModule {
         DatabaseModule,
         AccessTokenModule,
         RealtimeModule,
+        // Express tries routes in order, and this one receives the most requests.
+        PositionsModule,
         PushModule.forRoot(createPushGateway),
         GroupWriteModule,
         HealthModule,
@@ -69,7 +71,6 @@ export class AppModule {
         PagesModule,
         GroupsModule,
         StaffModule,
-        PositionsModule,
         RegistryModule.forRoot(registryGateway),
         SyncModule,
         // Last, because its `:collection` parameter matches every path under a group.

@@ -19,6 +19,8 @@ import { DELETION_PAGE_PATH } from './pages/render-pages';
 // This file and the built bundle are both one level below the server directory.
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
+const LARGE_REPLY_PATHS = ['/sync', '/groups', '/registry', '/openapi.json'];
+
 /** Android's HTTP client would otherwise keep replies in its disk cache. */
 function disableCaching(_request: Request, response: Response, next: NextFunction): void {
   response.setHeader('Cache-Control', 'no-store');
@@ -48,7 +50,8 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   app.set('trust proxy', settings.TRUST_PROXY);
   app.set('etag', false);
   app.set('x-powered-by', false);
-  app.use(createRequestLogger(logger), setSecurityHeaders, compression(), disableCaching);
+  app.use(createRequestLogger(logger), setSecurityHeaders, disableCaching);
+  app.use(LARGE_REPLY_PATHS, compression());
   app.useBodyParser('json', { limit: LIMITS.requestBodyBytes });
   app.useBodyParser('urlencoded', {
     type: ({ url }: IncomingMessage) => url?.startsWith(DELETION_PAGE_PATH),

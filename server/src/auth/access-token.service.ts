@@ -4,7 +4,9 @@ import { DomainError } from '@windrow/domain';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Caller } from '../common/caller';
+import { batchCalls } from '../database/batch-calls';
 import { DatabaseService } from '../database/database.service';
+import { buildIdCondition } from '../database/id-condition';
 import { members, sessions, users } from '../database/schema';
 
 interface AccessTokenClaims {
@@ -15,19 +17,23 @@ interface AccessTokenClaims {
 
 @Injectable()
 export class AccessTokenService {
-  private readonly callerQuery;
+  private readonly loadCaller;
 
   constructor(
     private readonly jwt: JwtService,
     database: DatabaseService,
   ) {
-    this.callerQuery = database.orm
-      .select({ user: { id: users.id, email: users.email }, member: members })
+    const callersQuery = database.orm
+      .select({ sessionId: sessions.id, user: { id: users.id, email: users.email }, member: members })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
       .leftJoin(members, and(eq(members.userId, users.id), eq(members.status, 'active')))
-      .where(eq(sessions.id, sql.placeholder('sessionId')))
-      .prepare('select_caller');
+      .where(buildIdCondition(sessions.id, sql.placeholder('sessionIds')))
+      .prepare('select_callers');
+    this.loadCaller = batchCalls(async (sessionIds: readonly string[]) => {
+      const rows = await callersQuery.execute({ sessionIds });
+      return sessionIds.map((id) => rows.find(({ sessionId }) => sessionId === id));
+    });
   }
 
   signAccessToken(userId: string, sessionId: string): string {
@@ -36,10 +42,10 @@ export class AccessTokenService {
 
   /** Reloads the caller on every call, so a sign-out, removal or permission change applies at once. */
   async authenticateCaller(accessToken: string): Promise<Caller> {
-    const { sid: sessionId, exp } = this.verifyAccessToken(accessToken);
-    const [row] = await this.callerQuery.execute({ sessionId });
+    const { sid, exp } = this.verifyAccessToken(accessToken);
+    const row = await this.loadCaller(sid);
     if (!row) throw new DomainError('invalid_token', 'access token belongs to a revoked session');
-    return { ...row, sessionId, tokenExpiresAtMs: exp * 1000 };
+    return { ...row, tokenExpiresAtMs: exp * 1000 };
   }
 
   private verifyAccessToken(accessToken: string): AccessTokenClaims {

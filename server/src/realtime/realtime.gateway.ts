@@ -6,7 +6,7 @@ import {
   type OnGatewayInit,
 } from '@nestjs/websockets';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { DomainError, type Member, type ServerEvents } from '@windrow/domain';
+import { DomainError, type Member, type Position, type ServerEvents } from '@windrow/domain';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 import { AccessTokenService } from '../auth/access-token.service';
@@ -14,9 +14,16 @@ import type { Caller } from '../common/caller';
 import { describeError } from '../common/describe-error';
 import { DatabaseService } from '../database/database.service';
 
+export type GroupPosition = Position & { groupId: string };
+
+/** Events between server processes. */
+interface ProcessEvents {
+  positions_stored(positions: GroupPosition[]): void;
+}
+
 type SocketCaller = Caller & { member: Member };
-type MemberSocket = Socket<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketCaller>;
-type SocketServer = Server<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketCaller>;
+type MemberSocket = Socket<DefaultEventsMap, ServerEvents, ProcessEvents, SocketCaller>;
+type SocketServer = Server<DefaultEventsMap, ServerEvents, ProcessEvents, SocketCaller>;
 type RoomKind = 'group' | 'member' | 'session';
 
 function getRoomName(kind: RoomKind, id: string): string {
@@ -40,6 +47,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
         errorHandler: (error) => this.logger.warn(describeError(error)),
       }),
     );
+    server.on('positions_stored', (positions) => this.emitLocalPositions(positions));
     server.use(async (socket, next) => {
       try {
         socket.data = await this.authenticateSocket(socket);
@@ -67,8 +75,21 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
     return this.server.to(getRoomName(kind, id));
   }
 
+  /** Sends the other processes one event for all of `positions`, because each event is a query. */
+  emitPositions(positions: GroupPosition[]): void {
+    if (positions.length === 0) return;
+    this.emitLocalPositions(positions);
+    this.server.serverSideEmit('positions_stored', positions);
+  }
+
   disconnectSockets(kind: RoomKind, id: string): void {
     this.getRoom(kind, id).disconnectSockets(true);
+  }
+
+  private emitLocalPositions(positions: GroupPosition[]): void {
+    for (const { groupId, ...position } of positions) {
+      this.getRoom('group', groupId).local.emit('position_updated', position);
+    }
   }
 
   private async authenticateSocket(socket: MemberSocket): Promise<SocketCaller> {
