@@ -63,7 +63,7 @@ describe.each([
   {
     name: 'BufferedRecordStore',
     createStore: async (group) =>
-      new BufferedRecordStore(await createPostgresStore(group), new Set()),
+      new BufferedRecordStore(await createPostgresStore(group), new Map()),
   },
 ])('$name', ({ createStore }) => {
   let group, store;

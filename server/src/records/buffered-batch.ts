@@ -4,6 +4,7 @@ import { describeError } from '../common/describe-error';
 import { getSqlState, isDatabaseFailure } from '../database/database-errors';
 import { BufferedRecordStore } from './buffered-record-store';
 import { GroupTransaction } from './group-transaction';
+import type { IdBatches } from './record-cache';
 
 /** Follows a PostGIS error in a buffered mutation, which has no database savepoint. */
 const ABORTED_TRANSACTION_SQLSTATE = '25P02';
@@ -15,10 +16,10 @@ class BufferedTransaction extends GroupTransaction {
 
   constructor(
     { executor, groupId, version, databaseStore }: GroupTransaction,
-    expectedIds: ReadonlySet<string>,
+    idBatches: IdBatches,
   ) {
     super(executor, groupId, version);
-    this.store = new BufferedRecordStore(databaseStore, expectedIds);
+    this.store = new BufferedRecordStore(databaseStore, idBatches);
   }
 
   override runInSavepoint(performWrites: () => Promise<void>): Promise<void> {
@@ -29,14 +30,14 @@ class BufferedTransaction extends GroupTransaction {
 /**
  * Runs `performBatch` with its writes buffered, which saves most round trips. A constraint that
  * refuses the combined writes does not identify the mutation, so in that case the batch runs again
- * with a database savepoint per mutation. `expectedIds` are the ids that the batch will look up.
+ * with a database savepoint per mutation.
  */
 export async function runBufferedBatch<Result>(
   transaction: GroupTransaction,
-  expectedIds: ReadonlySet<string>,
+  idBatches: IdBatches,
   performBatch: (transaction: GroupTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const bufferedTransaction = new BufferedTransaction(transaction, expectedIds);
+  const bufferedTransaction = new BufferedTransaction(transaction, idBatches);
   try {
     const result = await transaction.executor.transaction(async () => {
       const batchResult = await performBatch(bufferedTransaction);

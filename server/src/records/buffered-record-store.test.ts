@@ -17,7 +17,7 @@ it('flushes a change of the active season without violating its unique index', a
   );
   const store = new BufferedRecordStore(
     new PostgresRecordStore(connectPostgresOrm(), group.id),
-    new Set(),
+    new Map(),
   );
   await store.saveRecord('seasons', nextSeason);
   await store.saveRecord('seasons', { ...previousSeason, active: false });

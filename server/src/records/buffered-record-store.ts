@@ -9,7 +9,7 @@ import {
 } from '@windrow/domain';
 
 import type { PostgresRecordStore } from './postgres-record-store';
-import { RecordCache } from './record-cache';
+import { RecordCache, type IdBatches } from './record-cache';
 
 /** Each collection follows those that it references. */
 const WRITE_ORDER = [...new Set<Collection>(['machines', ...COLLECTIONS])];
@@ -28,9 +28,9 @@ export class BufferedRecordStore implements RecordStore {
 
   constructor(
     private readonly databaseStore: PostgresRecordStore,
-    expectedIds: ReadonlySet<string>,
+    idBatches: IdBatches,
   ) {
-    this.storedRecords = new RecordCache(databaseStore, expectedIds);
+    this.storedRecords = new RecordCache(databaseStore, idBatches);
   }
 
   async getRecord<C extends Collection>(collection: C, id: string): Promise<RecordOf<C> | null> {

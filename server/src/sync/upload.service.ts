@@ -14,15 +14,27 @@ import { attemptMutation } from '../records/attempt-mutation';
 import { runBufferedBatch } from '../records/buffered-batch';
 import type { GroupTransaction } from '../records/group-transaction';
 import { GroupWriteService } from '../records/group-write.service';
+import type { IdBatches } from '../records/record-cache';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-function collectInputIds({ mutations }: SyncRequest): Set<string> {
-  return new Set(
-    mutations
-      .flatMap(({ input }) => (typeof input === 'object' ? Object.values(input ?? {}).flat() : []))
-      .filter((value) => typeof value === 'string' && UUID_PATTERN.test(value)),
-  );
+/** Batches the ids in the same input field of mutations with the same name. */
+function batchInputIds({ mutations }: SyncRequest): IdBatches {
+  const batchByField = new Map<string, string[]>();
+  const batchById = new Map<string, string[]>();
+  for (const { name, input } of mutations) {
+    if (typeof name !== 'string' || typeof input !== 'object') continue;
+    for (const [field, value] of Object.entries(input ?? {})) {
+      for (const id of Array.isArray(value) ? value : [value]) {
+        if (typeof id !== 'string' || batchById.has(id) || !UUID_PATTERN.test(id)) continue;
+        const batch = batchByField.get(`${name}.${field}`) ?? [];
+        batch.push(id);
+        batchByField.set(`${name}.${field}`, batch);
+        batchById.set(id, batch);
+      }
+    }
+  }
+  return batchById;
 }
 
 async function loadStoredErrors(
@@ -76,7 +88,7 @@ export class UploadService {
     }
 
     return this.groupWrites.runMemberWrite(member, (transaction) =>
-      runBufferedBatch(transaction, collectInputIds(request), applyBatch),
+      runBufferedBatch(transaction, batchInputIds(request), applyBatch),
     );
   }
 }
