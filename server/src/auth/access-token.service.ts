@@ -24,7 +24,11 @@ export class AccessTokenService {
     database: DatabaseService,
   ) {
     const callersQuery = database.orm
-      .select({ sessionId: sessions.id, user: { id: users.id, email: users.email }, member: members })
+      .select({
+        sessionId: sessions.id,
+        user: { id: users.id, email: users.email },
+        member: members,
+      })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
       .leftJoin(members, and(eq(members.userId, users.id), eq(members.status, 'active')))

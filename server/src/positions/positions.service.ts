@@ -27,8 +27,8 @@ function selectNewestPositions(positions: readonly GroupPosition[]): GroupPositi
 
 @Injectable()
 export class PositionsService {
-  private readonly storePosition = batchCalls(
-    (batch: readonly GroupPosition[]) => this.storePositions(batch),
+  private readonly storePosition = batchCalls<GroupPosition, number>(
+    (batch) => this.storePositions(batch),
     MAX_BATCH_SIZE,
   );
 

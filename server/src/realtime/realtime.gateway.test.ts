@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
 
-import { sendPublicRequest } from '@/test/support/api-requests';
+import { sendPublicRequest, sharePosition } from '@/test/support/api-requests';
 import { createFarmer } from '@/test/support/builders';
 import { createFarmers } from '@/test/support/phone-fixtures';
 import { resignTokens, startAdditionalServer } from '@/test/support/server-state';
@@ -42,6 +42,16 @@ describe('RealtimeGateway', () => {
     const socket = await connectSocket(owner.tokens, apiUrl);
 
     await expectSignalOfNextWrite(socket, owner);
+  });
+
+  it('emits a position that another server process stored', async () => {
+    const apiUrl = await startAdditionalServer();
+    const { owner } = await createTestGroup();
+    const { events } = await recordSocketEvents(owner, 'position_updated', apiUrl);
+
+    await sharePosition(owner, { lat: 41.5 });
+
+    await expect.poll(() => events).toMatchObject([{ memberId: owner.member.id, lat: 41.5 }]);
   });
 
   it('closes the socket on sign-out', async () => {
