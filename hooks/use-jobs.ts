@@ -12,6 +12,7 @@ import {
   type JobFilter,
   type JobItem,
   type JobKeys,
+  type SourceJob,
 } from '@/services/database/queries/job-queries';
 
 import { useLocalList, useLocalQuery, type LocalList } from './use-local-query';
@@ -20,7 +21,7 @@ export function useJobList(filter: JobFilter): LocalList<JobItem> {
   return useLocalList(jobListQuery, filter);
 }
 
-export function useSourceJobs(): UseQueryResult<JobItem[]> {
+export function useSourceJobs(): UseQueryResult<SourceJob[]> {
   return useLocalQuery(sourceJobsQuery, null);
 }
 

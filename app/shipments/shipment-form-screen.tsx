@@ -1,5 +1,5 @@
 import type { Product, ShipmentSourceType } from '@windrow/domain';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +24,7 @@ import {
 import { VehicleFields } from '@/components/shipments/vehicle-fields';
 import { useFormatter } from '@/contexts/session-context';
 import { useAppNavigation, type RouteParams, type ScreenProps } from '@/hooks/use-app-navigation';
-import { useSourceJobs } from '@/hooks/use-jobs';
+import { useJobDetail, useSourceJobs } from '@/hooks/use-jobs';
 import { useMutationQueue } from '@/hooks/use-mutations';
 import { usePermission } from '@/hooks/use-permission';
 import { useRecordId } from '@/hooks/use-record-id';
@@ -32,12 +32,12 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useRecentVehicles } from '@/hooks/use-shipments';
 import { useAllStacks } from '@/hooks/use-stock';
 import { joinDetails } from '@/lib/formatter';
-import type { JobItem } from '@/services/database/queries/job-queries';
+import type { SourceJob } from '@/services/database/queries/job-queries';
 import type { Vehicle } from '@/services/database/queries/shipment-prefill-queries';
 import type { StackItem } from '@/services/database/queries/stock-queries';
 
 interface NewShipmentFormProps {
-  jobs: JobItem[];
+  jobs: SourceJob[];
   stacks: StackItem[];
   lastVehicle: Vehicle | undefined;
   params: RouteParams['ShipmentForm'];
@@ -49,7 +49,7 @@ function buildJobOption({
   farmerName,
   product,
   seasonName,
-}: JobItem): PickerOption {
+}: SourceJob): PickerOption {
   return { id, label: parcelName, detail: joinDetails(farmerName, product.name, seasonName) };
 }
 
@@ -96,16 +96,19 @@ function NewShipmentForm({
   useFormNavigation(form.submission, () => navigation.replace('ShipmentDetail', { id }));
   const { control, getValues, setValue } = form;
   const [sourceId, qty] = useWatch({ control, name: ['sourceId', 'qty'] });
-  const sourceJob = jobs.find((job) => job.id === sourceId);
+  const { data: sourceJob } = useJobDetail(sourceId);
   const sourceStack = stacks.find((stack) => stack.id === sourceId);
   const product = findProduct(sourceId);
-  const sourceOptions = [
-    ...jobs.filter(({ state }) => state === 'in_progress').map(buildJobOption),
-    ...stacks
-      .filter((stack) => stack.status === 'active' || stack === sourceStack)
-      .map((stack) => buildStackOption(stack, formatter)),
-    ...jobs.filter(({ state }) => state !== 'in_progress').map(buildJobOption),
-  ];
+  const sourceOptions = useMemo(
+    () => [
+      ...jobs.filter(({ state }) => state === 'in_progress').map(buildJobOption),
+      ...stacks
+        .filter((stack) => stack.status === 'active' || stack === sourceStack)
+        .map((stack) => buildStackOption(stack, formatter)),
+      ...jobs.filter(({ state }) => state !== 'in_progress').map(buildJobOption),
+    ],
+    [jobs, stacks, sourceStack, formatter],
+  );
 
   function handleSourceChange([nextSourceId]: string[]): void {
     const productId = findProduct(nextSourceId)?.id ?? '';

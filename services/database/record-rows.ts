@@ -46,12 +46,14 @@ export function buildFilterCondition<C extends Collection>(
 export async function selectRecords<C extends Collection>(
   orm: LocalOrm,
   collection: C,
-  condition?: SQL,
+  condition: SQL = sql`TRUE`,
   limit = NO_LIMIT,
 ): Promise<RecordOf<C>[]> {
-  const table = getRecordTable(collection);
-  const rows = await orm.select({ data: table.data }).from(table).where(condition).limit(limit);
-  return rows.map(({ data }) => data as RecordOf<C>);
+  // Every mutation runs this several times, and the query builder costs more than the query.
+  const rows = await orm.values<[string]>(
+    sql`SELECT data FROM ${getRecordTable(collection)} WHERE ${condition} LIMIT ${limit}`,
+  );
+  return rows.map(([json]) => JSON.parse(json));
 }
 
 export async function getRecord<C extends Collection>(

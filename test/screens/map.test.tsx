@@ -187,6 +187,21 @@ it('keeps warehouses and removes parcels out of view once the camera stops', asy
   expect(await findMarker('Main yard')).toBeDefined();
 });
 
+it('mounts only the parcels in view on the warehouse form', async () => {
+  const { owner } = await createWorkingCrew();
+  await renderApp({ user: owner });
+  await pressControls('More', 'Warehouses', 'Add warehouse');
+  await screen.findByLabelText('Name');
+  await findMap();
+  const mapView = screen.UNSAFE_getAllByType(MapView).at(-1);
+  expect(mapView.findAllByType(Polygon).length).toBe(1);
+  const region = { latitude: 38, longitude: 33, latitudeDelta: 0.1, longitudeDelta: 0.1 };
+
+  fireEvent(mapView, 'regionChangeComplete', region);
+
+  expect(mapView.findAllByType(Polygon).length).toBe(0);
+});
+
 it('shows parcels, crew and panic without a MapComponent', async () => {
   const { operator } = await createWorkingCrew();
 

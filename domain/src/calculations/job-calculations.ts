@@ -1,7 +1,7 @@
 import type { JobState } from '../records/enums';
 import type { Job } from '../records/record-types';
 
-const PARCEL_STATE_PRIORITY = ['in_progress', 'planned', 'done'] as const;
+export const PARCEL_STATE_PRIORITY = ['in_progress', 'planned', 'done'] as const;
 
 export type ParcelJobState = (typeof PARCEL_STATE_PRIORITY)[number] | 'none';
 

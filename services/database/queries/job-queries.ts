@@ -3,7 +3,7 @@ import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { LocalOrm } from '../local-database';
 import type { LocalListQuery, LocalQuery } from '../local-query';
-import { buildFilterCondition, getRecord, getRecords, NO_LIMIT } from '../record-rows';
+import { buildFilterCondition, findRecords, getRecord, getRecords, NO_LIMIT } from '../record-rows';
 import { farmers, jobs, parcels, productionLogs, products, seasons } from '../schema';
 import { buildSearchCondition } from '../text-keys';
 
@@ -25,6 +25,11 @@ export interface JobFilter {
   state?: JobState;
   operatorId?: string;
 }
+
+export type SourceJob = Pick<
+  JobItem,
+  'id' | 'state' | 'parcelName' | 'farmerName' | 'seasonName' | 'product'
+>;
 
 export type JobKeys = Pick<Job, 'id' | 'parcelId' | 'seasonId'>;
 
@@ -113,15 +118,44 @@ export const openJobKeysQuery: LocalQuery<Omit<JobFilter, 'state'>, JobKeys[]> =
       .where(and(IS_OPEN, buildJobCondition(filter))),
 };
 
-/** The jobs that have started, and so can be the source of a shipment. */
-export const sourceJobsQuery: LocalQuery<null, JobItem[]> = {
+/**
+ * The jobs that have started, and so can be the source of a shipment, newest first. There
+ * can be thousands, so it parses no job record.
+ */
+export const sourceJobsQuery: LocalQuery<null, SourceJob[]> = {
   name: 'sourceJobs',
   tables: JOB_ITEM_TABLES,
-  readResult: (orm) =>
-    selectJobItems(
-      orm,
-      sql`${inArray(jobs.state, ['in_progress', 'done'])} OR ${jobs.data} ->> 'producedQty' > 0`,
-    ),
+  async readResult(orm) {
+    const allProducts = await findRecords(orm, 'products', {});
+    const productById = Object.fromEntries(allProducts.map((product) => [product.id, product]));
+    const rows = await orm.values<[string, JobState, string, string, string, string]>(
+      orm
+        .select({
+          id: jobs.id,
+          state: jobs.state,
+          parcelName: parcels.name,
+          farmerName: farmers.name,
+          seasonName: seasons.name,
+          productId: jobs.productId,
+        })
+        .from(jobs)
+        .innerJoin(parcels, eq(parcels.id, jobs.parcelId))
+        .innerJoin(farmers, eq(farmers.id, parcels.farmerId))
+        .innerJoin(seasons, eq(seasons.id, jobs.seasonId))
+        .where(
+          sql`${inArray(jobs.state, ['in_progress', 'done'])} OR ${jobs.data} ->> 'producedQty' > 0`,
+        )
+        .orderBy(NEWEST_FIRST),
+    );
+    return rows.map(([id, state, parcelName, farmerName, seasonName, productId]) => ({
+      id,
+      state,
+      parcelName,
+      farmerName,
+      seasonName,
+      product: productById[productId],
+    }));
+  },
 };
 
 export const jobDetailQuery: LocalQuery<string, JobDetail | null> = {

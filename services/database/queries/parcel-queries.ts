@@ -1,5 +1,6 @@
 import {
   getParcelJobState,
+  PARCEL_STATE_PRIORITY,
   type JobState,
   type Parcel,
   type ParcelJobState,
@@ -138,12 +139,8 @@ export const activeParcelsQuery: LocalQuery<null, Parcel[]> = {
   name: 'activeParcels',
   tables: ['parcels'],
   async readResult(orm) {
-    const rows = await orm
-      .select({ parcel: parcels.data })
-      .from(parcels)
-      .where(eq(parcels.status, 'active'))
-      .orderBy(parcels.id);
-    return rows.map(({ parcel }) => parcel);
+    const records = await findRecords(orm, 'parcels', { status: 'active' });
+    return records.sort((first, second) => (first.id < second.id ? -1 : 1));
   },
 };
 
@@ -151,14 +148,18 @@ export const parcelJobStatesQuery: LocalQuery<MapFilter, ParcelJobStates> = {
   name: 'parcelJobStates',
   tables: ['jobs'],
   async readResult(orm, filter) {
+    // One row per state is far fewer than one per parcel.
     const rows = await orm
-      .select({ parcelId: jobs.parcelId, jobStates: sql<string>`group_concat(${jobs.state})` })
+      .select({ state: jobs.state, parcelIds: sql<string>`group_concat(${jobs.parcelId})` })
       .from(jobs)
       .where(buildJobCondition(filter))
-      .groupBy(jobs.parcelId);
-    return Object.fromEntries(
-      rows.map(({ parcelId, jobStates }) => [parcelId, parseJobStates(jobStates)]),
-    );
+      .groupBy(jobs.state);
+    const states: ParcelJobStates = {};
+    for (const state of PARCEL_STATE_PRIORITY) {
+      const parcelIds = rows.find((row) => row.state === state)?.parcelIds.split(',') ?? [];
+      for (const parcelId of parcelIds) states[parcelId] ??= state;
+    }
+    return states;
   },
 };
 

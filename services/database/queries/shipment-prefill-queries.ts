@@ -14,6 +14,8 @@ export type ShipmentPrice = Pick<Shipment, 'unitPrice' | 'priceUnit'>;
 
 const RECENT_SHIPMENT_COUNT = 100;
 const RECENT_VEHICLE_COUNT = 4;
+/** Without a bound, the first weighing of a plate would parse every shipment. */
+const TARE_SEARCH_SHIPMENT_COUNT = 1_000;
 
 async function selectLatestShipments(
   orm: LocalOrm,
@@ -67,7 +69,11 @@ export const lastTareQuery: LocalQuery<string, Pick<Shipment, 'tareKg'>> = {
   name: 'lastTare',
   tables: ['shipments'],
   async readResult(orm, plate) {
+    const oldestLoadedAt = sql`(
+      SELECT loaded_at FROM ${shipments} ORDER BY loaded_at DESC
+      LIMIT 1 OFFSET ${TARE_SEARCH_SHIPMENT_COUNT - 1})`;
     const condition = and(
+      sql`${shipments.loadedAt} >= coalesce(${oldestLoadedAt}, '')`,
       sql`${shipments.data} ->> 'tareKg' IS NOT NULL`,
       eq(buildPlateKey(), buildPlateKey(plate)),
     );
