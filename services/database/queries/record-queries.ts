@@ -40,6 +40,8 @@ const OPTION_TEXTS: Partial<
   machines: { detail: sql`data ->> 'plate'` },
 };
 
+const CURRENT_SEASON_FIRST = [sql`data ->> 'active' DESC`, sql`data ->> 'start' DESC`];
+
 /** Its result is null until the first sync completes. */
 export const membershipQuery: LocalQuery<string, Membership | null> = {
   name: 'membership',
@@ -104,6 +106,6 @@ export function createOptionsQuery(
         .select({ id: table.id, label, detail, status: table.status })
         .from(table)
         .where(buildFilterCondition(collection, filter))
-        .orderBy(table.sortKey),
+        .orderBy(...(collection === 'seasons' ? CURRENT_SEASON_FIRST : []), table.sortKey),
   };
 }
