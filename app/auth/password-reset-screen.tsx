@@ -44,7 +44,7 @@ export function PasswordResetScreen({
         inputProps={{ returnKeyType: 'send', onSubmitEditing: submission.submitForm }}
       />
       {isUnavailable && <Notice tone="warning" text={t('auth.reset.unavailable')} />}
-      <SubmitButton submission={submission} label={t('auth.reset.sendCode')} />
+      <SubmitButton isRepeatable submission={submission} label={t('auth.reset.sendCode')} />
     </AuthLayout>
   );
 }

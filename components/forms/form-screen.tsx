@@ -45,13 +45,14 @@ export function useFormNavigation(
   }, [isSaved]);
 }
 
-export function SubmitButton({
-  submission,
-  label,
-}: {
+interface SubmitButtonProps {
   submission: FormSubmission;
   label?: string;
-}): ReactElement {
+  /** Keeps the button enabled after a success, for a form that stays on its screen. */
+  isRepeatable?: boolean;
+}
+
+export function SubmitButton({ submission, label, isRepeatable }: SubmitButtonProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -59,7 +60,8 @@ export function SubmitButton({
       <Button
         size="large"
         label={label ?? t('common.save')}
-        isBusy={submission.isSubmitting}
+        // A saved form still receives presses during its closing transition.
+        isBusy={submission.isSubmitting || (submission.isSaved && !isRepeatable)}
         onPress={submission.submitForm}
       />
     </>
@@ -80,12 +82,8 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactElement {
   useFormNavigation(submission, onSaved);
-  // A saved form still receives presses during its closing transition.
-  const isSubmitting = submission.isSubmitting || submission.isSaved;
   return (
-    <ScrollScreen
-      footer={<SubmitButton submission={{ ...submission, isSubmitting }} label={submitLabel} />}
-    >
+    <ScrollScreen footer={<SubmitButton submission={submission} label={submitLabel} />}>
       {children}
     </ScrollScreen>
   );

@@ -28,7 +28,7 @@ export function RegistryTab({
       />
     </>
   ) : (
-    <SubmitButton submission={submission} label={t('parcels.registry.submit')} />
+    <SubmitButton isRepeatable submission={submission} label={t('parcels.registry.submit')} />
   );
   return (
     <ScrollScreen footer={footer}>

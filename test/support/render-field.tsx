@@ -18,7 +18,14 @@ const GROUP = { currency: 'TRY', timeZone: 'Europe/Istanbul', areaUnit: 'decare'
 /** Renders a form whose only field is `Field`, labelled "Field". */
 export function renderField(
   Field,
-  { language = 'en', schema = z.any(), defaultValue, serviceOverrides, ...fieldProps } = {},
+  {
+    language = 'en',
+    schema = z.any(),
+    defaultValue,
+    serviceOverrides,
+    isRepeatable = true,
+    ...fieldProps
+  } = {},
 ) {
   const i18n = createI18n(language);
   const services = { ...new TestDevice().services, ...serviceOverrides };
@@ -33,7 +40,7 @@ export function renderField(
     return (
       <>
         <Field control={control} name="value" label="Field" {...fieldProps} />
-        <SubmitButton submission={submission} label="Submit" />
+        <SubmitButton isRepeatable={isRepeatable} submission={submission} label="Submit" />
       </>
     );
   }
@@ -52,6 +59,7 @@ export function renderField(
   );
 
   return {
+    onSubmit,
     /** Returns the submitted value, or undefined when validation fails. */
     async submitValue() {
       await pressControl('Submit');
