@@ -11,7 +11,7 @@ async function renderWithMap(MapComponent) {
   return { ...app, owner, crashReporter };
 }
 
-describe('a screen that throws', () => {
+describe('a MapComponent that throws', () => {
   let MapComponent;
   beforeEach(() => {
     jest.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -27,9 +27,15 @@ describe('a screen that throws', () => {
     expect(crashReporter.recordError).toHaveBeenCalledWith(new Error('RangeError'));
   });
 
-  it('offers a way back to the first screen', async () => {
+  it('leaves Panic on the Map tab', async () => {
     await renderWithMap(MapComponent);
-    MapComponent.mockReturnValue(null);
+
+    expect(await screen.findByRole('button', { name: /^Panic/ })).toBeOnTheScreen();
+  });
+
+  it('offers a way back to the first screen from a form', async () => {
+    await renderWithMap(MapComponent);
+    await pressControls('More', 'Warehouses', 'Add warehouse');
 
     await pressControl('Back to the start');
 

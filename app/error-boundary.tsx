@@ -6,6 +6,8 @@ import { redactError, type CrashReporter } from '@/services/crash/crash-reporter
 
 interface ErrorBoundaryProps {
   crashReporter: CrashReporter;
+  /** Replaces `children` after an error. Defaults to a screen that offers to remount them. */
+  fallback?: ReactNode;
   children: ReactNode;
 }
 
@@ -24,7 +26,7 @@ function CrashScreen({ onReset }: { onReset(): void }): ReactElement {
   );
 }
 
-/** Reports a rendering error and lets the user remount the app at its first screen. */
+/** Reports a rendering error in `children`, and unmounts them. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
@@ -38,6 +40,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return <CrashScreen onReset={() => this.setState({ hasError: false })} />;
+    return (
+      this.props.fallback ?? <CrashScreen onReset={() => this.setState({ hasError: false })} />
+    );
   }
 }

@@ -35,6 +35,8 @@ import { getViewportForPolygons } from '@/lib/map-bounds';
 import type { MapParcel } from '@/services/database/queries/parcel-queries';
 import type { MapController } from '@/services/map/map-component';
 
+import { ErrorBoundary } from '../error-boundary';
+
 interface LayoutProps {
   parcels: MapParcel[];
   filterControl: MapFilterControl;
@@ -105,7 +107,6 @@ function MapLayout({ parcels, filterControl, onOpenParcel }: LayoutProps): React
   );
 }
 
-/** Replaces the map in a build that cannot mount one. */
 function ListLayout({ parcels, filterControl, onOpenParcel }: LayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -135,6 +136,7 @@ function ListLayout({ parcels, filterControl, onOpenParcel }: LayoutProps): Reac
             <>
               <Notice tone="neutral" text={t('map.unavailable')} />
               <CrewSection actionLabelKey="map.directionsTo" onSelect={openDirections} />
+              <MapFilters {...filterControl} />
               <ParcelSummary parcels={parcels} />
             </>
           )
@@ -142,6 +144,17 @@ function ListLayout({ parcels, filterControl, onOpenParcel }: LayoutProps): Reac
       />
       <ActionBar />
     </>
+  );
+}
+
+/** The list also replaces a map that throws, because Panic is on this screen. */
+function AvailableLayout(props: LayoutProps): ReactElement {
+  const { MapComponent, crashReporter } = useServices();
+  if (!MapComponent) return <ListLayout {...props} />;
+  return (
+    <ErrorBoundary crashReporter={crashReporter} fallback={<ListLayout {...props} />}>
+      <MapLayout {...props} />
+    </ErrorBoundary>
   );
 }
 
@@ -156,7 +169,6 @@ function ActionBar(): ReactElement {
 
 export function MapScreen(): ReactElement {
   const getLink = useLinks();
-  const Layout = useServices().MapComponent ? MapLayout : ListLayout;
   const filterControl = useMapFilter();
   const parcelsResult = useActiveParcels();
   const statesResult = useParcelJobStates(filterControl.filter);
@@ -181,7 +193,11 @@ export function MapScreen(): ReactElement {
       <Column isFlexible>
         <QueryView<unknown> result={parcelsResult.isSuccess ? statesResult : parcelsResult}>
           {() => (
-            <Layout parcels={parcels} filterControl={filterControl} onOpenParcel={openParcel} />
+            <AvailableLayout
+              parcels={parcels}
+              filterControl={filterControl}
+              onOpenParcel={openParcel}
+            />
           )}
         </QueryView>
       </Column>

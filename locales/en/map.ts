@@ -1,6 +1,6 @@
 export const map = {
   title: 'Map',
-  unavailable: 'The map is not set up in this app',
+  unavailable: 'The map is not available on this phone',
   emptyReadOnly: 'No parcels yet – a manager adds them',
   nextStepSeason: 'First choose what you make, then mark the fields you work on.',
   nextStepParcel: 'Each parcel shows here in the colour of its job.',

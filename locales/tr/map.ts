@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const map: typeof en.map = {
   title: 'Harita',
-  unavailable: 'Bu uygulamada harita kurulu değil',
+  unavailable: 'Harita bu telefonda kullanılamıyor',
   emptyReadOnly: 'Henüz parsel yok – yönetici ekler',
   nextStepSeason: 'Önce ne ürettiğinizi seçin, sonra çalıştığınız tarlaları işaretleyin.',
   nextStepParcel: 'Her parsel burada işinin renginde görünür.',

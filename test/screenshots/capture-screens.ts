@@ -96,6 +96,7 @@ test('captures an ended membership', async ({ app }) => {
 test('captures the crash screen', async ({ app }) => {
   await app.openApp({ map: 'crashing' });
   await app.signIn((await createTestGroup()).owner.credentials);
+  await app.pressLabels('common.more', 'stock.warehouses', 'records.add.warehouses');
   await app.getText(app.t('errors.crash.title')).waitFor();
 
   await app.captureScreens({ Crash: [] });
