@@ -53,3 +53,14 @@ it('redacts the message of an uncaught error', () => {
     true,
   );
 });
+
+it('records an unhandled promise rejection without its message', () => {
+  const enablePromiseRejectionTracker = jest.fn();
+  globalThis.HermesInternal = { enablePromiseRejectionTracker };
+  createNativeCrashReporter(true);
+  delete globalThis.HermesInternal;
+
+  enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(1, new RangeError('ring at 32.813'));
+
+  expect(recordError).toHaveBeenCalledWith(crashlytics, new Error('RangeError'));
+});

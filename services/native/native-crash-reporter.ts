@@ -1,6 +1,13 @@
 import type * as Crashlytics from '@react-native-firebase/crashlytics';
 
-import { redactError, type CrashReporter } from '../crash/crash-reporter';
+import { redactError, reportUnexpectedError, type CrashReporter } from '../crash/crash-reporter';
+
+interface HermesRuntime {
+  enablePromiseRejectionTracker?(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, error: unknown): void;
+  }): void;
+}
 
 const DISABLED_REPORTER: CrashReporter = {
   setMemberId: () => undefined,
@@ -23,8 +30,19 @@ export function createNativeCrashReporter(hasFirebase: boolean): CrashReporter {
     ),
   );
 
-  return {
+  const reporter: CrashReporter = {
     setMemberId: (memberId) => void library.setUserId(crashlytics, memberId ?? ''),
     recordError: (error) => library.recordError(crashlytics, error),
   };
+  // Crashlytics tracks only the promise polyfill, which Hermes does not use. A debug build collects
+  // nothing, and keeps React Native's own tracker.
+  if (crashlytics.isCrashlyticsCollectionEnabled) {
+    (
+      globalThis as { HermesInternal?: HermesRuntime }
+    ).HermesInternal?.enablePromiseRejectionTracker?.({
+      allRejections: true,
+      onUnhandled: (_id, error) => reportUnexpectedError(reporter, error),
+    });
+  }
+  return reporter;
 }
