@@ -64,8 +64,8 @@ export const reports = {
     explanation:
       'Agreements made on these dates, against the area marked on the map now. Agreements of one season that share a parcel are compared together, with each parcel counted once. Cancelled agreements do not count.',
     combined: '{{agreementCount}} agreements together',
-    beyondTolerance: 'Beyond ±5%',
-    warningCount: '{{warningCount}} of {{rowCount}} beyond ±5%',
+    beyondTolerance: 'Beyond ±{{tolerance}}%',
+    warningCount: '{{warningCount}} of {{rowCount}} beyond ±{{tolerance}}%',
   },
   operators: {
     title: 'Output by operator',

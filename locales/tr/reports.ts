@@ -66,8 +66,8 @@ export const reports: typeof en.reports = {
     explanation:
       'Bu tarihlerde yapılan anlaşmalar, haritada şu an ölçülen alanla karşılaştırılır. Aynı sezonda aynı parseli kapsayan anlaşmalar birlikte karşılaştırılır ve her parsel bir kez sayılır. İptal edilen anlaşmalar sayılmaz.',
     combined: '{{agreementCount}} anlaşma birlikte',
-    beyondTolerance: '±%5 dışında',
-    warningCount: '±%5 dışında: {{warningCount}} / {{rowCount}}',
+    beyondTolerance: '±%{{tolerance}} dışında',
+    warningCount: '±%{{tolerance}} dışında: {{warningCount}} / {{rowCount}}',
   },
   operators: {
     title: 'Operatöre göre üretim',

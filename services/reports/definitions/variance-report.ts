@@ -1,4 +1,8 @@
-import { calculateAreaVariances, type AreaVariance } from '@windrow/domain';
+import {
+  calculateAreaVariances,
+  VARIANCE_TOLERANCE_PERCENT,
+  type AreaVariance,
+} from '@windrow/domain';
 
 import { joinDetails } from '@/lib/formatter';
 import type { LocalOrm } from '@/services/database/local-database';
@@ -108,7 +112,11 @@ export async function readVarianceReport(
     netResult: {
       label: t('agreements.variance'),
       value: formatter.formatSignedPercent(Number(percent)),
-      caption: t('reports.variance.warningCount', { warningCount, rowCount: rows.length }),
+      caption: t('reports.variance.warningCount', {
+        warningCount,
+        rowCount: rows.length,
+        tolerance: VARIANCE_TOLERANCE_PERCENT,
+      }),
       tone: totalVariance?.isBeyondTolerance ? 'warning' : 'success',
     },
     charts: [
@@ -149,7 +157,8 @@ export async function readVarianceReport(
         getValue: ({ agreementCount = 1, isWarning }) =>
           joinDetails(
             agreementCount > 1 && t('reports.variance.combined', { agreementCount }),
-            isWarning && t('reports.variance.beyondTolerance'),
+            isWarning &&
+              t('reports.variance.beyondTolerance', { tolerance: VARIANCE_TOLERANCE_PERCENT }),
           ),
       },
       {
