@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
 import { createStyleHook, useTheme } from '@/contexts/theme-context';
@@ -26,7 +26,7 @@ export function ChipGroup<Value>({ choices, value, onChange }: ChoiceProps<Value
   const styles = useStyles();
   const { colors, tones } = useTheme();
   return (
-    <Row role="radiogroup" isWrapping style={styles.group}>
+    <View role="radiogroup" style={styles.group}>
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         const color = isSelected ? tones.brand.onSolid : colors.mutedText;
@@ -48,7 +48,7 @@ export function ChipGroup<Value>({ choices, value, onChange }: ChoiceProps<Value
           </Touchable>
         );
       })}
-    </Row>
+    </View>
   );
 }
 
@@ -69,7 +69,7 @@ export function FilterStrip<Value>(props: ChoiceProps<Value>): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors, tones }) => ({
-  group: { rowGap: 0 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   target: { minHeight: TOUCH_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     paddingHorizontal: SPACING.lg,
