@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import MapView, { Marker, Polygon } from 'react-native-maps';
 
+import { listPositions } from '../support/api-requests';
 import { createParcel } from '../support/builders';
-import { createCrew, createSharingCrew, listPositions } from '../support/crew-fixtures';
+import { createCrew, createSharingCrew } from '../support/crew-fixtures';
 import { renderApp } from '../support/render-app';
 import { findMap, pressControl, pressControls } from '../support/screen-actions';
 import { TestDevice } from '../support/test-device';

@@ -5,8 +5,6 @@ import { TestDevice } from './test-device';
 import { createTestGroup } from './test-group';
 import { TestPhone } from './test-phone';
 
-export { listPositions } from './api-requests';
-
 /** A `TestPhone` that also tracks its location and raises local notifications. */
 class CrewPhone extends TestPhone {
   runtime: AppRuntime;

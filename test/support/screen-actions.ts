@@ -14,7 +14,10 @@ const PRESSABLE_ROLE = /^(button|tab|radio|checkbox|switch|link)$/;
 /** Presses the last control named `name`, which is the topmost one when a sheet is open. */
 export async function pressControl(name: string | RegExp) {
   const controls = await screen.findAllByRole(PRESSABLE_ROLE, { name, disabled: false });
-  await user.press(controls.at(-1));
+  const control = controls.at(-1);
+  // `user.press` holds a control in real time, and on a busy machine a tab reads that as a long press.
+  if (control.props.accessibilityShowsLargeContentViewer) fireEvent.press(control);
+  else await user.press(control);
 }
 
 export async function pressControls(...names: (string | RegExp)[]) {
