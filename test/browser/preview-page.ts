@@ -37,10 +37,10 @@ export class PreviewPage {
 
   /** Drags the thumb of the slider `name` to the end of its track. */
   async slideControl(name: string) {
-    const { x, y, width, height } = await this.page
+    const { x, y, width, height } = (await this.page
       .getByRole('button', { name })
       .last()
-      .boundingBox();
+      .boundingBox())!;
     await this.page.mouse.move(x + height / 2, y + height / 2);
     await this.page.mouse.down();
     await this.page.mouse.move(x + width - height / 2, y + height / 2, { steps: 20 });

@@ -1,5 +1,6 @@
 import express from 'express';
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 
 import { spawnExpo, waitForOutput } from '../../dev/child-processes';
 
@@ -11,6 +12,7 @@ export async function startPreviewServer(apiUrl: string) {
   );
   const fileServer = express().use(express.static('dev/preview/dist')).listen(0, '127.0.0.1');
   await once(fileServer, 'listening');
-  const previewUrl = `http://127.0.0.1:${fileServer.address().port}/?apiPort=${new URL(apiUrl).port}`;
+  const { port } = fileServer.address() as AddressInfo;
+  const previewUrl = `http://127.0.0.1:${port}/?apiPort=${new URL(apiUrl).port}`;
   return { previewUrl, fileServer };
 }

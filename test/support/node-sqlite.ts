@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { SqliteConnectionFactory } from '@/services/database/sqlite-connection';
+import type { SqliteConnectionFactory, SqlValue } from '@/services/database/sqlite-connection';
 
 /** Real SQLite files in `directory`, in place of expo-sqlite. */
 export function createNodeSqlite(directory: string): SqliteConnectionFactory {
@@ -12,9 +12,9 @@ export function createNodeSqlite(directory: string): SqliteConnectionFactory {
       return {
         executeScript: async (sql) => void database.exec(sql),
         async executeStatement(sql, parameters) {
-          const statement = database.prepare(sql);
-          if (statement.reader) return statement.raw(true).all(parameters);
-          statement.run(parameters);
+          const statement = database.prepare<SqlValue[], SqlValue[]>(sql);
+          if (statement.reader) return statement.raw(true).all(...parameters);
+          statement.run(...parameters);
           return [];
         },
         close: async () => void database.close(),

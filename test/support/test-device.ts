@@ -1,3 +1,4 @@
+import type { TokenPair } from '@windrow/domain';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -25,7 +26,7 @@ export class TestDevice {
   readonly openedUrls: string[] = [];
   settingsOpenCount = 0;
   isPeriodicTaskEnabled = false;
-  tokens = null;
+  tokens: TokenPair | null = null;
   clockOffsetMs = 0;
 
   constructor(apiUrl?: string) {

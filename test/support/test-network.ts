@@ -1,4 +1,4 @@
-import { io } from 'socket.io-client';
+import { io, type Socket } from 'socket.io-client';
 
 import { createTestHttpClient } from './http-client';
 
@@ -9,7 +9,7 @@ export class TestNetwork {
   interceptRequest = (_config, sendRequest) => sendRequest();
   readonly httpClient;
   private readonly listeners = new Set<(isConnected: boolean) => void>();
-  private readonly sockets = [];
+  private readonly sockets: Socket[] = [];
 
   constructor(private readonly apiUrl = process.env.TEST_API_URL) {
     this.httpClient = createTestHttpClient(apiUrl);

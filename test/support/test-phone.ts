@@ -18,8 +18,9 @@ export class TestPhone {
     registerCleanup(() => this.session?.close());
   }
 
+  /** Undefined while signed out. */
   get session() {
-    return this.account.store.getState().session;
+    return this.account.store.getState().session!;
   }
 
   get status() {
