@@ -37,7 +37,8 @@ it('returns a marker that opens WarehouseDetail for each active warehouse', asyn
   );
   result.current[0].onPress();
 
-  expect(navigation.dispatch.mock.lastCall).toMatchObject([
-    { payload: { name: 'WarehouseDetail', params: { id } } },
-  ]);
+  const [buildAction] = navigation.dispatch.mock.lastCall;
+  expect(buildAction({ routes: [{ name: 'Tabs' }], index: 0 })).toMatchObject({
+    payload: { name: 'WarehouseDetail', params: { id } },
+  });
 });
