@@ -16,6 +16,17 @@ it('submits the pressed day', async () => {
   expect(screen.getByText('20 Aug 2026')).toBeOnTheScreen();
 });
 
+it.each([
+  ['Next month', '2026-01-31', /15 February 2026/, '2026-02-15'],
+  ['Previous month', '2026-01-31', /15 December 2025/, '2025-12-15'],
+])('submits a day after a press on %s', async (arrow, defaultValue, day, expectedDate) => {
+  const { submitValue } = renderField(DateField, { defaultValue });
+
+  await pressControls('Field', arrow, day);
+
+  expect(await submitValue()).toBe(expectedDate);
+});
+
 it('resolves Today in the time zone of the group', async () => {
   const clock = { getCurrentTime: () => new Date('2026-07-05T21:30:00Z') };
   const { submitValue } = renderField(DateField, { serviceOverrides: { clock } });
@@ -47,5 +58,5 @@ it('names days and months in Turkish', async () => {
 
   await pressControl('Field');
 
-  expect(screen.getByLabelText(/Perşembe 20 Ağustos 2026/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('20 Ağustos 2026 Perşembe')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { useFormatter } from '@/contexts/session-context';
 import { useToday } from '@/hooks/use-today';
 
 import { FieldFrame, type FieldProps } from './field-frame';
-import { MonthCalendar, setCalendarLanguage } from './month-calendar';
+import { MonthCalendar } from './month-calendar';
 
 export function DateField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,
@@ -23,11 +23,6 @@ export function DateField<Values extends FieldValues, Output>(
   const date: CalendarDate | null = field.value ?? null;
   const [isOpen, setIsOpen] = useState(false);
 
-  function openCalendar(): void {
-    setCalendarLanguage(formatter.language);
-    setIsOpen(true);
-  }
-
   function selectDate(nextDate: CalendarDate | null): void {
     field.onChange(nextDate);
     setIsOpen(false);
@@ -40,7 +35,7 @@ export function DateField<Values extends FieldValues, Output>(
         icon="calendar-outline"
         valueText={date ? formatter.formatDate(date) : ''}
         isInvalid={fieldState.invalid}
-        onPress={openCalendar}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <BottomSheet

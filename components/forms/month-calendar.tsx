@@ -1,100 +1,126 @@
-import type { CalendarDate, Language } from '@windrow/domain';
-import type { ReactElement } from 'react';
-import { Calendar, LocaleConfig, type DateData } from 'react-native-calendars';
+import type { CalendarDate } from '@windrow/domain';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Icon, Touchable, Typography } from '@/components/design-system';
-import { FONT_FAMILIES, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
+import { RoundButton, Row, Touchable, Typography } from '@/components/design-system';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
 import { useFormatter } from '@/contexts/session-context';
-import { createStyleHook, useTheme } from '@/contexts/theme-context';
+import { createStyleHook } from '@/contexts/theme-context';
 import { useToday } from '@/hooks/use-today';
 import { LOCALE_TAGS } from '@/lib/formatter';
 
-const MONDAY = 1;
+/** Every month fits, so the sheet keeps its height. */
+const WEEK_COUNT = 6;
 
-/** Sets the library's global locale. Call it before a `MonthCalendar` mounts. */
-export function setCalendarLanguage(language: Language): void {
-  const months = Array.from({ length: 12 }, (_, index) => new Date(2023, index, 15));
-  // The library expects Sunday first, and 1 January 2023 is a Sunday.
-  const days = Array.from({ length: 7 }, (_, index) => new Date(2023, 0, index + 1, 12));
-  const formatDates = (dates: Date[], options: Intl.DateTimeFormatOptions): string[] =>
-    dates.map((date) => date.toLocaleDateString(LOCALE_TAGS[language], options));
-  LocaleConfig.locales[language] ??= {
-    monthNames: formatDates(months, { month: 'long' }),
-    monthNamesShort: formatDates(months, { month: 'short' }),
-    dayNames: formatDates(days, { weekday: 'long' }),
-    dayNamesShort: formatDates(days, { weekday: 'short' }),
-  };
-  LocaleConfig.defaultLocale = language;
+interface MonthCalendarProps {
+  date: CalendarDate | null;
+  onSelect(date: CalendarDate): void;
 }
 
-interface CalendarDayProps {
-  date?: DateData;
-  state?: string;
-  marking?: { selected?: boolean; today?: boolean };
-  onPress?(date: DateData): void;
-}
-
-/** Replaces the library's day, which is 32 points wide and has English screen reader text. */
-function CalendarDay({ date, state, marking, onPress }: CalendarDayProps): ReactElement | null {
-  const styles = useStyles();
-  const { dayNames, monthNames } = LocaleConfig.locales[useFormatter().language];
-  if (!date) return null;
-  const dayName = dayNames[new Date(date.timestamp).getUTCDay()];
-  const isSelected = Boolean(marking?.selected);
-  return (
-    <Touchable
-      aria-label={`${dayName} ${date.day} ${monthNames[date.month - 1]} ${date.year}`}
-      aria-selected={isSelected}
-      style={[styles.day, marking?.today && styles.today, isSelected && styles.selectedDay]}
-      onPress={() => onPress?.(date)}
-    >
-      <Typography
-        variant={state === 'disabled' ? 'body' : 'bodyStrong'}
-        style={[state === 'disabled' && styles.otherMonthText, isSelected && styles.selectedText]}
-      >
-        {date.day}
-      </Typography>
-    </Touchable>
+/** Returns weeks from Monday to Sunday, starting with the one that contains `monthStart`. */
+function listWeeks(monthStart: Date): Date[][] {
+  const firstDay = startOfISOWeek(monthStart);
+  return Array.from({ length: WEEK_COUNT }, (_week, weekIndex) =>
+    Array.from({ length: 7 }, (_day, dayIndex) => addDays(firstDay, weekIndex * 7 + dayIndex)),
   );
 }
 
-export function MonthCalendar({
-  date,
-  onSelect,
-}: {
-  date: CalendarDate | null;
-  onSelect(date: CalendarDate): void;
-}): ReactElement {
+function createFormats(
+  localeTag: string,
+): Record<'month' | 'weekday' | 'day', Intl.DateTimeFormat> {
+  return {
+    month: new Intl.DateTimeFormat(localeTag, { month: 'long', year: 'numeric' }),
+    weekday: new Intl.DateTimeFormat(localeTag, { weekday: 'short' }),
+    day: new Intl.DateTimeFormat(localeTag, {
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    }),
+  };
+}
+
+export function MonthCalendar({ date, onSelect }: MonthCalendarProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const today = useToday();
+  const { language } = useFormatter();
+  const formats = useMemo(() => createFormats(LOCALE_TAGS[language]), [language]);
+  const [monthStart, setMonthStart] = useState(() => startOfMonth(parseISO(date ?? today)));
+  const weeks = listWeeks(monthStart);
+
+  function renderDay(day: Date): ReactElement {
+    const dayDate = formatISO(day, { representation: 'date' });
+    const isSelected = dayDate === date;
+    const isInMonth = day.getMonth() === monthStart.getMonth();
+    return (
+      <Touchable
+        key={dayDate}
+        aria-label={formats.day.format(day)}
+        aria-selected={isSelected}
+        style={[styles.day, dayDate === today && styles.today, isSelected && styles.selectedDay]}
+        onPress={() => onSelect(dayDate)}
+      >
+        <Typography
+          variant={isInMonth ? 'bodyStrong' : 'body'}
+          style={[!isInMonth && styles.otherMonthText, isSelected && styles.selectedText]}
+        >
+          {day.getDate()}
+        </Typography>
+      </Touchable>
+    );
+  }
+
   return (
-    <Calendar
-      initialDate={date ?? today}
-      firstDay={MONDAY}
-      showSixWeeks
-      markedDates={{ [today]: { today: true }, ...(date && { [date]: { selected: true } }) }}
-      dayComponent={CalendarDay}
-      renderArrow={(direction) => (
-        <Icon name={direction === 'left' ? 'chevron-back' : 'chevron-forward'} size={28} />
-      )}
-      onDayPress={({ dateString }) => onSelect(dateString)}
-      style={styles.calendar}
-      theme={{
-        weekVerticalMargin: 0,
-        calendarBackground: colors.surface,
-        monthTextColor: colors.text,
-        textSectionTitleColor: colors.mutedText,
-        textMonthFontFamily: FONT_FAMILIES.semibold,
-        textDayHeaderFontFamily: FONT_FAMILIES.semibold,
-      }}
-    />
+    <View style={styles.calendar}>
+      <Row isSpread>
+        <RoundButton
+          icon="chevron-back"
+          label={t('common.previousMonth')}
+          onPress={() => setMonthStart(addMonths(monthStart, -1))}
+        />
+        <Typography role="heading" variant="bodyStrong">
+          {formats.month.format(monthStart)}
+        </Typography>
+        <RoundButton
+          icon="chevron-forward"
+          label={t('common.nextMonth')}
+          onPress={() => setMonthStart(addMonths(monthStart, 1))}
+        />
+      </Row>
+      <View aria-hidden style={styles.week}>
+        {weeks[0].map((day) => (
+          <Typography
+            key={day.getDay()}
+            variant="captionStrong"
+            tone="muted"
+            style={styles.weekday}
+          >
+            {formats.weekday.format(day)}
+          </Typography>
+        ))}
+      </View>
+      {weeks.map((days, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {days.map(renderDay)}
+        </View>
+      ))}
+    </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors, tones }) => ({
   // Seven touch targets need part of the sheet's padding on a 360-point screen.
-  calendar: { marginHorizontal: -SPACING.md },
+  calendar: { marginHorizontal: -SPACING.sm },
+  week: { flexDirection: 'row', justifyContent: 'space-between' },
+  weekday: { width: TOUCH_TARGET_SIZE, textAlign: 'center' },
   day: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

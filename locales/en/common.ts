@@ -22,6 +22,8 @@ export const common = {
   saved: 'Saved',
   search: 'Search',
   today: 'Today',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   tryAgain: 'Try again',
   undo: 'Undo',
   formerMember: 'Former member',

@@ -24,6 +24,8 @@ export const common: typeof en.common = {
   saved: 'Kaydedildi',
   search: 'Ara',
   today: 'Bugün',
+  previousMonth: 'Önceki ay',
+  nextMonth: 'Sonraki ay',
   tryAgain: 'Yeniden dene',
   undo: 'Geri al',
   formerMember: 'Eski üye',
