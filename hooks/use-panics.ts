@@ -8,6 +8,7 @@ import {
   panicDetailQuery,
   type PanicItem,
 } from '@/services/database/queries/panic-queries';
+import type { LocationFix } from '@/services/location/location-provider';
 import { raisePanic } from '@/services/location/raise-panic';
 
 import { useAction, type ActionOptions } from './use-action';
@@ -29,6 +30,19 @@ export function useRaisePanic(onQueued: (id: string) => void): (options?: Action
   const runAction = useAction();
   return (options) =>
     void runAction(async () => onQueued(await raisePanic(runtime, session)), options);
+}
+
+/** Adds `fix` to this member's own `panic`, if it is open and has no coordinates. */
+export function usePanicLocation(panic: PanicItem, fix: LocationFix | null): void {
+  const { mutationQueue } = useSession();
+  const { id } = panic;
+  const isDue = !panic.coordinate && !panic.resolvedAt;
+  useEffect(() => {
+    if (!isDue || !fix) return;
+    const { lat, lng, accuracyM } = fix;
+    // A failure must not cover the call button with an error. The next fix tries again.
+    mutationQueue.submitMutation('locatePanic', { id, lat, lng, accuracyM }).catch(() => undefined);
+  }, [mutationQueue, id, isDue, fix]);
 }
 
 /** Tells the sender that this member has seen `panic`, once the calling screen is visible. */

@@ -41,7 +41,8 @@ export function RecipientView({ panic }: { panic: PanicItem }): ReactElement {
   const sharedPosition = useSharedPosition(panic.memberId);
   const fallbackFix = panic.coordinate || panic.resolvedAt ? undefined : sharedPosition;
   const coordinate = fallbackFix ?? panic.coordinate;
-  const { at, accuracyM } = fallbackFix ?? panic;
+  const { accuracyM } = fallbackFix ?? panic;
+  const at = fallbackFix?.at ?? panic.fieldEdits.lat?.occurredAt ?? panic.at;
 
   return (
     <RefreshableScreen

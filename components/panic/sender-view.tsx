@@ -13,6 +13,7 @@ import { useExternalApps } from '@/hooks/use-external-apps';
 import { useLocationSharing } from '@/hooks/use-location-sharing';
 import { useMembers } from '@/hooks/use-members';
 import { useOwnPosition } from '@/hooks/use-own-position';
+import { usePanicLocation } from '@/hooks/use-panics';
 import { formatCoordinates } from '@/lib/coordinates';
 import type { PanicItem } from '@/services/database/queries/panic-queries';
 
@@ -52,6 +53,7 @@ export function SenderView({ panic }: { panic: PanicItem }): ReactElement {
   // A caller needs the current position, which can also arrive after the panic was queued.
   const currentFix = useOwnPosition();
   const fix = panic.resolvedAt ? null : currentFix;
+  usePanicLocation(panic, fix);
   const coordinate = fix ?? panic.coordinate;
   const deliveryStatus = panic.isSent ? 'sent' : 'notSent';
   const status = panic.resolvedAt ? 'resolved' : deliveryStatus;

@@ -31,6 +31,7 @@ export const mutations = {
   updateExpense: 'Change expense',
   deleteExpense: 'Delete expense',
   raisePanic: 'Call for help',
+  locatePanic: 'Position of a call for help',
   acknowledgePanic: 'Call for help seen',
   resolvePanic: 'Call for help ended',
   createProduct: 'New product',

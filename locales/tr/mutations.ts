@@ -33,6 +33,7 @@ export const mutations: typeof en.mutations = {
   updateExpense: 'Gider değişikliği',
   deleteExpense: 'Gider silme',
   raisePanic: 'Acil yardım çağrısı',
+  locatePanic: 'Yardım çağrısının konumu',
   acknowledgePanic: 'Yardım çağrısı görüldü',
   resolvePanic: 'Yardım çağrısı kapatıldı',
   createProduct: 'Yeni ürün',

@@ -187,6 +187,19 @@ it('shows an error when Find my position gets no fix', async () => {
   expect(await screen.findByText(/Your position could not be found/)).toBeOnTheScreen();
 });
 
+it('adds a later fix to a panic without coordinates', async () => {
+  const { owner, operator } = await createCrew();
+  const { id } = await createPanic(operator);
+  const app = await renderApp({ user: operator });
+  stubCurrentFix(app.device);
+
+  await pressControls(/You asked for help/, 'Find my position', 'Continue');
+  await waitFor(() => expect(screen.queryByText(/Your alert has no position/)).toBeNull());
+  await app.runSync();
+
+  expect(await owner.getRecord('panicEvents', id)).toMatchObject({ lat: 37.601, lng: 32.813 });
+});
+
 it('starts location sharing from a panic without coordinates', async () => {
   const { operator } = await createCrew();
   await createPanic(operator);

@@ -125,6 +125,7 @@ export const MUTATION_CASES = {
   updateProfile: [MEMBERS, (author) => author.submitTestedMutation({ displayName: 'Renamed' })],
   markNotificationsRead: [MEMBERS, (author) => author.submitTestedMutation({ ids: [] })],
   raisePanic: [MEMBERS, (author) => submitWithId(author, 'raisePanic', {})],
+  locatePanic: [OWNER, applyToRecord(raiseOwnerPanic, { lat: 41, lng: 29 })],
   acknowledgePanic: [MEMBERS, applyToRecord(raiseOwnerPanic)],
   resolvePanic: [MANAGERS, applyToRecord(raiseOwnerPanic)],
 };

@@ -197,6 +197,10 @@ export const INPUT_BUILDERS = {
   updateProfile: ({ generateText }) => ({ displayName: generateText() }),
   markNotificationsRead: async ({ selectId }) => ({ ids: [await selectId('notifications')] }),
   raisePanic: defineCreation(({ selectItem }) => selectItem([{ lat: 41, lng: 29 }, {}])),
+  locatePanic: defineChange('panicEvents', { ownerField: 'memberId' }, () => ({
+    lat: 41.5,
+    lng: 29.5,
+  })),
   acknowledgePanic: defineChange('panicEvents'),
   resolvePanic: defineChange('panicEvents'),
 };

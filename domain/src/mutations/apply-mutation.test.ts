@@ -53,6 +53,7 @@ const ACCESS_CASES = [
     names: [
       'updateProfile',
       'raisePanic',
+      'locatePanic',
       'acknowledgePanic',
       'resolvePanic',
       'markNotificationsRead',

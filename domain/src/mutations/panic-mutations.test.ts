@@ -57,6 +57,34 @@ describe('panic mutations', () => {
     expect(await group.getRecord('panicEvents', id)).toMatchObject(expected);
   });
 
+  it('keeps the first fix of locatePanic', async () => {
+    const { id } = await raisePanic();
+
+    for (const lat of [41, 42]) {
+      await members.sender.submitMutation('locatePanic', { id, lat, lng: 29 });
+    }
+
+    expect(await group.getRecord('panicEvents', id)).toMatchObject({ lat: 41, lng: 29 });
+  });
+
+  it('ignores locatePanic once the panic is resolved', async () => {
+    const { id } = await raisePanic();
+    await owner.submitMutation('resolvePanic', { id });
+
+    await members.sender.submitMutation('locatePanic', { id, lat: 41, lng: 29 });
+
+    expect(await group.getRecord('panicEvents', id)).toMatchObject({ lat: null });
+  });
+
+  it('rejects locatePanic by another member', async () => {
+    const { id } = await raisePanic();
+
+    await expectRejection(
+      owner.submitMutation('locatePanic', { id, lat: 41, lng: 29 }),
+      'permission_denied',
+    );
+  });
+
   it('records each acknowledging member once', async () => {
     const { id } = await raisePanic();
 

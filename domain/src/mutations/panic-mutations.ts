@@ -8,6 +8,8 @@ import { defineMutation } from './core/mutation-definition';
 import { notifyMembers } from './core/notify-members';
 import { insertRecord, requireRecord, writeFields } from './core/record-operations';
 
+const accuracySchema = z.number().nonnegative().nullish();
+
 export function canResolvePanic(member: MemberAccess, panicEvent: PanicEvent): boolean {
   return member.role !== 'operator' || panicEvent.memberId === member.id;
 }
@@ -18,7 +20,7 @@ export const panicMutations = {
     inputSchema: idInputSchema.extend({
       lat: latitudeSchema.nullish(),
       lng: longitudeSchema.nullish(),
-      accuracyM: z.number().nonnegative().nullish(),
+      accuracyM: accuracySchema,
     }),
     async handleInput(context, { id, lat = null, lng = null, accuracyM = null }) {
       // An incomplete fix is dropped instead of rejected, because the alert must go out.
@@ -36,6 +38,27 @@ export const panicMutations = {
         resolvedAt: null,
       });
       await notifyMembers(context, 'panic_raised', id, () => true);
+    },
+  }),
+
+  /** Adds the first fix to a panic that was raised without one. */
+  locatePanic: defineMutation({
+    access: 'member',
+    inputSchema: idInputSchema.extend({
+      lat: latitudeSchema,
+      lng: longitudeSchema,
+      accuracyM: accuracySchema,
+    }),
+    async handleInput(context, { id, lat, lng, accuracyM = null }) {
+      const panicEvent = await requireRecord(context, 'panicEvents', id);
+      if (panicEvent.memberId !== context.member.id) {
+        throw new DomainError(
+          'permission_denied',
+          `member ${context.member.id} did not raise panic event ${id}`,
+        );
+      }
+      if (panicEvent.lat !== null || panicEvent.resolvedAt) return;
+      await writeFields(context, 'panicEvents', panicEvent, { lat, lng, accuracyM });
     },
   }),
 
