@@ -37,7 +37,7 @@ it('opens on the receivable, payable, due cheques and largest balances', async (
 
   expect(await screen.findByLabelText('Total receivable ₺1,000.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Total payable ₺4,500.00')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Cheques due ₺500.00 Next on 1 Mar 2099')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Cheques to collect ₺500.00 Next on 1 Mar 2099')).toBeOnTheScreen();
   expect(screen.getAllByText(/Ali Farmer|Valley Dairy/).map(({ props }) => props.children)).toEqual(
     ['Ali Farmer', 'Valley Dairy'],
   );

@@ -137,7 +137,7 @@ function ListLayout({ parcels, filterControl, onOpenParcel }: LayoutProps): Reac
               <Notice tone="neutral" text={t('map.unavailable')} />
               <CrewSection actionLabelKey="map.directionsTo" onSelect={openDirections} />
               <MapFilters {...filterControl} />
-              <ParcelSummary parcels={parcels} />
+              {parcels.length > 0 && <ParcelSummary parcels={parcels} />}
             </>
           )
         }

@@ -25,6 +25,7 @@ export function MembershipEndedNotice({
       title={t('sync.ended.title')}
       subtitle={t('sync.ended.subtitle')}
       footerAction={{
+        kind: confirmation ? 'text' : 'primary',
         label: t('common.continue'),
         onPress: () => runAction(() => account.dismissEndedMembership(), { confirmation }),
       }}

@@ -30,7 +30,7 @@ const DOME_HEIGHT = 44;
 interface AuthLayoutProps {
   title: string;
   subtitle: string;
-  footerAction: ButtonAction;
+  footerAction: ButtonAction & { kind?: 'primary' | 'text' };
   children: ReactNode;
 }
 

@@ -15,6 +15,7 @@ import { ParcelRow } from '@/components/parcels/parcel-row';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
 import { createStyleHook } from '@/contexts/theme-context';
 import { useParcelList } from '@/hooks/use-parcels';
+import { usePermission } from '@/hooks/use-permission';
 import type { MapFilter } from '@/stores/map-filter-store';
 
 interface ParcelSearchProps {
@@ -29,12 +30,16 @@ export function ParcelResults({
   onSelect,
 }: ParcelSearchProps & { searchText: string; header?: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const canAddParcel = usePermission('manage_parcels');
   return (
     <RecordList
       list={useParcelList({ searchText, status: 'active', jobFilter })}
       header={header}
       isFiltered={searchText !== ''}
-      emptyState={{ icon: 'vector-polygon', title: t('map.emptyList') }}
+      emptyState={{
+        icon: 'vector-polygon',
+        title: t(canAddParcel ? 'records.empty.parcels' : 'map.emptyReadOnly'),
+      }}
       renderItem={(parcel) => <ParcelRow parcel={parcel} onPress={() => onSelect(parcel)} />}
     />
   );

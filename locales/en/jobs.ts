@@ -64,7 +64,7 @@ export const jobs = {
   reassign: {
     action: 'Reassign',
     title: 'Reassign jobs',
-    empty: 'No open jobs – plan some first',
+    empty: 'No open jobs – plan some',
     hint: 'What you choose replaces what these jobs have now. Anything you leave empty stays as it is.',
     submit_one: 'Reassign {{count}} job',
     submit_other: 'Reassign {{count}} jobs',

@@ -43,7 +43,7 @@ export const ledger = {
   summary: {
     receivable: 'Total receivable',
     payable: 'Total payable',
-    chequesDue: 'Cheques due',
+    chequesDue: 'Cheques to collect',
     chequesToPay: 'Cheques to pay',
     nextDue: 'Next on {{date}}',
     largestBalances: 'Largest balances',

@@ -13,7 +13,6 @@ export const map = {
   collapsePanel: 'Show more of the map',
   search: 'Find a parcel',
   searchHint: 'By name, farmer, village, or block and parcel number',
-  emptyList: 'Parcels will be listed here',
   directions: 'Directions',
   directionsTo: 'Directions: {{label}}',
   assignedJob: 'Your job: {{name}}',

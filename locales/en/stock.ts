@@ -6,9 +6,9 @@ export const stock = {
   location: 'Location',
   directions: 'Directions',
   mapHint:
-    'Tap the map where the warehouse is, or type its latitude and longitude, such as 37.6012, 32.8123.',
+    'Tap the map where the warehouse is, or type its latitude and longitude, such as 37.6012,\u00a032.8123.',
   noMapHint:
-    'This app has no map. Type the latitude and longitude, such as 37.6012, 32.8123. A rough position will do, and you can change it later.',
+    'This app has no map. Type the latitude and longitude, such as 37.6012,\u00a032.8123. A rough position will do, and you can change it later.',
   sell: 'Sell from stock',
   move: 'Move to another stack',
   onTheRoad: 'On the road',

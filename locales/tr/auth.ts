@@ -59,7 +59,7 @@ export const auth: typeof en.auth = {
     confirm: 'Yine de çıkış yap',
   },
   storageUnavailable: {
-    title: 'Windrow kayıtlarını açamıyor',
+    title: 'Kayıtlar açılamıyor',
     message:
       'Hiçbir şey silinmedi. Telefonun kilidini açın, boş yer olduğunu kontrol edin ve yeniden deneyin.',
   },

@@ -101,7 +101,7 @@ export const crew: typeof en.crew = {
     accuracy: '±{{metres}} m',
     noPhone: 'Kayıtlı telefon yok',
     withoutPosition: 'Bu çağrıda konum bilgisi yok.',
-    ownWithoutPosition: 'Çağrınızda konum yok. Yerinizi arayarak veya SMS ile bildirin.',
+    ownWithoutPosition: 'Çağrınızda konum yok. Telefonla veya SMS ile yerinizi bildirin.',
     sharePosition: 'Yerimi ekibe göster',
   },
   notifications: {

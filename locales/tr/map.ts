@@ -15,7 +15,6 @@ export const map: typeof en.map = {
   collapsePanel: 'Haritayı büyüt',
   search: 'Parsel bul',
   searchHint: 'Ad, çiftçi, köy ya da ada ve parsel numarasıyla',
-  emptyList: 'Parseller burada listelenecek',
   directions: 'Yol tarifi',
   directionsTo: 'Yol tarifi: {{label}}',
   assignedJob: 'İşiniz: {{name}}',

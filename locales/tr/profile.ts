@@ -48,7 +48,7 @@ export const profile: typeof en.profile = {
     ownerTitle: 'Ekibin bir sahibi olmalı',
     ownerMessage:
       '{{name}} ekibinde başkaları da çalışıyor. Ekibi birine devredin ya da silin. Sonra hesabınızı silebilirsiniz.',
-    chooseOwner: 'Yeni sahibi seç',
+    chooseOwner: 'Yeni sahibi seçin',
     action: 'Hesabımı sil',
     confirmTitle: 'Hesabınız kalıcı olarak silinsin mi?',
     confirm: 'Kalıcı olarak sil',

@@ -33,7 +33,7 @@ export const reports: typeof en.reports = {
   },
   production: {
     title: 'Parsele göre üretim',
-    hint: 'Her tarlanın miktarı ve verimi',
+    hint: 'Her tarlanın üretimi ve verimi',
     emptyHint: 'Bir işe üretim girin veya başka sezon ya da tarih seçin.',
     explanation:
       'Üretim, girildiği gün sayılır. Geri alınan kayıtlar sayılmaz; iş iptal edilmeden önce yapılan üretim sayılır. Birleştirilmiş parsel, onu oluşturan parselleri de kapsar. Verim, çalışılan parsellerin ölçülen alanının tamamına göre hesaplanır.',

@@ -12,7 +12,7 @@ export const shipments: typeof en.shipments = {
   total: 'Toplam',
   noSources: 'Önce bir iş başlatın ya da istif ekleyin. Burada görünür.',
   productAndUnit: 'Ürün ve birim',
-  productPlaceholder: '“Nereden” seçilince dolar',
+  productPlaceholder: '“Nereden” seçilince doldurulur',
   pricePer: {
     bale: 'Balya fiyatı',
     tonne: 'Ton fiyatı',

@@ -8,9 +8,9 @@ export const stock: typeof en.stock = {
   location: 'Konum',
   directions: 'Yol tarifi',
   mapHint:
-    'Haritada deponun yerine dokunun ya da enlem ve boylamını yazın. Örnek: 37.6012, 32.8123',
+    'Haritada deponun yerine dokunun ya da enlem ve boylamını yazın. Örnek: 37.6012,\u00a032.8123',
   noMapHint:
-    'Bu uygulamada harita yok. Enlem ve boylamı yazın, örneğin 37.6012, 32.8123. Yaklaşık konum yeterli, sonra değiştirebilirsiniz.',
+    'Bu uygulamada harita yok. Enlem ve boylamı yazın, örneğin 37.6012,\u00a032.8123. Yaklaşık konum yeterli, sonra değiştirebilirsiniz.',
   sell: 'Stoktan sat',
   move: 'Başka istife taşı',
   onTheRoad: 'Yoldaki yükler',

@@ -10,7 +10,7 @@ export const sync: typeof en.sync = {
   rejectedCount_other: '{{count}} kayıt kontrol bekliyor',
   lastSynced: 'Son eşitleme {{time}}',
   syncNow: 'Şimdi eşitle',
-  nothingWaiting: 'Gönderilmeyi bekleyen kayıt yok',
+  nothingWaiting: 'Bekleyen kayıt yok',
   nothingElseWaiting: 'Bekleyen başka kayıt yok',
   explanation: 'Kayıtlarınız önce bu telefona yazılır, telefon çekince kendiliğinden gönderilir.',
   failures: {
@@ -53,7 +53,7 @@ export const sync: typeof en.sync = {
   },
   first: {
     title: 'Ekibin kayıtları alınıyor',
-    subtitle: 'Bu bir kez yapılır. Sonrasında Windrow telefon çekmese de çalışır.',
+    subtitle: 'Bu bir kez yapılır. Sonrasında Windrow, telefon çekmese de çalışır.',
   },
   ended: {
     title: 'Artık bu ekipte değilsiniz',
