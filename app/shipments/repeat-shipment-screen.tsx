@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '@/components/design-system';
+import { Notice, QueryView } from '@/components/design-system';
 import { FormScreen, NumberField } from '@/components/forms';
 import { ExcessLoadNotice } from '@/components/jobs/job-load-summary';
 import { ChargePreview } from '@/components/shipments/charge-preview';
@@ -14,11 +14,23 @@ import { useJobDetail } from '@/hooks/use-jobs';
 import { useMutationQueue } from '@/hooks/use-mutations';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useShipmentDetail } from '@/hooks/use-shipments';
+import { useLastPrice, useShipmentDetail } from '@/hooks/use-shipments';
 import { useStackDetail } from '@/hooks/use-stock';
 import type { ShipmentItem } from '@/services/database/queries/shipment-queries';
 
 const repeatSchema = shipmentFieldsSchema.pick({ qty: true });
+
+/** A repeat copies the price of `template`, which a later sale may have superseded. */
+function NewerPriceNotice({ template }: { template: ShipmentItem }): ReactElement | null {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { data: lastPrice } = useLastPrice(template.destId, template.productId);
+  if (!lastPrice?.unitPrice) return null;
+  const { unitPrice, priceUnit } = lastPrice;
+  if (unitPrice === template.unitPrice && priceUnit === template.priceUnit) return null;
+  const price = formatter.formatMoney(unitPrice);
+  return <Notice tone="warning" text={t(`shipments.lastPrice.${priceUnit}`, { price })} />;
+}
 
 function RepeatForm({ template }: { template: ShipmentItem }): ReactElement {
   const { t } = useTranslation();
@@ -62,6 +74,7 @@ function RepeatForm({ template }: { template: ShipmentItem }): ReactElement {
       {qty > 0 && !submission.isSaved && (
         <>
           {sourceJob && <ExcessLoadNotice job={sourceJob} addedQty={qty} />}
+          <NewerPriceNotice template={template} />
           <ChargePreview unit={unit} terms={{ ...template, qty, grossKg: null, tareKg: null }} />
         </>
       )}

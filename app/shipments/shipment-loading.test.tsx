@@ -167,6 +167,17 @@ describe('RepeatShipment', () => {
     );
   });
 
+  it('warns that a later sale to the customer had another price', async () => {
+    const { destId } = await createDeliveredShipment(owner, { source: job });
+    await createShipment(owner, { source: job, destId, plate: '06 NEW 1', unitPrice: '25' });
+    await renderApp({ user: owner });
+
+    await openShipment('42 ABC 123');
+    await pressControl('Repeat load');
+
+    await expectTexts('Last price for this customer: ₺25.00 per bale');
+  });
+
   it('offers a driver without repeat_shipments no action on a delivered load', async () => {
     const driver = await addMember('operator');
     await createDeliveredShipment(owner, { source: job, driverId: driver.member.id });
