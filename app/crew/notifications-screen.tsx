@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, RecordList, Row, Typography } from '@/components/design-system';
+import { RecordList, Section } from '@/components/design-system';
 import { NotificationPermissionRow } from '@/components/notifications/notification-permission-row';
 import { NotificationRow } from '@/components/notifications/notification-row';
 import { useSession } from '@/contexts/session-context';
@@ -27,17 +27,13 @@ export function NotificationsScreen(): ReactElement {
         <>
           <NotificationPermissionRow />
           {count > 0 && (
-            <Row isSpread isWrapping>
-              <Typography variant="subheading">
-                {t('crew.notifications.unreadCount', { count })}
-              </Typography>
-              <Button
-                kind="text"
-                size="small"
-                label={t('crew.notifications.markAllRead')}
-                onPress={() => runAction(() => markAllNotificationsRead(session))}
-              />
-            </Row>
+            <Section
+              title={t('crew.notifications.unreadCount', { count })}
+              action={{
+                label: t('crew.notifications.markAllRead'),
+                onPress: () => runAction(() => markAllNotificationsRead(session)),
+              }}
+            />
           )}
         </>
       }

@@ -1,6 +1,7 @@
 import type { Parcel } from '@windrow/domain';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { CrewSection } from '@/components/crew/crew-section';
 import {
@@ -136,7 +137,9 @@ function ListLayout({ parcels, filterControl, onOpenParcel }: LayoutProps): Reac
             <>
               <Notice tone="neutral" text={t('map.unavailable')} />
               <CrewSection actionLabelKey="map.directionsTo" onSelect={openDirections} />
-              <MapFilters {...filterControl} />
+              <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+                <MapFilters {...filterControl} />
+              </ScrollView>
               {parcels.length > 0 && <ParcelSummary parcels={parcels} />}
             </>
           )

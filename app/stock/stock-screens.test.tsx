@@ -176,7 +176,7 @@ describe('StackDetail', () => {
 
     await openStack();
 
-    await expectTexts('On the road', 'Coming in, not yet in stock', '40 bales');
+    await expectTexts('Not delivered yet', 'Coming in, not yet in stock', '40 bales');
     expect(screen.getByLabelText('In stock 10 bales')).toBeOnTheScreen();
   });
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/design-tokens';
 import { createStyleHook } from '@/contexts/theme-context';
 
 import type { ChoiceProps } from './chips';
@@ -37,7 +37,8 @@ export function SegmentedTabs<Value extends string>({
 }
 
 const useStyles = createStyleHook(({ colors, tones }) => ({
-  tabs: { flexDirection: 'row', backgroundColor: colors.surface },
+  // The padding separates the selected tab's line from a map below it.
+  tabs: { flexDirection: 'row', paddingBottom: SPACING.xs, backgroundColor: colors.surface },
   tab: {
     flex: 1,
     minHeight: TOUCH_TARGET_SIZE,

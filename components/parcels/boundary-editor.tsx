@@ -135,7 +135,7 @@ export function BoundaryEditor({
         onViewportChange={setViewport}
       >
         <View style={styles.crosshair}>
-          <Icon name="add" size={40} color={MAP_COLORS.vertex} />
+          <Icon name="add" size={40} color={MAP_COLORS.draft} />
         </View>
 
         <Column gap="sm">

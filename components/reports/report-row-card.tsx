@@ -11,7 +11,7 @@ import {
   Typography,
 } from '@/components/design-system';
 import { BalanceSummary } from '@/components/ledger/balance-views';
-import { SPACING } from '@/constants/design-tokens';
+import { LONG_TITLE_LENGTH, SPACING } from '@/constants/design-tokens';
 import { useTheme } from '@/contexts/theme-context';
 import { useAppNavigation, useLinks } from '@/hooks/use-app-navigation';
 import { useRecordLinks } from '@/hooks/use-record-links';
@@ -19,6 +19,8 @@ import { joinDetails } from '@/lib/formatter';
 import { EMPTY_FILTER } from '@/services/reports/report-scope';
 import type { ReportColumn, ReportContext, ReportRow } from '@/services/reports/report-types';
 import { formatScreenValue } from '@/services/reports/report-values';
+
+const CHEVRON_SIZE = 16;
 
 interface ReportRowCardProps {
   row: ReportRow;
@@ -80,7 +82,12 @@ export function ReportRowCard({
           <Row isFlexible isSpread isWrapping gap="xs">
             {balance ? (
               <>
-                <Column style={styles.party}>
+                <Column
+                  style={[
+                    styles.party,
+                    getSlotText('title').length > LONG_TITLE_LENGTH && styles.longParty,
+                  ]}
+                >
                   {title}
                   {subtitle}
                 </Column>
@@ -95,7 +102,11 @@ export function ReportRowCard({
               </>
             )}
           </Row>
-          {onPress && <Icon name="chevron-forward" size={16} color={colors.faintIcon} />}
+          <Column style={styles.chevron}>
+            {onPress && (
+              <Icon name="chevron-forward" size={CHEVRON_SIZE} color={colors.faintIcon} />
+            )}
+          </Column>
         </Row>
         {!balance && subtitle}
         {labelledCells.length > 0 && (
@@ -121,8 +132,11 @@ export function ReportRowCard({
 }
 
 const styles = StyleSheet.create({
-  headline: { marginLeft: 'auto', textAlign: 'right' },
+  headline: { marginLeft: 'auto', paddingLeft: SPACING.sm, textAlign: 'right' },
+  // A row without a link keeps the space, so that amounts align.
+  chevron: { width: CHEVRON_SIZE },
   party: { flexGrow: 1, flexBasis: '50%' },
+  longParty: { flexBasis: '100%' },
   balance: { marginLeft: 'auto', alignItems: 'flex-end' },
   cell: { minWidth: '30%', paddingRight: SPACING.sm },
 });

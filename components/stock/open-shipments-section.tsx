@@ -39,7 +39,7 @@ export function OpenShipmentsSection({ stackId }: { stackId: string }): ReactEle
     <QueryView result={useOpenStackShipments(stackId)}>
       {(shipments) =>
         shipments.length > 0 && (
-          <Section title={t('stock.onTheRoad')}>{shipments.map(renderShipment)}</Section>
+          <Section title={t('stock.undelivered')}>{shipments.map(renderShipment)}</Section>
         )
       }
     </QueryView>

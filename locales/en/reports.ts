@@ -4,6 +4,7 @@ export const reports = {
   sections: { money: 'Money', field: 'Field and stock', output: 'Crew and machines' },
   details: 'Details',
   total: 'Total',
+  netTotal: 'Net total',
   grandTotal: 'Total of all products',
   broughtForward: 'Brought forward',
   netReceivable: 'Net receivable',

@@ -11,7 +11,7 @@ export const stock = {
     'This app has no map. Type the latitude and longitude, such as 37.6012,\u00a032.8123. A rough position will do, and you can change it later.',
   sell: 'Sell from stock',
   move: 'Move to another stack',
-  onTheRoad: 'On the road',
+  undelivered: 'Not delivered yet',
   incoming: 'Coming in, not yet in stock',
   outgoing: 'Going out, already off the stock',
   movements: 'Movements',

@@ -4,7 +4,7 @@ export const parcels: typeof en.parcels = {
   title: 'Parseller',
   count_one: '{{count}} parsel',
   count_other: '{{count}} parsel',
-  name: 'Tarla adı',
+  name: 'Parsel adı',
   area: 'Alan',
   addVertex: 'Köşe ekle',
   editShape: 'Sınırı düzenle',

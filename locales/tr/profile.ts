@@ -114,7 +114,7 @@ export const profile: typeof en.profile = {
       },
       manage_seasons: {
         title: 'Sezon ve ürünleri düzenler',
-        description: 'Ürün ekler, aktif sezonu seçer.',
+        description: 'Ürün ekler, etkin sezonu seçer.',
       },
       drive_shipments: {
         title: 'Yük taşır',

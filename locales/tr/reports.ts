@@ -6,6 +6,7 @@ export const reports: typeof en.reports = {
   sections: { money: 'Para', field: 'Tarla ve stok', output: 'Ekip ve makineler' },
   details: 'Ayrıntılar',
   total: 'Toplam',
+  netTotal: 'Net toplam',
   grandTotal: 'Genel toplam',
   broughtForward: 'Devir',
   netReceivable: 'Net alacak',
@@ -66,7 +67,7 @@ export const reports: typeof en.reports = {
     explanation:
       'Bu tarihlerde yapılan anlaşmalar, haritada şu an ölçülen alanla karşılaştırılır. Aynı sezonda aynı parseli kapsayan anlaşmalar birlikte karşılaştırılır ve her parsel bir kez sayılır. İptal edilen anlaşmalar sayılmaz.',
     combined: '{{agreementCount}} anlaşma birlikte',
-    beyondTolerance: '±%{{tolerance}} dışında',
+    beyondTolerance: '%{{tolerance}} sınırı dışında',
     warningCount: '±%{{tolerance}} dışında: {{warningCount}} / {{rowCount}}',
   },
   operators: {

@@ -176,7 +176,7 @@ it('splits balances on the end date into receivables and payables', async () => 
     ['Dairy', 'Customer', 950, -100, 850, 0, 850],
     ['Ranch', 'Customer', 1250, 750, 2000, 0, 2000],
     ['Veli', 'Farmer', -800, 0, 0, 800, -800],
-    ['Total', null, 6400, 650, 7850, 800, 7050],
+    ['Net total', null, 6400, 650, 7850, 800, 7050],
   ]);
 });
 

@@ -79,7 +79,7 @@ describe('creating a group', () => {
 
     await pressControls('Create group', 'Time zone');
     await typeText('Search', 'istan');
-    await pressControls('Istanbul, Europe', 'Create group');
+    await pressControls('İstanbul, Europe', 'Create group');
 
     await screen.findByLabelText('Jobs');
     expect((await user.requestBody('GET', '/me')).group.timeZone).toBe('Europe/Istanbul');

@@ -155,7 +155,7 @@ describe('the group settings screen', () => {
 
     await pressControls('More', 'Group settings');
 
-    expect(await screen.findByText('Istanbul')).toBeOnTheScreen();
+    expect(await screen.findByText('İstanbul')).toBeOnTheScreen();
     expect(screen.getByText('Only the owner can change these settings.')).toBeOnTheScreen();
     expect(screen.queryByText('Save')).toBeNull();
   });

@@ -37,7 +37,7 @@ export async function readBalanceReport(
   const rows = sortRows(await selectPartyBalances(orm, scope), ({ name }) => name)
     .map(buildRow)
     .filter((row) => AMOUNT_FIELDS.some((field) => getMoneySign(row[field]) !== 0));
-  const total = { id: 'total', name: t('reports.total'), ...sumFields(rows, AMOUNT_FIELDS) };
+  const total = { id: 'total', name: t('reports.netTotal'), ...sumFields(rows, AMOUNT_FIELDS) };
   // Without opening balances, the change would repeat the balance on every card.
   const changeSlot = rows.some(({ openingBalance }) => getMoneySign(openingBalance) !== 0)
     ? undefined
