@@ -38,7 +38,7 @@ it('keeps names as text and negative amounts as numbers in a Turkish CSV', async
     '\ufeffCari;Tür;Devir (TRY);Değişim (TRY);Alacağımız (TRY);Borcumuz (TRY);Bakiye (TRY)',
     "'=1+1;Müşteri;0,00;-500,00;0,00;500,00;-500,00",
     '"Çağrı ""Işık""; Oğulları";Müşteri;0,00;1234,50;1234,50;0,00;1234,50',
-    'Toplam;;0,00;734,50;1234,50;500,00;734,50',
+    'Net toplam;;0,00;734,50;1234,50;500,00;734,50',
     '',
   ]);
 });
