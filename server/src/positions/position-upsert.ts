@@ -15,7 +15,8 @@ const SELECT_SHARING_MEMBER = `
 // FOR SHARE orders this statement against a write that ends sharing: either the statement stores
 // nothing, or that write waits and then erases the fix. SKIP LOCKED drops the fix of a member whose
 // row is being written, because waiting would delay other groups and could deadlock with that write.
-// ORDER BY prevents a deadlock with another batch.
+// ORDER BY prevents a deadlock with another batch. OFFSET 0 keeps the last subquery an index lookup
+// per fix, which the planner could otherwise turn into a scan of all members.
 const UPSERT_STATEMENT = {
   name: 'upsert_positions',
   text: `
